@@ -23,7 +23,7 @@ export interface IUtterance {
 
 /**
  * Higher priorities go first. Only `urgent` cuts short what is being said, except that an
- * `instruction` also cuts short a `screen` message.
+ * `instruction` also cuts short a `screen` message. Equals never cut each other.
  */
 export type TPriority = "urgent" | "instruction" | "screen" | "ambient";
 
@@ -52,6 +52,10 @@ export interface IAnnouncementOutput<TContent extends IUtterance = IUtterance> {
 export interface IAnnouncementQueue<TContent extends IUtterance = IUtterance> {
   add(announcement: IAnnouncement<TContent>, nowMs: number): void;
   finished(id: number, nowMs: number): void;
+  /** Something outside the queue, such as a screen reader, cut it short. */
+  interrupted(id: number, nowMs: number): void;
+  /** While deferred, `ambient` announcements wait, so that they do not talk over the user. */
+  deferAmbient(isDeferred: boolean, nowMs: number): void;
   /** Runs the watchdog. */
   tick(nowMs: number): void;
   /** Removes the matching announcements, waiting or under way. */
