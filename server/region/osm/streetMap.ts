@@ -21,4 +21,6 @@ export interface IStreetMap {
   nodeTags: Map<number, TTags>;
   ways: IMapWay[];
   areas: IMapArea[];
+  /** How many ways ran past the edge of the extract. */
+  incompleteWayCount?: number;
 }

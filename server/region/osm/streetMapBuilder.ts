@@ -1,0 +1,119 @@
+import { InputError } from "@domain/inputError";
+
+import { NumberList } from "../numberList";
+import { indexIds, NOT_FOUND } from "./idIndex";
+import { isKeptFeature, isPedestrianArea } from "./keptFeatures";
+import type { IOsmNode, IOsmRelation, IOsmWay, TOsmElement } from "./osmElement";
+import type { IMapArea, IMapWay, IStreetMap, TTags } from "./streetMap";
+
+const NO_TAGS: TTags = {};
+
+/**
+ * Gathers elements in one pass and in any order. Until `finish` it cannot tell which nodes and
+ * ways will be needed, so it holds them all, as plain numbers.
+ */
+export class StreetMapBuilder {
+  private readonly nodeIds = new NumberList();
+  private readonly nodeLats = new NumberList();
+  private readonly nodeLons = new NumberList();
+  private readonly nodeTags = new Map<number, TTags>();
+  private readonly wayIds = new NumberList();
+  private readonly wayEnds = new NumberList();
+  private readonly wayRefs = new NumberList();
+  private readonly keptWayTags = new Map<number, TTags>();
+  private readonly relations: IOsmRelation[] = [];
+
+  add(element: TOsmElement): void {
+    if (element.type === "node") this.addNode(element);
+    else if (element.type === "way") this.addWay(element);
+    else if (isPedestrianArea(element.tags ?? NO_TAGS)) this.relations.push(element);
+  }
+
+  finish(): IStreetMap {
+    const findNode = indexIds(this.nodeIds.view());
+    const findWay = indexIds(this.wayIds.view());
+    const kept = new Renumbering(this.nodeIds.length);
+    let incompleteWayCount = 0;
+
+    const piecesOf = (way: number): IMapWay[] => {
+      const tags = this.keptWayTags.get(way) ?? NO_TAGS;
+      const runs: number[][] = [[]];
+      for (const ref of this.refsOf(way)) {
+        const node = findNode(ref);
+        if (node === NOT_FOUND) runs.push([]);
+        else runs[runs.length - 1].push(node);
+      }
+      if (runs.length > 1) incompleteWayCount++;
+      return runs
+        .filter((run) => run.length > 1)
+        .map((run) => ({ nodes: run.map((node) => kept.keep(node)), tags }));
+    };
+
+    const toArea = ({ members, tags = NO_TAGS }: IOsmRelation): IMapArea => {
+      const ringsOf = (isInner: boolean): IMapWay[] =>
+        members
+          .filter(({ type, role }) => type === "way" && (role === "inner") === isInner)
+          .map(({ ref }) => findWay(ref))
+          .flatMap((way) => (way === NOT_FOUND ? [] : piecesOf(way)));
+      return { outerWays: ringsOf(false), innerWays: ringsOf(true), tags };
+    };
+
+    const ways = [...this.keptWayTags.keys()].flatMap(piecesOf);
+    const areas = this.relations.map(toArea).filter((area) => area.outerWays.length > 0);
+    const nodeTags = new Map<number, TTags>();
+    for (const [node, tags] of this.nodeTags) {
+      if (kept.has(node) || isKeptFeature(tags)) nodeTags.set(kept.keep(node), tags);
+    }
+    const lat = kept.pick(this.nodeLats.view());
+    const lon = kept.pick(this.nodeLons.view());
+    return { lat, lon, nodeTags, ways, areas, incompleteWayCount };
+  }
+
+  private addNode({ id, lat, lon, tags }: IOsmNode): void {
+    if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) {
+      throw new InputError(`Node ${id} has no valid position.`);
+    }
+    if (tags) this.nodeTags.set(this.nodeIds.length, tags);
+    this.nodeIds.push(id);
+    this.nodeLats.push(lat);
+    this.nodeLons.push(lon);
+  }
+
+  private addWay({ id, refs, tags }: IOsmWay): void {
+    if (tags && isKeptFeature(tags)) this.keptWayTags.set(this.wayIds.length, tags);
+    this.wayIds.push(id);
+    for (const ref of refs) this.wayRefs.push(ref);
+    this.wayEnds.push(this.wayRefs.length);
+  }
+
+  private refsOf(way: number): Float64Array {
+    const ends = this.wayEnds.view();
+    return this.wayRefs.view().subarray(way === 0 ? 0 : ends[way - 1], ends[way]);
+  }
+}
+
+/** Numbers the nodes that are kept from 0, in the order that they are first used. */
+class Renumbering {
+  private readonly newIndex: Int32Array;
+  private readonly oldIndex = new NumberList();
+
+  constructor(count: number) {
+    this.newIndex = new Int32Array(count).fill(NOT_FOUND);
+  }
+
+  has(node: number): boolean {
+    return this.newIndex[node] !== NOT_FOUND;
+  }
+
+  keep(node: number): number {
+    if (!this.has(node)) {
+      this.newIndex[node] = this.oldIndex.length;
+      this.oldIndex.push(node);
+    }
+    return this.newIndex[node];
+  }
+
+  pick(values: Float64Array): Float64Array {
+    return this.oldIndex.view().map((node) => values[node]);
+  }
+}
