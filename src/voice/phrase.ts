@@ -6,6 +6,8 @@ import gl from "@assets/translations/gl.json";
 import type { Language } from "@domain/user";
 import { I18n } from "i18n-js";
 
+import { numberDigits, numberWords, type TNumberForm } from "./numbers/numberWords";
+
 /** One message, written for the eye and for the ear. */
 export interface IPhrase {
   text: string;
@@ -27,15 +29,35 @@ translations.interpolate = (_i18n, template) => template;
 
 const PLACEHOLDER = /%\{(\w+)(:f)?\}/g;
 
+/** A following word that is not a link ("uno de tres") is the noun that the number counts. */
+const COUNTED_NOUN = /^ (?!(?:de|del|a|al|en|y|i|o|es|és|con|amb|por|per|para)\s|d')[a-zà-ÿ]/;
+
+/** Texts put a plural article before a time, and one o'clock alone takes the singular. */
+const ONE_O_CLOCK: Partial<Record<Language, readonly [RegExp, string]>> = {
+  es: [/\b([Ll])as (?=una )/g, "$1a "],
+  ca: [/\b([Ll])es (?=una )/g, "$1a "],
+  gl: [/((?:^| )d?[aáAÁ])s (?=unha )/g, "$1 "],
+};
+
 export function phrase(language: Language, key: TPhraseKey, values: TPhraseValues = {}): IPhrase {
   const count = typeof values.count === "number" ? values.count : undefined;
   const template = translations.t(key, { locale: language, count });
   const fill = (form: keyof IPhrase): string =>
-    template.replace(PLACEHOLDER, (_placeholder, name: string) => {
+    template.replace(PLACEHOLDER, (placeholder, name: string, feminine, at: number) => {
       const value = values[name];
-      return typeof value === "object" ? value[form] : String(value);
+      if (typeof value === "object") return value[form];
+      if (typeof value !== "number") return value;
+      if (form === "text") return numberDigits(language, value);
+      const following = template.slice(at + placeholder.length);
+      return numberWords(language, value, feminine ? "feminine" : formBefore(following));
     });
-  return { text: fill("text"), speech: fill("speech") };
+  const article = ONE_O_CLOCK[language];
+  const speech = fill("speech");
+  return { text: fill("text"), speech: article ? speech.replace(...article) : speech };
+}
+
+function formBefore(following: string): TNumberForm {
+  return COUNTED_NOUN.test(following) ? "masculine" : "alone";
 }
 
 /** Text from the bank or the map, shown and spoken as it came. */
