@@ -1,0 +1,13 @@
+/** A page cannot tell whether a screen reader is running, so the app's own voice says everything. */
+export async function watchScreenReader(_listener: (isOn: boolean) => void): Promise<void> {}
+
+export function sayWithReader(_text: string): void {}
+
+export function onReaderFinished(_listener: (text: string) => void): void {}
+
+export function moveReaderFocus(element: object): void {
+  if (!(element instanceof HTMLElement)) return;
+  // A heading takes focus only with a tab index. A negative one keeps it out of the tab order.
+  if (element.tabIndex < 0) element.tabIndex = -1;
+  element.focus();
+}
