@@ -106,8 +106,9 @@ export default defineConfig(
       ],
     },
   },
+  { files: ["e2e/**"], rules: { "react-hooks/rules-of-hooks": "off" } },
   {
-    // Metro finds assets, and jest its mocks, only through `require`.
+    // Jest loads its mocks, and Metro its assets, only through `require`.
     files: ["**/*.cjs", ...TESTS],
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },

@@ -1,3 +1,4 @@
+#!/usr/bin/env node
 import { InputError } from "@domain/inputError";
 import { Command } from "commander";
 
