@@ -1,0 +1,36 @@
+import { planeAround, type Position } from "@domain/geometry";
+import { InputError } from "@domain/inputError";
+import type { IStreetMap } from "@server/region/osm/streetMap";
+
+import type { IGraph } from "../graph";
+import { placeCorners } from "./corners";
+import { addCrossings } from "./crossings";
+import { joinLinks } from "./joinLinks";
+import type { ILink } from "./links";
+import { addPaths } from "./paths";
+import { addPavements } from "./pavements";
+import { addSquares } from "./squares";
+import { readStreets } from "./streets";
+
+/** The median, which a few far-off nodes of a long way do not move. */
+function middleOf(values: Float64Array): number {
+  const stride = Math.ceil(values.length / 1000);
+  const sample = values.filter((_, i) => i % stride === 0).sort();
+  return sample[sample.length >> 1];
+}
+
+export function buildGraph(map: IStreetMap): { graph: IGraph; closedWayCount: number } {
+  const origin: Position = { lat: middleOf(map.lat), lon: middleOf(map.lon) };
+  const streets = readStreets(map, planeAround(origin));
+  placeCorners(streets);
+  const links: ILink[] = [];
+  addPavements(streets, links);
+  addPaths(streets, links);
+  addCrossings(streets, links);
+  addSquares(streets, links);
+  const graph = joinLinks(links, origin);
+  if (graph.edgeLengthM.length === 0) {
+    throw new InputError("The map has no streets or paths that can be walked.");
+  }
+  return { graph, closedWayCount: streets.closedWayCount };
+}

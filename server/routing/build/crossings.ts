@@ -1,0 +1,148 @@
+import type { Crossing, CrossingControl } from "@domain/route";
+import type { TTags } from "@server/region/osm/streetMap";
+
+import type { ICrossingFacts, TCrossingPlace } from "../walkway";
+import { crossingOf, type ILink } from "./links";
+import { controlOf, kerbOf, tactileOf } from "./nodeTags";
+import type { IArm, IFooting, INode, IStreets } from "./streets";
+import { isCrossingWay, isRoad } from "./wayTags";
+
+/** Within this distance of a mapped crossing, that crossing is the only one. */
+const MAPPED_CROSSING_REACH_M = 15;
+const SIGNALS_REACH_M = 12;
+const FURTHEST_KERB_M = 15;
+/** A long road with no junction can be crossed about this often. */
+const MID_BLOCK_SPACING_M = 150;
+
+/** The nodes ahead on a road or path, up to a distance or to where it branches. */
+function nodesAhead(from: INode, first: IArm, reachM: number): INode[] {
+  const nodes: INode[] = [];
+  let [previous, arm, walkedM] = [from, first, first.segment.lengthM];
+  while (walkedM <= reachM && arm.to !== from) {
+    const node = arm.to;
+    const onward = first.segment.way.path ? node.arms : node.dividers;
+    if (first.segment.way.path && node.dividers.length > 0) break;
+    nodes.push(node);
+    if (onward.length !== 2) break;
+    arm = onward[onward[0].to === previous ? 1 : 0];
+    previous = node;
+    walkedM += arm.segment.lengthM;
+  }
+  return nodes;
+}
+
+function pathsFrom(node: INode, footing: IFooting): IArm[] {
+  return node.arms.filter((arm) => arm.segment.way.path && arm.left === footing);
+}
+
+function drawnCrossings(node: INode): IArm[] {
+  return node.arms.filter(({ segment }) => segment.way.path && isCrossingWay(segment.way));
+}
+
+function mappedControl(node: INode): CrossingControl | undefined {
+  const drawn = drawnCrossings(node);
+  const controls = [node.tags, ...drawn.map((arm) => arm.segment.way.tags)].map(controlOf);
+  const [own, ...others] = controls;
+  // A bare `highway=crossing` leaves the kind to the way that is drawn through it.
+  const isBare = own === "marked" && node.tags.crossing === undefined;
+  const control = isBare ? (others.find(Boolean) ?? own) : controls.find(Boolean);
+  return control ?? (drawn.length > 0 ? "unknown" : undefined);
+}
+
+/** The tags that describe one end of a crossing, the most particular first. */
+function tagsOfKerb(node: INode, footing: IFooting): TTags[] {
+  const paths = pathsFrom(node, footing);
+  return [
+    ...paths.flatMap((arm) => nodesAhead(node, arm, FURTHEST_KERB_M).map(({ tags }) => tags)),
+    node.tags,
+    ...paths
+      .map(({ segment }) => segment.way)
+      .filter(isCrossingWay)
+      .map(({ tags }) => tags),
+  ];
+}
+
+/** What holds for both ends of a crossing: the worse of the two, by a list from worst to best. */
+function worseEnd<T extends string>(ends: TTags[][], read: (tags: TTags) => T, order: T[]): T {
+  const values = ends.map((end) => end.map(read).find((value) => value !== "unknown") ?? "unknown");
+  return order.find((value) => values.includes(value)) ?? order[0];
+}
+
+function factsOf(node: INode, arm: IArm, place: TCrossingPlace): Omit<ICrossingFacts, "over"> {
+  const ends = [arm.left, arm.right].map((footing) => tagsOfKerb(node, footing));
+  return {
+    control: mappedControl(node) ?? "unknown",
+    kerb: worseEnd<Crossing["kerb"]>(ends, kerbOf, ["raised", "unknown", "lowered", "flush"]),
+    tactile: worseEnd<Crossing["tactile"]>(ends, tactileOf, ["no", "unknown", "yes"]),
+    place,
+  };
+}
+
+function hasTrafficLights(node: INode): boolean {
+  return node.tags.highway === "traffic_signals";
+}
+
+function joinsFootways(node: INode, arm: IArm): boolean {
+  return [arm.left, arm.right].every((footing) =>
+    pathsFrom(node, footing).some(({ segment }) => segment.way.path?.kind !== "serviceRoad"),
+  );
+}
+
+/** What sort of place this is to cross a road; undefined if it is none. */
+function placeToCross(node: INode, arm: IArm, isDue: boolean): TCrossingPlace | undefined {
+  if (node.tags.crossing === "no") return undefined;
+  if (mappedControl(node)) return "mapped";
+  if (arm.segment.way.carriageway?.isFenced) return undefined;
+  const isJunction = node.dividers.length > 2;
+  if (!isJunction && !isDue && node.arms.length === 2 && !hasTrafficLights(node)) return undefined;
+
+  const within = (reachM: number): INode[] =>
+    (isJunction ? [arm] : node.dividers).flatMap((road) => nodesAhead(node, road, reachM));
+  const nearby = within(MAPPED_CROSSING_REACH_M).filter(({ dividers }) => dividers.length === 2);
+  if (nearby.some(mappedControl)) return undefined;
+  if (isJunction && nearby.some(({ tags }) => tags.crossing === "no")) return undefined;
+  // Lights for the traffic say nothing of lights for walkers: they are preferred, not announced.
+  if (hasTrafficLights(node) || within(SIGNALS_REACH_M).some(hasTrafficLights))
+    return "nearSignals";
+  return isJunction || joinsFootways(node, arm) ? "corner" : "midBlock";
+}
+
+function nodesDueACrossing(streets: IStreets): Set<INode> {
+  const due = new Set<INode>();
+  let sinceLastM = 0;
+  for (const { way, a, b, lengthM } of streets.segments) {
+    if (!isRoad(way) || way.level !== 0) continue;
+    sinceLastM = (a.arms.length === 2 && !due.has(a) ? sinceLastM : 0) + lengthM;
+    if (sinceLastM >= MID_BLOCK_SPACING_M) due.add(b);
+  }
+  return due;
+}
+
+function addCrossing(links: ILink[], node: INode, arm: IArm, isDue: boolean): void {
+  const { way } = arm.segment;
+  if (!way.carriageway || arm.left === arm.right) return;
+  const place = isRoad(way) ? placeToCross(node, arm, isDue) : "mapped";
+  if (!place) return;
+  const facts = { ...factsOf(node, arm, place), over: way.carriageway.over };
+  const walkway = crossingOf(way, facts, node.tags.wheelchair !== "no");
+  links.push({ from: arm.left, to: arm.right, walkway });
+}
+
+/** Joins neighbouring wedges across the road or track that parts them. */
+export function addCrossings(streets: IStreets, links: ILink[]): void {
+  const due = nodesDueACrossing(streets);
+  for (const node of streets.nodes) {
+    if (node.dividers.length < 2) continue;
+    // Two arms part only two wedges, so one crossing does for both.
+    const arms = node.dividers.length === 2 ? [busierOf(node.dividers)] : node.dividers;
+    for (const arm of arms) addCrossing(links, node, arm, due.has(node));
+  }
+}
+
+function busierOf([first, second]: IArm[]): IArm {
+  const [p, q] = [first, second].map(({ segment: { way } }) => {
+    const { isFenced = false, over = "street" } = way.carriageway ?? {};
+    return 4 * Number(isFenced) + 2 * Number(over === "mainRoad") + Number(way.name !== "");
+  });
+  return q > p ? second : first;
+}

@@ -1,0 +1,89 @@
+import { pointBetween, pointFrom } from "../plane";
+import type { IWalkway, TSide } from "../walkway";
+import { addWalk, type ILink } from "./links";
+import { firstCut, footingAt, sideEnds, type INode, type ISegment, type IStreets } from "./streets";
+import { asMedian, isCrossingWay, isRoad } from "./wayTags";
+
+const WIDEST_MEDIAN_M = 22;
+/** How far beyond an assumed pavement a drawn footway is taken to be the same pavement. */
+const SAME_PAVEMENT_M = 6;
+const PARALLEL_COSINE = 0.85;
+
+function alignment(p: ISegment, q: ISegment): number {
+  return Math.cos(p.fromA.angle - q.fromA.angle);
+}
+
+export function isParallel(p: ISegment, q: ISegment): boolean {
+  return Math.abs(alignment(p, q)) > PARALLEL_COSINE;
+}
+
+function isDrawnPavement({ way }: ISegment): boolean {
+  return way.path?.kind === "pavement" && way.tags.area !== "yes" && !isCrossingWay(way);
+}
+
+function isOtherCarriageway(road: ISegment, other: ISegment, side: TSide): boolean {
+  const flow = road.way.carriageway?.flow ?? 0;
+  const otherFlow = other.way.carriageway?.flow ?? 0;
+  const isOffside = side === (flow > 0 ? "left" : "right");
+  const isSameStreet = road.way.name === other.way.name || !road.way.name || !other.way.name;
+  return isOffside && isSameStreet && flow * otherFlow * alignment(road, other) < 0;
+}
+
+/** Looks sideways from a road for what its tags leave out: a twin carriageway or a drawn pavement. */
+function lookBeside(
+  streets: IStreets,
+  road: ISegment,
+  side: TSide,
+): "median" | "drawn" | undefined {
+  const middle = pointBetween(road.a, road.b, 0.5);
+  const angle = road.fromA.angle + (side === "left" ? Math.PI : -Math.PI) / 2;
+  const cut = firstCut(
+    streets,
+    middle,
+    pointFrom(middle, angle, WIDEST_MEDIAN_M),
+    (other) =>
+      other !== road &&
+      other.way.level === road.way.level &&
+      (isRoad(other.way) || isDrawnPavement(other)) &&
+      isParallel(road, other),
+  );
+  if (!cut) return undefined;
+  const gapM = cut.share * WIDEST_MEDIAN_M - (road.way.carriageway?.halfWidthM ?? 0);
+  const { carriageway } = cut.segment.way;
+  if (!carriageway) return gapM < SAME_PAVEMENT_M ? "drawn" : undefined;
+  const hasNoRoom = gapM < carriageway.halfWidthM / 2;
+  return hasNoRoom || isOtherCarriageway(road, cut.segment, side) ? "median" : undefined;
+}
+
+function walkwayBeside(streets: IStreets, road: ISegment, side: TSide): IWalkway | undefined {
+  const tagged = road.way.carriageway?.[side];
+  if (tagged?.kind !== "assumedPavement" && tagged?.kind !== "pavement") return tagged;
+  const found = lookBeside(streets, road, side);
+  if (found === "drawn") return { ...tagged, kind: "doubledPavement" };
+  return found === "median" && tagged.kind === "assumedPavement" ? asMedian(tagged) : tagged;
+}
+
+/** Joins the two pavements of a road around its end. */
+function addRoadEnd(streets: IStreets, links: ILink[], node: INode): void {
+  const [road] = node.dividers;
+  const side = road.segment.way.carriageway?.left ?? road.segment.way.carriageway?.right;
+  if (!side) return;
+  const ahead = node.arms.find(({ left }) => left !== road.left && left !== road.right);
+  const to = ahead?.left ?? footingAt(pointFrom(node, road.angle + Math.PI, 1));
+  const walkway: IWalkway = { ...side, kind: "roadEnd", roadSide: null };
+  for (const from of [road.left, road.right]) addWalk(streets, links, { from, to, walkway });
+}
+
+export function addPavements(streets: IStreets, links: ILink[]): void {
+  for (const side of ["left", "right"] as const) {
+    for (const road of streets.segments) {
+      const walkway = walkwayBeside(streets, road, side);
+      if (!walkway) continue;
+      const [from, to] = sideEnds(road, side);
+      addWalk(streets, links, { from, to, walkway });
+    }
+  }
+  for (const node of streets.nodes) {
+    if (node.dividers.length === 1) addRoadEnd(streets, links, node);
+  }
+}

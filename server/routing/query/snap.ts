@@ -1,0 +1,178 @@
+import Flatbush from "flatbush";
+
+import type { IPoint } from "@domain/geometry";
+
+import { componentOf, pointAt, walkwayOf, type IGraph, type IProfile, type ISpot } from "../graph";
+import { distance, leftness, nearestShare, pointBetween } from "../plane";
+import type { IWalkway } from "../walkway";
+import { SNAP_PENALTY_M } from "../weights";
+
+/** A position further than this from every walkway is outside the map. */
+const FURTHEST_SNAP_M = 150;
+const SEARCH_RADII_M = [12, 40, FURTHEST_SNAP_M];
+/** How much further than the nearest walkway a step-free one may be: about the error of a fix. */
+const STEP_FREE_LEEWAY_M = 8;
+const USUAL_HALF_ROAD_M = 4;
+const NARROWEST_ROAD_M = 2;
+const WIDEST_ROAD_M = 50;
+const FURTHEST_STREET_M = 100;
+
+/** A spatial index of the straight pieces of all edges. */
+export interface IPieceIndex {
+  tree: Uint8Array;
+  edge: Uint32Array;
+  point: Uint32Array;
+}
+
+interface ICandidate {
+  edge: number;
+  point: number;
+  at: IPoint;
+  awayM: number;
+  walkway: IWalkway;
+  /** How far the position lies from the walkway towards its road; 0 away from roads. */
+  towardsRoadM: number;
+}
+
+export function indexPieces(graph: IGraph): IPieceIndex {
+  const { firstPoint, pointX: x, pointY: y } = graph;
+  const count = x.length - graph.edgeLengthM.length;
+  const tree = new Flatbush(count, 16, Float32Array);
+  const [edge, point] = [new Uint32Array(count), new Uint32Array(count)];
+  for (let e = 0; e < graph.edgeLengthM.length; e++) {
+    for (let p = firstPoint[e], q = p + 1; q < firstPoint[e + 1]; p++, q++) {
+      const piece = tree.add(
+        Math.min(x[p], x[q]),
+        Math.min(y[p], y[q]),
+        Math.max(x[p], x[q]),
+        Math.max(y[p], y[q]),
+      );
+      edge[piece] = e;
+      point[piece] = p;
+    }
+  }
+  tree.finish();
+  return { tree: new Uint8Array(tree.data), edge, point };
+}
+
+function penaltyOf({ walkway, towardsRoadM }: ICandidate): number {
+  if (walkway.kind === "crossing" || walkway.kind === "obstacle") return Infinity;
+  return (
+    (SNAP_PENALTY_M.kind[walkway.kind] ?? 0) +
+    (walkway.level > 0 ? SNAP_PENALTY_M.aboveGround : 0) +
+    (walkway.level < 0 ? SNAP_PENALTY_M.belowGround : 0) +
+    (towardsRoadM > USUAL_HALF_ROAD_M ? SNAP_PENALTY_M.acrossTheRoad : 0)
+  );
+}
+
+/** Finds the place on the graph that a position stands for. */
+export class Snapper {
+  private readonly tree: Flatbush;
+
+  constructor(
+    private readonly graph: IGraph,
+    private readonly pieces: IPieceIndex,
+    private readonly ordinary: IProfile,
+  ) {
+    // Flatbush needs its bytes aligned, which a copy is.
+    this.tree = Flatbush.from(new Uint8Array(pieces.tree).buffer);
+  }
+
+  /**
+   * The walkway that a position is on, whoever stands there. A walker with a narrower profile
+   * is moved to one that they can use only if it is about as near: anything else would hide a step.
+   */
+  snap(position: IPoint, profile: IProfile): ISpot | undefined {
+    const nearest = this.best(position, FURTHEST_SNAP_M, (c) => this.scoreFor(this.ordinary, c));
+    if (!nearest || profile === this.ordinary) return nearest && this.spotOf(nearest);
+    const reachM = nearest.awayM + STEP_FREE_LEEWAY_M;
+    const usable = this.best(position, reachM, (c) =>
+      c.edge !== nearest.edge && c.towardsRoadM > USUAL_HALF_ROAD_M
+        ? Infinity
+        : this.scoreFor(profile, c),
+    );
+    return usable && this.spotOf(usable);
+  }
+
+  /** The pavement that faces a spot from across its road; the spot itself away from roads. */
+  acrossFrom(spot: ISpot, profile: IProfile): ISpot {
+    const own = this.candidateAt(spot.edge, spot.point, spot);
+    if (!own.walkway.roadSide) return spot;
+    const facing = this.best(spot, WIDEST_ROAD_M, (c) => {
+      const acrossM = this.candidateAt(spot.edge, spot.point, c.at).towardsRoadM;
+      const facesUs = c.towardsRoadM > NARROWEST_ROAD_M && acrossM > 0.7 * c.awayM;
+      return facesUs && c.walkway.kind !== "median" ? this.scoreFor(profile, c) : Infinity;
+    });
+    return facing ? this.spotOf(facing) : spot;
+  }
+
+  /** The walkway nearest to a position within `reachM`, and any within `slackM` of being so. */
+  spotsAround(position: IPoint, reachM: number, slackM: number): ISpot[] {
+    const found = this.candidates(position, reachM);
+    const nearestM = Math.min(...found.map(({ awayM }) => awayM));
+    return found.filter(({ awayM }) => awayM <= nearestM + slackM).map((c) => this.spotOf(c));
+  }
+
+  streetNear(position: IPoint): string {
+    const named = this.best(position, FURTHEST_STREET_M, (c) =>
+      c.walkway.name ? c.awayM + penaltyOf(c) : Infinity,
+    );
+    return named?.walkway.name ?? "";
+  }
+
+  private scoreFor(profile: IProfile, candidate: ICandidate): number {
+    const { edge, awayM } = candidate;
+    if (Math.min(profile.arcCost[2 * edge], profile.arcCost[2 * edge + 1]) === Infinity) {
+      return Infinity;
+    }
+    const isFragment = profile.isFragment[componentOf(this.graph, profile, edge)];
+    return awayM + penaltyOf(candidate) + (isFragment ? SNAP_PENALTY_M.fragment : 0);
+  }
+
+  /** No score is below its distance, so the search widens only until a score fits inside it. */
+  private best(
+    position: IPoint,
+    reachM: number,
+    scoreOf: (candidate: ICandidate) => number,
+  ): ICandidate | undefined {
+    let best: ICandidate | undefined;
+    let bestScore = Infinity;
+    for (const radiusM of SEARCH_RADII_M) {
+      for (const candidate of this.candidates(position, Math.min(radiusM, reachM, bestScore))) {
+        const score = candidate.awayM < bestScore ? scoreOf(candidate) : Infinity;
+        if (score >= bestScore) continue;
+        best = candidate;
+        bestScore = score;
+      }
+      if (bestScore <= radiusM || reachM <= radiusM) break;
+    }
+    return best;
+  }
+
+  private candidates(position: IPoint, radiusM: number): ICandidate[] {
+    const { x, y } = position;
+    return this.tree
+      .search(x - radiusM, y - radiusM, x + radiusM, y + radiusM)
+      .map((piece) => this.candidateAt(this.pieces.edge[piece], this.pieces.point[piece], position))
+      .filter(({ awayM }) => awayM <= radiusM);
+  }
+
+  private candidateAt(edge: number, point: number, position: IPoint): ICandidate {
+    const a = pointAt(this.graph, point);
+    const b = pointAt(this.graph, point + 1);
+    const at = pointBetween(a, b, nearestShare(a, b, position));
+    const walkway = walkwayOf(this.graph, edge);
+    const leftM = walkway.roadSide ? leftness(a, b, position) / (distance(a, b) || 1) : 0;
+    const towardsRoadM = walkway.roadSide === "right" ? -leftM : leftM;
+    return { edge, point, at, awayM: distance(position, at), walkway, towardsRoadM };
+  }
+
+  private spotOf({ edge, point, at }: ICandidate): ISpot {
+    const { graph } = this;
+    let alongM = distance(pointAt(graph, point), at);
+    for (let p = graph.firstPoint[edge]; p < point; p++) {
+      alongM += distance(pointAt(graph, p), pointAt(graph, p + 1));
+    }
+    return { x: at.x, y: at.y, edge, point, alongM };
+  }
+}

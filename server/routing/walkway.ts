@@ -1,0 +1,54 @@
+import type { Crossing, HazardKind } from "@domain/route";
+
+export type TSide = "left" | "right";
+
+export type TWalkwayKind =
+  /** A pavement or footway that the map shows. */
+  | "pavement"
+  /** Beside a town street whose map entry says nothing about pavements. */
+  | "assumedPavement"
+  /** The road's own copy of a pavement that is also drawn as a separate line. */
+  | "doubledPavement"
+  | "trail"
+  | "livingStreet"
+  | "serviceRoad"
+  | "cycleTrack"
+  | "openSpace"
+  | "streetEdge"
+  | "mainRoadEdge"
+  /** Between two carriageways, or inside a roundabout. */
+  | "median"
+  | "roadEnd"
+  | "stairs"
+  | "escalator"
+  | "lift"
+  /** A gate, bollard or kerb: a stretch of no length. */
+  | "obstacle"
+  | "crossing";
+
+export type TCrossingPlace = "mapped" | "nearSignals" | "corner" | "midBlock";
+
+export interface ICrossingFacts extends Pick<Crossing, "control" | "kerb" | "tactile" | "over"> {
+  place: TCrossingPlace;
+}
+
+/** What a stretch is like. Sides and directions are those of walking it from its first point. */
+export interface IWalkway {
+  kind: TWalkwayKind;
+  /** On a crossing, the road crossed. */
+  name: string;
+  roadSide: TSide | null;
+  /** Zero on the ground, negative below it. */
+  level: number;
+  hazards: HazardKind[];
+  isStepFree: boolean;
+  rise?: "up" | "down";
+  /** `id` keeps two like flights apart, and the parts of one flight together. */
+  flight?: { id: number; lengthM: number; stairCount?: number };
+  onlyDirection?: "forward" | "backward";
+  crossing?: ICrossingFacts;
+}
+
+export function oppositeSide(side: TSide): TSide {
+  return side === "left" ? "right" : "left";
+}
