@@ -12,6 +12,8 @@ export const crossingSchema = z.object({
   over: z.enum(["street", "mainRoad", "tram", "railway"]),
   /** Kerb to kerb: the next leg's path starts with this much of crossing. */
   lengthM: z.number(),
+  /** The crossing lies this far to one side of the line walked so far; positive is to the right. */
+  asideM: z.number().optional(),
   /** The far kerb is an island, with another carriageway beyond it. */
   toIsland: z.boolean().optional(),
 });

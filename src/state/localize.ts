@@ -6,3 +6,9 @@ import { useSettings } from "./settings";
 export function localize(key: TPhraseKey, values?: TPhraseValues): IPhrase {
   return phrase(useSettings.getState().language, key, values);
 }
+
+/** `localize` for a component, which then follows a change of language. */
+export function useLocalize(): typeof localize {
+  useSettings((settings) => settings.language);
+  return localize;
+}

@@ -1,0 +1,35 @@
+import { useIsLargeText } from "@styles/largeText";
+import { Column, Panel } from "@styles/primitives";
+import type { IPhrase } from "@voice/phrase";
+import type { ReactElement } from "react";
+
+import Glyph, { type TGlyphName } from "./Glyph";
+import Prose from "./Prose";
+
+interface IStatementProps {
+  icon: TGlyphName;
+  message: IPhrase;
+  tone?: "accent" | "caution" | "danger";
+  /** For a few words that are the whole screen, such as a prompt of the machine. */
+  isHeadline?: boolean;
+}
+
+/** One message under a large emblem, filling the free height of the screen. */
+export default function Statement({
+  icon,
+  message,
+  tone = "accent",
+  isHeadline = false,
+}: IStatementProps): ReactElement {
+  const emblemSize = useIsLargeText() ? 32 : 64;
+  return (
+    <Panel flexGrow={1} alignItems="center" justifyContent="center" gap="$large">
+      <Column backgroundColor={`$${tone}Soft`} borderRadius="$pill" padding={emblemSize / 2.5}>
+        <Glyph name={icon} size={emblemSize} color={tone} />
+      </Column>
+      <Prose variant={isHeadline ? "title" : "body"} isCentred>
+        {message.text}
+      </Prose>
+    </Panel>
+  );
+}

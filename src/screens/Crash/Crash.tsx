@@ -1,0 +1,31 @@
+import PageFrame from "@components/page/PageFrame";
+import Statement from "@components/Statement";
+import { useLocalize } from "@state/localize";
+import type { ReactElement } from "react";
+
+interface ICrashProps {
+  onRestart(): void;
+}
+
+export default function Crash({ onRestart }: ICrashProps): ReactElement {
+  const say = useLocalize();
+  const message = say("crash.message");
+  return (
+    <PageFrame
+      isActive
+      script={{
+        title: say("crash.title"),
+        message,
+        main: {
+          id: "restart",
+          label: say("crash.restart"),
+          icon: "restart",
+          commands: ["retry", "yes"],
+          run: onRestart,
+        },
+      }}
+    >
+      <Statement icon="alert" tone="caution" message={message} />
+    </PageFrame>
+  );
+}

@@ -1,0 +1,46 @@
+import Banner from "@components/Banner";
+import Emblem from "@components/Emblem";
+import Page from "@components/page/Page";
+import Prose from "@components/Prose";
+import { signInWithBank, useSession } from "@state/account/session";
+import { useLocalize } from "@state/localize";
+import { Column } from "@styles/primitives";
+import { sentences } from "@voice/phrase";
+import type { ReactElement } from "react";
+
+import { useDemoNotice } from "./useDemoNotice";
+
+export default function SignIn(): ReactElement {
+  const say = useLocalize();
+  const { status, notice: composeNotice } = useSession();
+  const demoNotice = useDemoNotice();
+  const notice = composeNotice?.();
+  const purpose = say("signIn.purpose");
+  const isSigningIn = status === "signingIn";
+  return (
+    <Page
+      script={{
+        title: say("app.name"),
+        message: isSigningIn ? say("signIn.underWay") : (notice ?? sentences(purpose, demoNotice)),
+        stage: isSigningIn ? "signingIn" : notice?.text,
+        help: purpose,
+        main: {
+          id: "signIn",
+          label: say("signIn.action"),
+          icon: "bank",
+          commands: ["signIn", "yes"],
+          run: signInWithBank,
+        },
+      }}
+    >
+      {notice && <Banner message={notice} />}
+      <Column flexGrow={1} alignItems="center" justifyContent="center" gap="$wide" padding="$small">
+        <Emblem size={152} />
+        <Prose variant="title" isCentred>
+          {purpose.text}
+        </Prose>
+      </Column>
+      {demoNotice && <Banner message={demoNotice} tone="accent" />}
+    </Page>
+  );
+}
