@@ -19,3 +19,5 @@ export interface IRegion {
   searchAddresses(query: string): Place[];
   tile(x: number, y: number): MapTile;
 }
+
+export type TRegionAtms = Pick<IRegion, "isDemoTown" | "atmSource" | "atms">;

@@ -1,0 +1,34 @@
+import { InputError } from "@domain/inputError";
+import { readAtmList } from "@server/region/atms/readAtmList";
+import { importRegion } from "@server/region/importRegion";
+
+interface IImportArguments {
+  osm?: string;
+  gtfs?: string[];
+  atms?: string;
+  out?: string;
+  dryRun?: boolean;
+}
+
+async function printAtmList(file: string): Promise<void> {
+  const { atms, notes } = await readAtmList(file);
+  console.log(atms.map((atm) => JSON.stringify(atm)).join("\n"));
+  for (const note of notes) console.error(note);
+}
+
+export async function runImport({ osm, gtfs, atms, out, dryRun }: IImportArguments): Promise<void> {
+  if (dryRun) {
+    if (!atms) throw new InputError("--dry-run prints an ATM list. Name one with --atms.");
+    return printAtmList(atms);
+  }
+  if (!osm || !out) {
+    throw new InputError("Name the map with --osm and the region's folder with --out.");
+  }
+  await importRegion({
+    osmFile: osm,
+    gtfsFiles: gtfs,
+    atmsFile: atms,
+    outDir: out,
+    report: console.log,
+  });
+}

@@ -1,0 +1,63 @@
+import { fold } from "../text";
+
+/** Kinds of street, each under one word, whatever the language or abbreviation. */
+const STREET_KINDS = {
+  calle: "c cl cll carrer rua r kalea kale k street",
+  avenida: "av avd avda ave avgda avinguda etorbidea etorb hiribidea avenue",
+  plaza: "pl pz pza plza pca placa praza enparantza square",
+  paseo: "po ps pso pg passeig pasealekua ibilbidea",
+  carretera: "ctra crta cra estrada errepidea road",
+  camino: "cno cmno cami camino bidea",
+  pasaje: "pje psje ptge passatge pasaxe",
+  travesia: "trav trva travessera travessia zeharkalea",
+  ronda: "rda",
+  rambla: "rbla",
+  glorieta: "gta",
+  urbanizacion: "urb urbanitzacio",
+};
+
+const ABBREVIATIONS = {
+  doctor: "dr",
+  doctora: "dra",
+  don: "d",
+  dona: "dna",
+  francisco: "fco",
+  general: "gral",
+  ingeniero: "ing",
+  maria: "ma",
+  nuestra: "ntra",
+  parque: "pque parc",
+  presidente: "pdte",
+  profesor: "prof",
+  san: "s sant st",
+  santa: "sta",
+  santo: "sto",
+  senora: "sra",
+};
+
+const FILLERS = new Set(
+  "a al as da das de del dels do dos e el els i l la las les los o os the y n no num numero".split(
+    " ",
+  ),
+);
+
+const FULL_FORMS = new Map(
+  Object.entries({ ...STREET_KINDS, ...ABBREVIATIONS }).flatMap(([word, others]) =>
+    others.split(" ").map((other) => [other, word]),
+  ),
+);
+
+export const isStreetKind = (word: string): boolean => Object.hasOwn(STREET_KINDS, word);
+
+export const isNumber = (word: string): boolean => /^\d/.test(word);
+
+/** The words that tell one name from another, without accents and written out in full. */
+export function wordsOf(text: string): string[] {
+  const plain = fold(text)
+    .replace(/\bs\/n\b/g, " ")
+    .replace(/\b[dl]['’]/g, " ")
+    .replace(/l[·.]l/g, "ll");
+  return (plain.match(/\d+(?:\p{L}(?!\p{L}))?|\p{L}+/gu) ?? [])
+    .filter((word) => !FILLERS.has(word))
+    .map((word) => FULL_FORMS.get(word) ?? word);
+}
