@@ -4,10 +4,11 @@ import { importTimetables } from "@server/transit/importTimetables";
 
 import { buildGazetteer } from "./addresses/gazetteer";
 import { createAddressLookup } from "./atms/atmAddresses";
-import { atmsInRegion, createCoverage } from "./atms/atmsInRegion";
+import { atmsInRegion } from "./atms/atmsInRegion";
 import type { TListedAtm } from "./atms/listedAtm";
 import { findMapAtms } from "./atms/mapAtms";
 import { readAtmList } from "./atms/readAtmList";
+import { createCoverage } from "./coverage";
 import { readStreetMap } from "./osm/readStreetMap";
 import type { IStreetMap } from "./osm/streetMap";
 import type { TRegionAtms } from "./region";
@@ -73,11 +74,11 @@ export async function importRegion(options: IImportOptions): Promise<void> {
   const tiles = buildTiles(map);
 
   const size = await writeRegionFile(outDir, {
-    "atms.json": toJsonPart(regionAtms),
-    "walk.bin": walk.bytes,
-    "timetable.json": toJsonPart(transit.timetable),
-    "addresses.json": toJsonPart(gazetteer),
-    "tiles.json": toJsonPart(tiles),
+    atms: toJsonPart(regionAtms),
+    walk: walk.bytes,
+    timetable: toJsonPart(transit.timetable),
+    addresses: toJsonPart(gazetteer),
+    tiles: toJsonPart(tiles),
   });
 
   const outside = (list.atms.length - inside.length).toLocaleString("en");

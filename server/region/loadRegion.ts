@@ -15,14 +15,12 @@ function onFirstUse<T>(create: () => T): () => T {
 /** ATMs and walks are ready at once. The parts that most trips never use open when first asked. */
 export async function loadRegion(dir: string): Promise<IRegion> {
   const parts = await readRegionFile(dir);
-  const regionAtms = fromJsonPart<TRegionAtms>(parts["atms.json"]);
-  const walk = openWalkNetwork(parts["walk.bin"]);
+  const regionAtms = fromJsonPart<TRegionAtms>(parts.atms);
+  const walk = openWalkNetwork(parts.walk);
   const nearestAtms = indexPositions(regionAtms.atms);
-  const planner = onFirstUse(() =>
-    createTransitPlanner(fromJsonPart(parts["timetable.json"]), walk),
-  );
-  const search = onFirstUse(() => createAddressSearch(fromJsonPart(parts["addresses.json"])));
-  const tiles = onFirstUse(() => fromJsonPart<TTileSet>(parts["tiles.json"]));
+  const planner = onFirstUse(() => createTransitPlanner(fromJsonPart(parts.timetable), walk));
+  const search = onFirstUse(() => createAddressSearch(fromJsonPart(parts.addresses)));
+  const tiles = onFirstUse(() => fromJsonPart<TTileSet>(parts.tiles));
 
   return {
     ...regionAtms,

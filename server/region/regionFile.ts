@@ -1,42 +1,31 @@
-import { createHash, randomUUID } from "node:crypto";
-import { mkdir, open, readdir, readFile, rename, rm } from "node:fs/promises";
+import { randomUUID } from "node:crypto";
+import { mkdir, open, readdir, rename, rm, writeFile, type FileHandle } from "node:fs/promises";
 import { join } from "node:path";
+import { crc32 } from "node:zlib";
 
 import { InputError } from "@domain/inputError";
-import { unzipSync, zipSync } from "fflate";
 
 import { isMissingFile, messageOf } from "./inputFile";
 
 /** Raise it whenever a part changes its layout or its meaning. */
 const FORMAT_VERSION = 1;
 /** A region is one file, so that one rename replaces all of it or none. */
-const REGION_FILE = "region.zip";
+const REGION_FILE = "region.bin";
 const UNFINISHED_PREFIX = ".unfinished-region-";
-const MANIFEST = "manifest.json";
-const PART_NAMES = [
-  "atms.json",
-  "walk.bin",
-  "timetable.json",
-  "addresses.json",
-  "tiles.json",
-] as const;
+/** The file starts with its manifest, as JSON padded to this size. The parts follow in order. */
+const MANIFEST_BYTES = 1024;
+const PART_NAMES = ["atms", "walk", "timetable", "addresses", "tiles"] as const;
 
 export type TRegionParts = Record<(typeof PART_NAMES)[number], Uint8Array>;
 
 interface IManifest {
   formatVersion: number;
-  checksum: string;
+  parts: { length: number; checksum: number }[];
 }
 
 export const toJsonPart = (value: unknown): Uint8Array => Buffer.from(JSON.stringify(value));
 
 export const fromJsonPart = <T>(part: Uint8Array): T => JSON.parse(new TextDecoder().decode(part));
-
-function checksumOf(parts: TRegionParts): string {
-  const hash = createHash("sha256");
-  for (const name of PART_NAMES) hash.update(parts[name]);
-  return hash.digest("hex");
-}
 
 function cannotWrite(dir: string, error: unknown): InputError {
   return new InputError(`Cannot write the region to ${dir} (${messageOf(error)}).`);
@@ -56,43 +45,60 @@ export async function checkRegionFolder(dir: string): Promise<void> {
 
 /** Returns the size of the file. */
 export async function writeRegionFile(dir: string, parts: TRegionParts): Promise<number> {
-  const manifest: IManifest = { formatVersion: FORMAT_VERSION, checksum: checksumOf(parts) };
-  const bytes = zipSync({ [MANIFEST]: toJsonPart(manifest), ...parts }, { level: 0 });
+  const bodies = PART_NAMES.map((name) => parts[name]);
+  const manifest: IManifest = {
+    formatVersion: FORMAT_VERSION,
+    parts: bodies.map((body) => ({ length: body.length, checksum: crc32(body) })),
+  };
+  const head = JSON.stringify(manifest).padEnd(MANIFEST_BYTES);
   const unfinished = join(dir, UNFINISHED_PREFIX + randomUUID());
   try {
     await mkdir(dir, { recursive: true });
     const file = await open(unfinished, "wx");
-    try {
-      await file.writeFile(bytes);
-      await file.sync();
-      await rename(unfinished, join(dir, REGION_FILE));
-    } finally {
-      await file.close();
-      await rm(unfinished, { force: true });
-    }
+    await writeFile(file, [head, ...bodies])
+      .then(() => file.sync())
+      .finally(() => file.close());
+    await rename(unfinished, join(dir, REGION_FILE));
   } catch (error) {
+    // If the folder is out of reach, there is nothing to clear up and the first error says why.
+    await rm(unfinished, { force: true }).catch(() => undefined);
     throw cannotWrite(dir, error);
   }
-  return bytes.length;
+  return bodies.reduce((sum, body) => sum + body.length, MANIFEST_BYTES);
+}
+
+/** Each part gets a buffer of its own, which typed arrays can use without a copy. */
+async function readNext(file: FileHandle, length: number): Promise<Uint8Array> {
+  const { buffer, bytesRead } = await file.read(Buffer.allocUnsafeSlow(length));
+  return buffer.subarray(0, bytesRead);
 }
 
 export async function readRegionFile(dir: string): Promise<TRegionParts> {
   const fault = (what: string): InputError =>
     new InputError(`The region in ${dir} ${what}. Import it again.`);
+  let file: FileHandle | undefined;
   try {
-    const files = unzipSync(await readFile(join(dir, REGION_FILE)));
-    const { formatVersion, checksum } = fromJsonPart<IManifest>(files[MANIFEST]);
-    if (formatVersion !== FORMAT_VERSION) {
-      throw fault(`has format ${formatVersion}, and this version reads ${FORMAT_VERSION}`);
+    file = await open(join(dir, REGION_FILE));
+    const manifest = fromJsonPart<IManifest>(await readNext(file, MANIFEST_BYTES));
+    if (manifest.formatVersion !== FORMAT_VERSION) {
+      throw fault(`has format ${manifest.formatVersion}, and this release reads ${FORMAT_VERSION}`);
     }
-    const parts = files as TRegionParts;
-    if (checksumOf(parts) !== checksum) throw fault("is damaged");
-    return parts;
+    const parts: Partial<TRegionParts> = {};
+    for (const [index, name] of PART_NAMES.entries()) {
+      const { length, checksum } = manifest.parts[index];
+      parts[name] = await readNext(file, length);
+      if (crc32(parts[name]) !== checksum) throw fault("is damaged");
+    }
+    return parts as TRegionParts;
   } catch (error) {
     if (error instanceof InputError) throw error;
     if (isMissingFile(error)) {
       throw new InputError(`There is no region in ${dir}. Build one with the import command.`);
     }
-    throw fault(`cannot be read (${messageOf(error)})`);
+    throw fault(
+      error instanceof SyntaxError ? "is damaged" : `cannot be read (${messageOf(error)})`,
+    );
+  } finally {
+    await file?.close();
   }
 }

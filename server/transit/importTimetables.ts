@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { basename } from "node:path";
 
-import type { Position } from "@domain/geometry";
+import type { TCoverage } from "@server/region/coverage";
 import { readInputFile } from "@server/region/inputFile";
 import { counted } from "@server/region/text";
 
@@ -39,7 +39,7 @@ function describeFeed(feed: ITimetable, counts: IFeedCounts, now: Date): string[
 
 export async function importTimetables(
   files: string[],
-  covers: (position: Position) => boolean,
+  covers: TCoverage,
   now: Date,
 ): Promise<{ timetable: ITimetable; summary: string[] }> {
   const timetable: ITimetable = { stops: [], services: [], patterns: [] };

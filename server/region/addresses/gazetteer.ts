@@ -6,7 +6,6 @@ import {
   addressStreet,
   findFeatures,
   hasHouseNumber,
-  positionOf,
   roundPosition,
   type IFeature,
 } from "../osm/features";
@@ -40,7 +39,7 @@ const LOCALITY = { kinds: /^(city|town|village|suburb|quarter|neighbourhood|haml
 const TOWN = { kinds: /^(city|town|village)$/, maxM: 10_000 };
 
 const distinct = (names: (string | undefined)[]): string[] =>
-  [...new Set(names)].flatMap((name) => (name ? tidy(name) : []));
+  [...new Set(names.filter((name) => name !== undefined))].map(tidy).filter(Boolean);
 
 function createPlaceLookup(
   map: IStreetMap,
@@ -62,6 +61,10 @@ function middleOf<T extends Position>(parts: T[]): T {
   );
 }
 
+function findParts(map: IStreetMap, matches: (tags: TTags) => boolean, isDoor: boolean): IPart[] {
+  return findFeatures(map, matches).map(({ lat, lon, tags }) => ({ lat, lon, tags, isDoor }));
+}
+
 function streetParts(map: IStreetMap): IPart[][] {
   const outlines = map.areas.flatMap(({ outerWays, tags }) =>
     outerWays.map(({ nodes }) => ({ nodes, tags })),
@@ -69,9 +72,9 @@ function streetParts(map: IStreetMap): IPart[][] {
   const stretches = [...map.ways, ...outlines]
     .filter(({ tags }) => tags.name && tags.highway && !NOT_A_STREET.test(tags.highway))
     .flatMap(({ nodes, tags }) =>
-      nodes.map((node) => ({ ...positionOf(map, node), tags, isDoor: false })),
+      nodes.map((node) => ({ lat: map.lat[node], lon: map.lon[node], tags, isDoor: false })),
     );
-  const doors = findFeatures(map, hasHouseNumber).map((door) => ({ ...door, isDoor: true }));
+  const doors = findParts(map, hasHouseNumber, true);
 
   // Addresses often spell their street a little differently from the street itself.
   const keys = new Map<string, string>();
@@ -85,8 +88,7 @@ function streetParts(map: IStreetMap): IPart[][] {
 
 function landmarkParts(map: IStreetMap): IPart[][] {
   const isWanted = (tags: TTags): boolean => isLandmark(tags) && !tags.highway;
-  const parts = findFeatures(map, isWanted).map((feature) => ({ ...feature, isDoor: false }));
-  return parts.map((part) => [part]);
+  return findParts(map, isWanted, false).map((part) => [part]);
 }
 
 function nameOf({ tags, isDoor }: IPart): string {

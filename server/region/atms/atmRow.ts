@@ -14,6 +14,11 @@ const MAX_OTHER_LENGTH = 300;
 const ROUNDED_NUMBER = /^\d[.,]\d+E\+\d+$/i;
 const FORMULA_ERROR = /^#[¡¿]?[\p{L}/0]+[!?]$|^#N\/[AD]$|^#{3,}$/u;
 
+/** A space after the separator hides a cell's quotation marks from the CSV parser. */
+function cellText(raw: string): string {
+  return tidy(raw.replace(/^ +"(.*)" *$/, "$1"));
+}
+
 /** Reads one row's cells by their meaning. Each fault is an InputError. */
 export class AtmRowReader {
   constructor(
@@ -43,9 +48,6 @@ export class AtmRowReader {
 
   private checkShape(): void {
     const { cells } = this.row;
-    if (cells.some((cell) => /[\r\n]/.test(cell) && cell.startsWith('"'))) {
-      throw new InputError("a quotation mark is never closed.");
-    }
     const width = this.table.headers.length;
     if (cells.slice(width).some(tidy)) {
       throw new InputError(
@@ -57,7 +59,7 @@ export class AtmRowReader {
 
   private cell(column: TColumn): string {
     const index = this.table.columns.get(column);
-    const text = index === undefined ? "" : tidy(this.row.cells[index] ?? "");
+    const text = index === undefined ? "" : cellText(this.row.cells[index] ?? "");
     const maxLength = MAX_LENGTHS[column] ?? MAX_OTHER_LENGTH;
     if (text.length > maxLength) throw new InputError(`${column} is over ${maxLength} characters.`);
     if (FORMULA_ERROR.test(text)) {

@@ -1,12 +1,12 @@
 import { InputError } from "@domain/inputError";
-import { CsvError, parse } from "csv-parse/sync";
 
+import { forEachCsvRow } from "../csvRows";
 import { quoted, tidy } from "../text";
 import { columnNamed, type TColumn } from "./vocabulary";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const MAX_TITLE_ROWS = 50;
-const MAX_ROW_CHARACTERS = 20_000;
+const MAX_HEADER_CHARACTERS = 20_000;
 const MAX_ROWS = 500_000;
 
 export interface IAtmRow {
@@ -21,29 +21,19 @@ export interface IAtmTable {
   rows: IAtmRow[];
 }
 
-function parseRows(text: string, delimiter: string, count: number): string[][] {
-  return parse(text, {
-    delimiter,
-    record_delimiter: ["\r\n", "\n", "\r"],
-    relax_column_count: true,
-    relax_quotes: true,
-    ltrim: true,
-    max_record_size: MAX_ROW_CHARACTERS,
-    to: count,
-  });
-}
-
 function isHeader(cells: string[]): boolean {
   const named = new Set(cells.map(columnNamed));
   return named.has("id") && (named.has("coordinates") || (named.has("lat") && named.has("lon")));
 }
 
-/** The delimiter is the one that turns some line near the top into a header. */
-function findDelimiter(text: string): string {
-  for (const line of text.split(/\r\n?|\n/, MAX_TITLE_ROWS + 1)) {
-    const start = line.slice(0, MAX_ROW_CHARACTERS);
-    const delimiter = DELIMITERS.find((candidate) => isHeader(start.split(candidate)));
-    if (delimiter) return delimiter;
+/** The header is the first line that some delimiter splits into the columns that are required. */
+function findHeader(text: string): { titleRows: number; at: number; delimiter: string } {
+  let titleRows = 0;
+  for (const { 1: line, index } of text.matchAll(/([^\r\n]*)(?:\r\n?|\n|$)/g)) {
+    if (titleRows > MAX_TITLE_ROWS || line.length > MAX_HEADER_CHARACTERS) break;
+    const delimiter = DELIMITERS.find((candidate) => isHeader(line.split(candidate)));
+    if (delimiter) return { titleRows, at: index, delimiter };
+    titleRows++;
   }
   throw new InputError(
     text.startsWith("PK\u0003\u0004")
@@ -51,16 +41,6 @@ function findDelimiter(text: string): string {
       : "No row near the top names the columns id, lat and lon. The plain header is: " +
           "id,lat,lon,address,hasPhysicalKeypad,stepFree,indoor",
   );
-}
-
-function readRecords(text: string, delimiter: string): string[][] {
-  try {
-    return parseRows(text, delimiter, MAX_ROWS + 1);
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    const row = Number(error.records) + 1;
-    throw new InputError(`Row ${row}: it is too long, or a quotation mark is never closed.`);
-  }
 }
 
 function nameColumns(headers: string[]): Map<TColumn, number> {
@@ -80,14 +60,18 @@ function nameColumns(headers: string[]): Map<TColumn, number> {
 
 /** Finds the table in a sheet, past its title, its empty rows and any repeat of its header. */
 export function readAtmTable(text: string): IAtmTable {
-  const records = readRecords(text, findDelimiter(text));
-  if (records.length > MAX_ROWS) throw new InputError(`It has more than ${MAX_ROWS} rows.`);
-  const headerAt = records.findIndex(isHeader);
-  if (headerAt < 0) throw new InputError("A quotation mark in or above the header is not closed.");
+  const { titleRows, at, delimiter } = findHeader(text);
+  const allRows: IAtmRow[] = [];
+  // A title is free text, not CSV. It is blanked, so that the rows keep their numbers.
+  forEachCsvRow("\n".repeat(titleRows) + text.slice(at), delimiter, (cells, number) => {
+    if (number > MAX_ROWS) throw new InputError(`It has more than ${MAX_ROWS} rows.`);
+    allRows.push({ number, cells });
+  });
 
-  const headers = records[headerAt].map(tidy);
-  const isData = ({ cells }: IAtmRow): boolean =>
-    cells.some(tidy) && !headers.every((header, index) => header === tidy(cells[index] ?? ""));
-  const rows = records.map((cells, index) => ({ number: index + 1, cells })).slice(headerAt + 1);
-  return { headers, columns: nameColumns(headers), rows: rows.filter(isData) };
+  const [headerRow, ...rows] = allRows;
+  const headers = headerRow.cells.map(tidy);
+  while (headers.at(-1) === "") headers.pop();
+  const isRepeat = ({ cells }: IAtmRow): boolean =>
+    headers.every((header, index) => header === tidy(cells[index] ?? ""));
+  return { headers, columns: nameColumns(headers), rows: rows.filter((row) => !isRepeat(row)) };
 }

@@ -14,7 +14,7 @@ export function positionOf(map: IStreetMap, node: number): Position {
 export function findFeatures(map: IStreetMap, matches: (tags: TTags) => boolean): IFeature[] {
   const features: IFeature[] = [];
   for (const [node, tags] of map.nodeTags) {
-    if (matches(tags)) features.push({ ...positionOf(map, node), tags });
+    if (matches(tags)) features.push({ lat: map.lat[node], lon: map.lon[node], tags });
   }
   for (const { nodes, tags } of map.ways) {
     if (!matches(tags)) continue;

@@ -1,4 +1,4 @@
-import type { Position } from "@domain/geometry";
+import type { TCoverage } from "@server/region/coverage";
 import { InputError } from "@domain/inputError";
 
 import type { ICall, IPattern, IStop, ITimetable, ITiming } from "../timetable";
@@ -49,11 +49,7 @@ class PatternSet {
 }
 
 /** Adds the trips that serve the region to `timetable`. */
-export function readFeed(
-  zip: Uint8Array,
-  covers: (position: Position) => boolean,
-  timetable: ITimetable,
-): IFeedCounts {
+export function readFeed(zip: Uint8Array, covers: TCoverage, timetable: ITimetable): IFeedCounts {
   const feed = new FeedTables(zip);
   const timeZone = readTimeZone(feed);
   const trips = readTrips(feed);

@@ -1,4 +1,4 @@
-import type { Position } from "@domain/geometry";
+import type { TCoverage } from "@server/region/coverage";
 import { groupBy } from "@server/region/groupBy";
 import { tidy } from "@server/region/text";
 
@@ -35,10 +35,7 @@ function readLocations(feed: FeedTables): ILocation[] {
 }
 
 /** The platforms by id, each with what it inherits from its station. */
-export function readStops(
-  feed: FeedTables,
-  covers: (position: Position) => boolean,
-): Map<string, IStop> {
+export function readStops(feed: FeedTables, covers: TCoverage): Map<string, IStop> {
   const byType = groupBy(readLocations(feed), ({ type }) => type);
   const stations = new Map(byType.get(STATION)?.map((station) => [station.id, station]));
   const entrancesByStation = groupBy(byType.get(ENTRANCE) ?? [], ({ parentId }) => parentId);
