@@ -23,7 +23,8 @@ export interface ICue extends IUtterance {
 export type TGuideSettings = Pick<
   Preferences,
   "language" | "interactionMode" | "stepLengthM" | "distanceUnit"
->;
+> &
+  Partial<Pick<Preferences, "stepFree">>;
 
 export type TGuideControl =
   | "pause"
@@ -93,6 +94,8 @@ export interface IGuide {
   /** Says which way to face, and the first instruction. */
   start(nowMs: number): void;
   fix(fix: IFix, nowMs: number): void;
+  /** Which way the user faces. Give it only from a calibrated compass that is held flat. */
+  compass(headingDeg: number, nowMs: number): void;
   tick(nowMs: number): void;
   control(control: TGuideControl, nowMs: number): void;
   followRoute(route: Route, nowMs: number): void;

@@ -1,0 +1,139 @@
+import type { Leg } from "@domain/route";
+import { phrase, sentences, verbatim, type IPhrase } from "@voice/phrase";
+
+import type { ICue, IGuideView } from "../guideTypes";
+import { announceArrival } from "../walking/approach";
+import type { IMoment } from "../walking/callPlanner";
+import { Walk } from "../walking/walk";
+import { howToFace } from "../wording/bearings";
+import { placeName } from "../wording/counts";
+import { describeHazard } from "../wording/hazards";
+import { clockPosition, crossingFacts, patternOf, trafficSide } from "../wording/manoeuvres";
+import { nameStop, serviceDetails, stopsToGo, whatToTake } from "../wording/transit";
+import type { IFooting, ISection, IStage, IStageContext } from "./stage";
+
+/** Without location, the user steps through the legs of the whole route, each told in full. */
+export class HandStage implements IStage {
+  private readonly walk: Walk;
+  private index: number;
+
+  constructor(
+    route: ISection,
+    private readonly context: IStageContext,
+    alongM: number,
+  ) {
+    this.walk = new Walk(route, context);
+    const startsM = [0, ...this.walk.line.endsM.slice(0, -1)];
+    // The earliest leg that starts here, so that one of no length is never skipped.
+    const exact = startsM.findIndex((startM) => Math.abs(startM - alongM) < 0.01);
+    this.index = exact >= 0 ? exact : startsM.filter((startM) => startM <= alongM).length - 1;
+  }
+
+  begin(nowMs: number, opening?: () => IPhrase): void {
+    this.tell(nowMs, (atMs) => {
+      const { language } = this.context.settings();
+      const { line, waypoints } = this.walk;
+      const { alongM } = this.moment();
+      const routeDeg = line.bearingOver(alongM, Math.min(alongM + 10, waypoints[this.index].atM));
+      const facing = howToFace(language, this.context.signal.facingDeg(atMs), routeDeg);
+      return sentences(opening?.() ?? phrase(language, "guide.hand.intro"), facing.phrase);
+    });
+  }
+
+  read(): void {
+    // Any fix here is too coarse to guide by.
+  }
+
+  update(): void {
+    // Only the user moves this stage on.
+  }
+
+  step(by: 1 | -1, nowMs: number): void {
+    const isPastEnd = this.index + by === this.walk.waypoints.length;
+    if (isPastEnd && !this.context.hasArrived()) return announceArrival(this.context, nowMs);
+    if (!isPastEnd) this.index = Math.max(0, this.index + by);
+    this.tell(nowMs);
+  }
+
+  repeat(nowMs: number): void {
+    this.tell(nowMs);
+  }
+
+  view(): IGuideView {
+    const settings = this.context.settings();
+    const view = this.walk.view(this.moment(), this.index);
+    const { transit, instruction } = this.leg();
+    if (!transit || instruction !== "alight") return view;
+    const count = 1 + (transit.stopsBefore?.length ?? 0);
+    const detail = nameStop(settings, "yourStop", transit);
+    return {
+      ...view,
+      figure: { count, unit: "stops" },
+      instruction: stopsToGo(settings, count),
+      detail,
+    };
+  }
+
+  whereabouts(): IPhrase {
+    const { instruction, detail } = this.view();
+    const isRiding = this.leg().instruction === "alight";
+    return sentences(!isRiding && this.walk.street(this.index, true), instruction, detail);
+  }
+
+  footing(): IFooting | null {
+    return this.leg().instruction === "alight" ? null : this.walk.footing(this.moment().alongM);
+  }
+
+  private leg(): Leg {
+    return this.walk.waypoints[this.index].leg;
+  }
+
+  private moment(): IMoment {
+    const alongM = this.walk.waypoints[this.index - 1]?.atM ?? 0;
+    return { alongM, errorM: 0, speedMps: 0, isUnsure: false, isByPulses: false };
+  }
+
+  /** What lies on the way comes first, then the instruction, then what is found at its end. */
+  private words(): IPhrase {
+    const settings = this.context.settings();
+    const { language } = settings;
+    const { description } = this.context;
+    const { waypoints } = this.walk;
+    const leg = this.leg();
+    const { instruction, detail } = this.view();
+    const boards = leg.instruction === "board" ? leg.transit : undefined;
+    const onTheWay = leg.hazards.map((hazard) => describeHazard(settings, hazard, hazard.atM));
+    return sentences(
+      phrase(language, "guide.hand.position", { number: this.index + 1, total: waypoints.length }),
+      waypoints[this.index - 1]?.leg.crossing && phrase(language, "guide.hand.stretch"),
+      this.index === 0 && placeName(settings, leg.alongName),
+      trafficSide(language, leg),
+      ...onTheWay,
+      instruction,
+      clockPosition(language, leg),
+      detail,
+      leg.crossing && phrase(language, "guide.crossing.stop"),
+      leg.crossing && crossingFacts(settings, leg.crossing, true),
+      boards && sentences(whatToTake(settings, boards), serviceDetails(settings, boards)),
+      leg.instruction === "arrive" && !!description && verbatim(description),
+    );
+  }
+
+  /** Pulses cannot give a count, so these are spoken in every mode. */
+  private tell(nowMs: number, opening?: (atMs: number) => IPhrase): void {
+    const compose = (atMs: number): ICue => {
+      const leg = this.leg();
+      const { figure } = this.view();
+      const isTurn = leg.instruction === "left" || leg.instruction === "right";
+      return {
+        kind: "byHand",
+        phrase: sentences(opening?.(atMs), this.words()),
+        pattern: isTurn ? patternOf(leg) : undefined,
+        legs: [this.index],
+        steps: figure?.unit === "steps" ? figure.count : undefined,
+      };
+    };
+    const message = { topic: "byHand", priority: "instruction", isAlwaysSpoken: true } as const;
+    this.context.speaker.say({ ...message, compose }, nowMs);
+  }
+}

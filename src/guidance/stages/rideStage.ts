@@ -1,0 +1,165 @@
+import type { IPoint } from "@domain/geometry";
+import type { TransitCall } from "@domain/route";
+import { phrase, sentences, type IPhrase } from "@voice/phrase";
+
+import type { ICue, IGuideView } from "../guideTypes";
+import { metresApart, RouteLine } from "../tracking/routeLine";
+import type { IReading } from "../tracking/signal";
+import { nameStop, stopsToGo } from "../wording/transit";
+import type { ISection, IStage, IStageContext } from "./stage";
+import { VEHICLE_MPS } from "./stopStage";
+
+type TNews = "riding" | "stopNext" | "byTimetable" | "reaching" | "passed";
+
+/** A stop counts as left only this far beyond it: "the next stop" must never mean this one. */
+const LEFT_STOP_M = 30;
+const REACHING_M = 60;
+const PASSED_M = 200;
+/** The path may be drawn straight from stop to stop, so the road can lie well off it. */
+const ON_PATH_M = 200;
+const TOP_SPEED_MPS = 35;
+const MAX_ACCURACY_M = 60;
+const UNDERGROUND_MS = 30_000;
+const TIMETABLE_WARNING_MS = 120_000;
+/** Slow for this long beside the stop is on foot: no vehicle waits there so long. */
+const ON_FOOT_MS = 60_000;
+
+/** On a vehicle: stops are counted instead of steps, and nobody is off route. */
+export class RideStage implements IStage {
+  private readonly line: RouteLine;
+  private readonly stop: IPoint;
+  private readonly stopsM: number[] = [];
+  private readonly told = new Set<TNews>();
+  private dueAtMs = Infinity;
+  private seen: IReading | null = null;
+  private seenAtMs = 0;
+  private slowSince: IReading | null = null;
+
+  constructor(
+    private readonly section: ISection,
+    private readonly calls: { board: TransitCall; alight: TransitCall },
+    private readonly context: IStageContext,
+    private alongM: number,
+  ) {
+    this.line = new RouteLine(section.paths);
+    this.stop = context.plane.toPoint(section.legs[section.legs.length - 1]);
+    for (const stop of calls.alight.stopsBefore ?? []) {
+      const afterM = this.stopsM[this.stopsM.length - 1];
+      this.stopsM.push(this.line.nearest(context.plane.toPoint(stop), afterM).alongM);
+    }
+  }
+
+  begin(nowMs: number): void {
+    const rideMs = Date.parse(this.calls.alight.at) - Date.parse(this.calls.board.at);
+    this.dueAtMs = nowMs + rideMs * (1 - this.alongM / Math.max(1, this.line.lengthM));
+    this.seenAtMs = nowMs;
+    if (this.stopsLeft() === 1) this.told.add("stopNext");
+    this.tell("riding", nowMs);
+  }
+
+  read(reading: IReading): void {
+    const { point, atMs, accuracyM } = reading;
+    if (accuracyM > MAX_ACCURACY_M) return;
+    const reachM = ON_PATH_M + (TOP_SPEED_MPS * (atMs - this.seenAtMs)) / 1000;
+    const untilM = reading.isSettled ? this.line.lengthM : this.alongM + reachM;
+    const nearest = this.line.nearest(point, this.alongM, untilM);
+    // A jump past a stop would call the next one while the doors are open at this one.
+    const isSteady = reading.isBelieved || !this.seen?.isBelieved;
+    if (nearest.offsetM <= ON_PATH_M && isSteady) this.alongM = nearest.alongM;
+    const isFast = (reading.speedMps ?? 0) >= VEHICLE_MPS;
+    const isSlowNearStop = !isFast && metresApart(point, this.stop) <= REACHING_M;
+    this.slowSince = isSlowNearStop ? (this.slowSince ?? reading) : null;
+    [this.seen, this.seenAtMs] = [reading, atMs];
+  }
+
+  update(nowMs: number): void {
+    if (this.isOnFoot()) return this.context.moveOn(nowMs);
+    const news = this.news(nowMs);
+    if (!this.told.has(news)) this.tell(news, nowMs);
+  }
+
+  repeat(nowMs: number): void {
+    this.tell(this.news(nowMs), nowMs);
+  }
+
+  view(nowMs: number): IGuideView {
+    const news = this.news(nowMs);
+    const isCounted = (news === "riding" || news === "stopNext") && !this.isUnderground(nowMs);
+    return {
+      status: "riding",
+      legIndex: this.legIndex(),
+      symbol: "alight",
+      figure: isCounted ? { count: this.stopsLeft(), unit: "stops" } : null,
+      instruction: this.wording(news, nowMs),
+      detail: nameStop(this.context.settings(), "yourStop", this.calls.alight),
+      remainingM: this.line.lengthM - this.alongM,
+      isInCrossing: false,
+    };
+  }
+
+  whereabouts(nowMs: number): IPhrase {
+    const { instruction, detail } = this.view(nowMs);
+    const { line } = this.calls.alight;
+    const onBoard = phrase(this.context.settings().language, "guide.transit.onBoard", { line });
+    return sentences(onBoard, instruction, detail);
+  }
+
+  footing(): null {
+    return null;
+  }
+
+  private legIndex(): number {
+    return this.section.firstLegIndex + this.section.legs.length - 1;
+  }
+
+  private stopsLeft(): number {
+    return 1 + this.stopsM.filter((stopM) => this.alongM < stopM + LEFT_STOP_M).length;
+  }
+
+  private isUnderground(nowMs: number): boolean {
+    return nowMs - this.seenAtMs > UNDERGROUND_MS;
+  }
+
+  /** Slow and beside the stop for longer than a vehicle waits. */
+  private isOnFoot(): boolean {
+    const { slowSince, seen } = this;
+    if (!slowSince || !seen || !this.told.has("reaching")) return false;
+    return seen.atMs - slowSince.atMs >= ON_FOOT_MS;
+  }
+
+  private news(nowMs: number): TNews {
+    const awayM = this.seen ? metresApart(this.seen.point, this.stop) : Infinity;
+    const isAtEnd = this.line.lengthM - this.alongM <= REACHING_M && this.stopsLeft() === 1;
+    if (isAtEnd) return awayM > PASSED_M ? "passed" : "reaching";
+    if (this.isUnderground(nowMs)) {
+      return nowMs >= this.dueAtMs - TIMETABLE_WARNING_MS ? "byTimetable" : "riding";
+    }
+    return this.stopsLeft() === 1 ? "stopNext" : "riding";
+  }
+
+  private wording(news: TNews, nowMs: number): IPhrase {
+    const settings = this.context.settings();
+    if (news !== "riding" && news !== "stopNext") {
+      return phrase(settings.language, `guide.transit.${news}`);
+    }
+    if (this.isUnderground(nowMs)) return phrase(settings.language, "guide.signal.weak");
+    return stopsToGo(settings, this.stopsLeft());
+  }
+
+  private tell(news: TNews, nowMs: number): void {
+    this.told.add(news);
+    const compose = (atMs: number): ICue => {
+      const { instruction, detail } = this.view(atMs);
+      const isWarning = news === "stopNext" || news === "byTimetable" || news === "riding";
+      const confirm = phrase(this.context.settings().language, "guide.transit.confirmOff");
+      const isLeaving = news !== "riding" && news !== "stopNext";
+      const words = sentences(instruction, news !== "passed" && detail, isLeaving && confirm);
+      const isQuiet = news === "riding" && this.stopsLeft() > 1;
+      const alarm = news === "passed" ? "offRoute" : "arrival";
+      const pattern = isQuiet ? undefined : isWarning ? "kerb" : alarm;
+      return { kind: news, phrase: words, pattern, legs: [this.legIndex()] };
+    };
+    const message = { topic: "transit", priority: "instruction", isAlwaysSpoken: true } as const;
+    this.context.speaker.say({ ...message, compose }, nowMs);
+  }
+}

@@ -1,0 +1,106 @@
+import type { IPoint } from "@domain/geometry";
+import { phrase } from "@voice/phrase";
+
+import type { ICue } from "../guideTypes";
+import type { IStageContext } from "../stages/stage";
+import { metresApart } from "../tracking/routeLine";
+import type { IMoment } from "./callPlanner";
+import { pointToMachine, type IStance } from "./pointing";
+import type { Walk } from "./walk";
+import { crossingAt } from "./waypoints";
+
+const ARRIVAL_M = 15;
+const POINTING_M = 4;
+/** Somebody who stops this near the end is told where the machine is. */
+const STOPPED_NEAR_M = 8;
+const STRAYED_M = 15;
+const REMIND_MS = 15_000;
+
+/** The last 15 m: one arrival, then where the machine is, and again if the user walks past it. */
+export class Approach {
+  private readonly machine: IPoint;
+  private pointed: { atMs: number; walkedM: number } | null = null;
+
+  constructor(
+    private readonly walk: Walk,
+    private readonly context: IStageContext,
+  ) {
+    this.machine = context.plane.toPoint(walk.end.leg);
+  }
+
+  /** Nothing is left to call but the machine itself. */
+  isAtEnd({ alongM, speedMps }: IMoment): boolean {
+    const { line, waypoints } = this.walk;
+    const lastManoeuvreM = waypoints[waypoints.length - 2]?.clearM ?? -Infinity;
+    const withinM = speedMps > 0 ? POINTING_M : STOPPED_NEAR_M;
+    return alongM >= Math.max(line.lengthM - withinM, lastManoeuvreM - 1.5);
+  }
+
+  update(moment: IMoment, nowMs: number): void {
+    const { context, walk } = this;
+    if (!context.hasArrived()) {
+      const isNear = walk.line.lengthM - moment.alongM <= ARRIVAL_M;
+      const isInRoad = !this.isAtEnd(moment) && crossingAt(walk.waypoints, moment.alongM - 1.5);
+      if (!isNear || isInRoad) return;
+      announceArrival(context, nowMs);
+    }
+    if (this.pointed ? this.hasStrayed(nowMs) : this.isAtEnd(moment)) {
+      this.point(() => moment, !this.pointed, nowMs);
+    }
+  }
+
+  /** After arriving there is no new route: the user is pointed at the machine instead. */
+  updateAstray(moment: IMoment, nowMs: number): void {
+    if (!this.pointed || this.hasStrayed(nowMs)) this.point(() => moment, !this.pointed, nowMs);
+  }
+
+  point(momentAt: (atMs: number) => IMoment, isDescribed: boolean, nowMs: number): void {
+    this.pointed = { atMs: nowMs, walkedM: this.context.signal.walkedM };
+    const compose = (atMs: number): ICue => this.cue(momentAt(atMs), isDescribed, atMs);
+    const message = { topic: "machine", priority: "instruction", isAlwaysSpoken: true } as const;
+    this.context.speaker.say({ ...message, compose }, nowMs);
+  }
+
+  cue(moment: IMoment, isDescribed: boolean, nowMs: number): ICue {
+    const stance = moment.isUnsure ? null : this.stance(moment, nowMs);
+    return pointToMachine(this.context, stance, this.machine, isDescribed);
+  }
+
+  /** Near the route, the place along it is far better known than the fix. */
+  private stance({ alongM }: IMoment, nowMs: number): IStance {
+    const { line } = this.walk;
+    const { believed } = this.context.signal;
+    const onRoute = line.pointAt(Math.min(alongM, line.lengthM));
+    if (believed && metresApart(believed.point, onRoute) > Math.max(12, 2 * believed.accuracyM)) {
+      return { point: believed.point, facingDeg: this.context.signal.facingDeg(nowMs) };
+    }
+    const isJustArrived = !this.pointed || nowMs - this.pointed.atMs < REMIND_MS;
+    const arrivingDeg = line.lengthM > 1 ? line.bearingOver(line.lengthM - 5, line.lengthM) : null;
+    return {
+      point: onRoute,
+      facingDeg: isJustArrived ? arrivingDeg : this.context.signal.facingDeg(nowMs),
+    };
+  }
+
+  private hasStrayed(nowMs: number): boolean {
+    const { believed, walkedM } = this.context.signal;
+    const { pointed } = this;
+    if (!believed || !pointed || nowMs - pointed.atMs < REMIND_MS) return false;
+    const isFar =
+      metresApart(believed.point, this.machine) > Math.max(STRAYED_M, 2.5 * believed.accuracyM);
+    return isFar && believed.speedMps !== null && walkedM - pointed.walkedM > STRAYED_M;
+  }
+}
+
+/** Said before the app is told, so that it comes ahead of whatever the app says next. */
+export function announceArrival(context: IStageContext, nowMs: number): void {
+  const compose = (_atMs: number, isAgain: boolean): ICue | null => {
+    const words = phrase(context.settings().language, "guide.machine.arrived");
+    return isAgain
+      ? null
+      : { kind: "arrived", phrase: words, pattern: "arrival", sound: "success" };
+  };
+  const message = { topic: "arrived", priority: "instruction", isAlwaysSpoken: true } as const;
+  context.speaker.say({ ...message, compose }, nowMs);
+  context.arrive();
+}

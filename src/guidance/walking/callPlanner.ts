@@ -1,0 +1,158 @@
+import type { Hazard } from "@domain/route";
+
+import { clamp, firstIndexWhere } from "../tracking/routeLine";
+import { crossingAt, isEndOfWalk, isObstacle, type IWaypoint } from "./waypoints";
+
+/** Where the user is on the walk at one instant. */
+export interface IMoment {
+  alongM: number;
+  errorM: number;
+  speedMps: number;
+  /** Counts cannot be trusted. */
+  isUnsure: boolean;
+  /** Directions are felt and not spoken. */
+  isByPulses: boolean;
+}
+
+export type TCall =
+  /** `stop` is the kerb pattern that follows the pulses for a crossing at the side. */
+  | { type: "begin" | "reassure" | "ahead" | "last" | "stop"; index: number }
+  | { type: "hazard"; index: number; hazard: Hazard };
+
+const [UNTOLD, BEGUN, WARNED, CALLED] = [0, 1, 2, 3];
+
+/** About 20 s ahead: the 40 steps of a usual stride. */
+const AHEAD_M = 28.5;
+const REASSURE_M = 36;
+/** No call starts this close before a more important one, which it would delay. */
+const BREATH_M = 8;
+/** A call that was missed is still worth making this far past its place. */
+const LATE_M = 4;
+/** Manoeuvres under about 13 s apart share a sentence. */
+const CHAIN_M = 14;
+/** The last call comes no later than this, even if the one before is not over. */
+const LATEST_M = 3;
+
+/** Decides which call is due along a walk, and remembers what has been told. */
+export class CallPlanner {
+  private readonly told: number[];
+  private readonly toldHazards = new Set<Hazard>();
+  private lastCallM = 0;
+  private owedStop: number | null = null;
+
+  constructor(private readonly waypoints: readonly IWaypoint[]) {
+    this.told = waypoints.map(() => UNTOLD);
+  }
+
+  due(moment: IMoment): TCall | null {
+    if (this.owedStop !== null) return { type: "stop", index: this.owedStop };
+    const index = this.nextIndex(moment.alongM);
+    const obstacle = this.dueHazard(index, moment, true);
+    if (obstacle) return obstacle;
+    const untilLastM = this.lastCallAtM(index, moment) - moment.alongM;
+    if (untilLastM <= 0) return { type: "last", index };
+    const isBusy = moment.alongM < (this.waypoints[index - 1]?.clearM ?? -Infinity) + 1;
+    if (isBusy || crossingAt(this.waypoints, moment.alongM)) return null;
+    return this.dueOnStretch(index, untilLastM, moment);
+  }
+
+  /** The call for the next waypoint, whether due or not. */
+  current(moment: IMoment, index: number): TCall {
+    const isClose = moment.alongM >= this.lastCallAtM(index, moment);
+    return { type: isClose ? "last" : "ahead", index };
+  }
+
+  markTold(call: TCall, { alongM }: IMoment): void {
+    const { index } = call;
+    if (call.type === "stop") {
+      this.owedStop = null;
+      return;
+    }
+    this.lastCallM = alongM;
+    if (call.type === "hazard") this.toldHazards.add(call.hazard);
+    else if (call.type === "last") this.raise(index, CALLED);
+    else {
+      const isNear = this.waypoints[index].atM - alongM <= AHEAD_M + BREATH_M;
+      this.raise(index, call.type === "ahead" && isNear ? WARNED : BEGUN);
+    }
+  }
+
+  /** For a turn that the user is told to face at once. */
+  markCalled(index: number): void {
+    this.raise(index, CALLED);
+  }
+
+  oweStop(index: number): void {
+    this.owedStop = index;
+  }
+
+  /** After a detour or a jump, whatever lies ahead is called again. */
+  restart(alongM: number): void {
+    const { waypoints } = this;
+    waypoints.forEach(({ atM }, index) => (this.told[index] = atM < alongM ? CALLED : UNTOLD));
+    for (const hazard of this.toldHazards) if (hazard.atM > alongM) this.toldHazards.delete(hazard);
+    [this.lastCallM, this.owedStop] = [alongM, null];
+  }
+
+  /** The manoeuvre that follows so soon that it shares the last call of this one. */
+  chainedTo(index: number): IWaypoint | null {
+    const next = this.waypoints[index + 1];
+    if (!next || isEndOfWalk(next.leg)) return null;
+    return next.atM - this.waypoints[index].clearM <= CHAIN_M ? next : null;
+  }
+
+  private raise(index: number, stage: number): void {
+    this.told[index] = Math.max(this.told[index], stage);
+  }
+
+  private nextIndex(alongM: number): number {
+    let index = firstIndexWhere(this.waypoints, ({ atM }) => atM + LATE_M > alongM);
+    while (this.told[index] === CALLED && index < this.waypoints.length - 1) index++;
+    return index;
+  }
+
+  private lastCallAtM(index: number, moment: IMoment): number {
+    const { atM, leg } = this.waypoints[index];
+    if (isEndOfWalk(leg)) return Infinity;
+    const before = this.waypoints[index - 1];
+    const usualM = atM - leadM(moment);
+    if (!before) return usualM;
+    // A turn at the far kerb was said before the crossing, so the roadway can stay quiet.
+    const isKnown = !moment.isByPulses && !leg.crossing && before.leg.crossing;
+    const canWait = isKnown && this.chainedTo(index - 1) && atM - before.atM < 35;
+    return Math.max(usualM, Math.min(before.clearM - 0.5, canWait ? atM : atM - LATEST_M));
+  }
+
+  private dueOnStretch(index: number, untilLastM: number, moment: IMoment): TCall | null {
+    const { atM, leg } = this.waypoints[index];
+    const untilAheadM = atM - AHEAD_M - moment.alongM;
+    const told = this.told[index];
+    const hasRoom = isEndOfWalk(leg) ? untilAheadM > -BREATH_M : untilLastM > BREATH_M;
+    if (untilAheadM <= (told === UNTOLD ? BREATH_M : 0) && told < WARNED && hasRoom) {
+      return { type: "ahead", index };
+    }
+    const condition = untilLastM > BREATH_M / 2 ? this.dueHazard(index, moment, false) : null;
+    if (condition || untilAheadM <= BREATH_M) return condition;
+    if (told === UNTOLD) return { type: "begin", index };
+    return moment.alongM - this.lastCallM >= REASSURE_M ? { type: "reassure", index } : null;
+  }
+
+  private dueHazard(index: number, moment: IMoment, wantsObstacle: boolean): TCall | null {
+    const { alongM } = moment;
+    const aheadM = wantsObstacle ? leadM(moment) + (moment.isByPulses ? 0 : 3) : 3;
+    const isDue = (hazard: Hazard): boolean =>
+      isObstacle(hazard.kind) === wantsObstacle &&
+      !this.toldHazards.has(hazard) &&
+      alongM >= hazard.atM - aheadM &&
+      alongM < hazard.atM + Math.max(hazard.lengthM, 1);
+    const hazard =
+      this.waypoints[index - 1]?.hazards.find(isDue) ?? this.waypoints[index].hazards.find(isDue);
+    return hazard ? { type: "hazard", index, hazard } : null;
+  }
+}
+
+/** The last call comes 6 to 12 m ahead: further when the position is vague or the pace is fast. */
+function leadM({ errorM, speedMps, isByPulses }: IMoment): number {
+  const hearingM = isByPulses ? 0 : 1.5 * Math.max(1, speedMps);
+  return clamp(3.5 + 0.7 * errorM + hearingM, 6, 12);
+}

@@ -1,0 +1,207 @@
+import type { Hazard, Leg } from "@domain/route";
+import { phrase, sentences, type IPhrase } from "@voice/phrase";
+
+import type { ICue, TGuideSettings } from "../guideTypes";
+import { capitalised, countOf, placeName, stepsIn, type ICount } from "../wording/counts";
+import { describeHazard } from "../wording/hazards";
+import {
+  actionOf,
+  clockPosition,
+  crossingFacts,
+  crossingSide,
+  inDistance,
+  landmarkName,
+  patternOf,
+  stretchTo,
+  trafficSide,
+} from "../wording/manoeuvres";
+import type { CallPlanner, IMoment, TCall } from "./callPlanner";
+import { isEndOfWalk, isObstacle, type IWaypoint } from "./waypoints";
+
+/** Any nearer, and a count would be smaller than its own error. */
+export const MIN_COUNTED_M = 2.5;
+/** A "straight on" pulse nearer than this to a turn could be taken for the turn's own. */
+const PULSE_CLEARANCE_M = 15;
+/** A manoeuvre within this of the far kerb happens on reaching the pavement. */
+const AT_FAR_KERB_M = 4;
+const TRAFFIC_WORTH_SAYING_M = 25;
+
+/** Puts calls into words and pulses. It leaves out the names and sides that it has just said. */
+export class CallWriter {
+  private lastName = "";
+  private lastRoadSide: Leg["roadSide"] = null;
+
+  constructor(
+    private readonly waypoints: readonly IWaypoint[],
+    private readonly planner: CallPlanner,
+    private readonly settings: () => TGuideSettings,
+  ) {}
+
+  /** `isInFull` is for a call that the user asked for: nothing is left out of it. */
+  write(call: TCall, moment: IMoment, isInFull = false): ICue {
+    if (isInFull) this.forget();
+    const waypoint = this.waypoints[call.index];
+    switch (call.type) {
+      case "stop":
+        return { kind: "kerb", pattern: "kerb" };
+      case "hazard":
+        return this.hazard(call.hazard, moment);
+      case "last":
+        return this.last(call.index, moment, isInFull);
+      case "ahead":
+        return this.ahead(waypoint, moment, isInFull);
+      default:
+        return this.stretch(call.type, waypoint, moment);
+    }
+  }
+
+  forget(): void {
+    [this.lastName, this.lastRoadSide] = ["", null];
+  }
+
+  countTo({ atM }: Pick<IWaypoint, "atM">, { alongM, isUnsure }: IMoment): ICount | null {
+    return isUnsure || atM - alongM < MIN_COUNTED_M ? null : countOf(this.settings(), atM - alongM);
+  }
+
+  /** The instruction alone, as the screen shows it. */
+  headline(waypoint: IWaypoint, moment: IMoment): IPhrase {
+    const { language } = this.settings();
+    const action = actionOf(language, waypoint.leg);
+    const count = this.countTo(waypoint, moment);
+    if (count) return inDistance(language, count.phrase, action);
+    const isNear = waypoint.atM - moment.alongM < PULSE_CLEARANCE_M;
+    if (moment.isUnsure) {
+      return phrase(language, isNear ? "guide.call.nearHere" : "guide.call.furtherOn", { action });
+    }
+    if (waypoint.leg.crossing || isEndOfWalk(waypoint.leg)) return sentences(capitalised(action));
+    return phrase(language, "guide.call.atCorner", { action });
+  }
+
+  private stretch(kind: string, waypoint: IWaypoint, moment: IMoment): ICue {
+    const settings = this.settings();
+    if (moment.isUnsure)
+      return { kind, phrase: phrase(settings.language, "guide.stretch.uncounted") };
+    const count = countOf(settings, waypoint.atM - moment.alongM, "rough");
+    const distance = stretchTo(settings.language, waypoint.leg, count.phrase);
+    const words = sentences(distance, this.traffic(waypoint, moment));
+    return { kind, phrase: words, pattern: "straight", steps: stepsIn(count) };
+  }
+
+  private ahead(waypoint: IWaypoint, moment: IMoment, isInFull: boolean): ICue {
+    const settings = this.settings();
+    const { language } = settings;
+    const { leg } = waypoint;
+    const count = this.countTo(waypoint, moment);
+    const name = this.name(leg);
+    const needsLandmark = count && !name && !leg.crossing && !isEndOfWalk(leg);
+    const values = { distance: count?.phrase ?? "", action: actionOf(language, leg) };
+    const words = sentences(
+      needsLandmark
+        ? capitalised(phrase(language, "guide.call.inAtCorner", values))
+        : this.headline(waypoint, moment),
+      name,
+      isInFull && leg.crossing && crossingFacts(settings, leg.crossing, true),
+      this.traffic(waypoint, moment),
+    );
+    // Pulses are taken at once, so a turn's own come only with its last call.
+    const isClear = moment.isByPulses && !moment.isUnsure;
+    return {
+      kind: "ahead",
+      phrase: words,
+      pattern: isClear ? "straight" : undefined,
+      legs: moment.isByPulses ? undefined : [waypoint.legIndex],
+      steps: stepsIn(count),
+    };
+  }
+
+  private last(index: number, moment: IMoment, isInFull: boolean): ICue {
+    const waypoint = this.waypoints[index];
+    const { leg } = waypoint;
+    const chained = moment.isByPulses ? null : this.planner.chainedTo(index);
+    const { words, count } = leg.crossing
+      ? this.atKerb(index, moment, isInFull)
+      : { words: this.atTurn(index, moment), count: null };
+    return {
+      kind: leg.instruction === "cross" ? "crossing" : "turn",
+      phrase: sentences(words, chained && this.followedBy(waypoint, chained)),
+      pattern: patternOf(leg),
+      legs: chained ? [waypoint.legIndex, chained.legIndex] : [waypoint.legIndex],
+      steps: stepsIn(count),
+    };
+  }
+
+  private atTurn(index: number, moment: IMoment): IPhrase {
+    const { language } = this.settings();
+    const { leg } = this.waypoints[index];
+    const action = actionOf(language, leg);
+    const place = this.followsCrossing(index) ? "onPavement" : "atCorner";
+    return sentences(
+      phrase(language, `guide.call.${moment.isUnsure ? "nearHere" : place}`, { action }),
+      clockPosition(language, leg),
+      !this.followsCrossing(index) && this.name(leg),
+    );
+  }
+
+  private atKerb(
+    index: number,
+    moment: IMoment,
+    isInFull: boolean,
+  ): { words: IPhrase; count: ICount | null } {
+    const settings = this.settings();
+    const { language } = settings;
+    const waypoint = this.waypoints[index];
+    const { leg } = waypoint;
+    const action = actionOf(language, leg);
+    // A kerb ahead is found by the cane. One at the side needs a count.
+    const isCounted = crossingSide(leg) !== null && !this.followsCrossing(index);
+    const count = isCounted ? this.countTo(waypoint, moment) : null;
+    const isInRoad = moment.alongM < (this.waypoints[index - 1]?.clearM ?? -Infinity);
+    let opening = capitalised(action);
+    if (count || moment.isUnsure) opening = this.headline(waypoint, moment);
+    else if (isInRoad && this.followsCrossing(index)) {
+      opening = phrase(language, "guide.call.afterCrossing", { action });
+    }
+    const words = sentences(
+      opening,
+      phrase(language, "guide.crossing.stop"),
+      leg.crossing && crossingFacts(settings, leg.crossing, isInFull),
+      this.name(leg),
+    );
+    return { words, count: moment.isUnsure ? null : count };
+  }
+
+  private followedBy({ leg }: IWaypoint, next: IWaypoint): IPhrase | null {
+    const { language } = this.settings();
+    if (leg.crossing && next.leg.crossing) {
+      const action = phrase(language, "guide.crossing.another");
+      return phrase(language, "guide.call.then", { action });
+    }
+    const key = leg.crossing ? "guide.call.afterCrossing" : "guide.call.then";
+    return phrase(language, key, { action: actionOf(language, next.leg) });
+  }
+
+  private hazard(hazard: Hazard, moment: IMoment): ICue {
+    const isCounted = this.countTo(hazard, moment) !== null;
+    const aheadM = isCounted ? hazard.atM - moment.alongM : null;
+    const words = describeHazard(this.settings(), hazard, aheadM);
+    return { kind: "hazard", phrase: words, pattern: isObstacle(hazard.kind) ? "kerb" : undefined };
+  }
+
+  private followsCrossing(index: number): boolean {
+    const before = this.waypoints[index - 1];
+    return !!before?.leg.crossing && this.waypoints[index].atM - before.clearM <= AT_FAR_KERB_M;
+  }
+
+  private name(leg: Leg): IPhrase | null {
+    const name = landmarkName(leg);
+    if (name === this.lastName) return null;
+    this.lastName = name;
+    return placeName(this.settings(), name);
+  }
+
+  private traffic({ leg, atM }: IWaypoint, { alongM }: IMoment): IPhrase | null {
+    if (leg.roadSide === this.lastRoadSide || atM - alongM < TRAFFIC_WORTH_SAYING_M) return null;
+    this.lastRoadSide = leg.roadSide;
+    return trafficSide(this.settings().language, leg);
+  }
+}

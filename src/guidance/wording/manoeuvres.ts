@@ -1,0 +1,111 @@
+import type { Crossing, Leg } from "@domain/route";
+import type { Language } from "@domain/user";
+import type { THapticPattern } from "@voice/announcement";
+import { phrase, sentences, type IPhrase } from "@voice/phrase";
+
+import type { IGuideView, TGuideSettings } from "../guideTypes";
+import { capitalised, countOf } from "./counts";
+
+type TSymbol = Exclude<IGuideView["symbol"], "turnBack">;
+
+const SLIGHT_DEG = 55;
+const SHARP_DEG = 135;
+/** A crossing that bends away by less than this is straight ahead. */
+const SIDE_CROSSING_DEG = 45;
+const TURNS = {
+  left: { slight: "slightLeft", sharp: "sharpLeft" },
+  right: { slight: "slightRight", sharp: "sharpRight" },
+} as const;
+
+export function symbolOf({ instruction, turnDeg }: Leg): TSymbol {
+  if (instruction !== "left" && instruction !== "right") return instruction;
+  const angle = Math.abs(turnDeg);
+  if (angle > SHARP_DEG) return TURNS[instruction].sharp;
+  return angle > 0 && angle <= SLIGHT_DEG ? TURNS[instruction].slight : instruction;
+}
+
+export function crossingSide({ turnDeg }: Leg): "left" | "right" | null {
+  if (Math.abs(turnDeg) < SIDE_CROSSING_DEG) return null;
+  return turnDeg < 0 ? "left" : "right";
+}
+
+/** The first pattern of a leg's last call. The side of a crossing is followed by `kerb`. */
+export function patternOf(leg: Leg): THapticPattern {
+  const { instruction } = leg;
+  if (instruction === "cross") return crossingSide(leg) ?? "kerb";
+  return instruction === "left" || instruction === "right" || instruction === "straight"
+    ? instruction
+    : "arrival";
+}
+
+/** A crossing is named and never ordered: when to cross is the user's decision alone. */
+export function actionOf(language: Language, leg: Leg): IPhrase {
+  const symbol = symbolOf(leg);
+  if (symbol === "alight") return phrase(language, "guide.move.board");
+  if (symbol !== "cross") return phrase(language, `guide.move.${symbol}`);
+  const crossing = phrase(language, `guide.crossing.${leg.crossing?.control ?? "unknown"}`);
+  const side = crossingSide(leg);
+  if (!side) return crossing;
+  const key = side === "left" ? "guide.crossing.onLeft" : "guide.crossing.onRight";
+  return phrase(language, key, { crossing });
+}
+
+/** Left and right are too coarse where the ways do not meet square. */
+export function clockPosition(language: Language, leg: Leg): IPhrase | null {
+  const isWide = Math.abs(leg.turnDeg) >= 45;
+  switch (symbolOf(leg)) {
+    case "slightRight":
+      return phrase(language, isWide ? "guide.clock.at2" : "guide.clock.at1");
+    case "slightLeft":
+      return phrase(language, isWide ? "guide.clock.at10" : "guide.clock.at11");
+    case "sharpRight":
+      return phrase(language, "guide.clock.at5");
+    case "sharpLeft":
+      return phrase(language, "guide.clock.at7");
+    default:
+      return null;
+  }
+}
+
+/** What the map says of a crossing. Unasked, only what changes how this user takes it. */
+export function crossingFacts(
+  settings: TGuideSettings,
+  { over, kerb, tactile, toIsland, control, lengthM }: Crossing,
+  isInFull: boolean,
+): IPhrase {
+  const { language, stepFree } = settings;
+  const hasLights = control === "sound" || control === "signals";
+  const tellsRoad = over !== "mainRoad" || isInFull || !hasLights;
+  // A cane finds no edge at a flush kerb, and a wheelchair needs to know every kerb.
+  const tellsKerb = isInFull || stepFree || kerb === "flush";
+  const distance = countOf(settings, lengthM).phrase;
+  return sentences(
+    over !== "street" && tellsRoad && phrase(language, `guide.crossing.${over}`),
+    isInFull && control === "signals" && phrase(language, "guide.crossing.noSoundMapped"),
+    tellsKerb && phrase(language, `guide.crossing.${kerb === "unknown" ? "kerbUnknown" : kerb}`),
+    isInFull && tactile === "yes" && phrase(language, "guide.crossing.tactile"),
+    isInFull && capitalised(phrase(language, "guide.crossing.width", { distance })),
+    toIsland && phrase(language, "guide.crossing.island"),
+  );
+}
+
+export function trafficSide(language: Language, { roadSide }: Leg): IPhrase | null {
+  return roadSide && phrase(language, `guide.traffic.${roadSide}`);
+}
+
+/** "80 steps to the corner." */
+export function stretchTo(language: Language, { instruction }: Leg, distance: IPhrase): IPhrase {
+  const landmarks = { cross: "kerb", board: "stop", alight: "stop", arrive: "machine" } as const;
+  const isTurn = instruction === "left" || instruction === "right" || instruction === "straight";
+  const landmark = isTurn ? "corner" : landmarks[instruction];
+  return capitalised(phrase(language, `guide.stretch.${landmark}`, { distance }));
+}
+
+export function inDistance(language: Language, distance: IPhrase, action: IPhrase): IPhrase {
+  return capitalised(phrase(language, "guide.call.in", { distance, action }));
+}
+
+/** The street, or the stop, that a leg ends at. */
+export function landmarkName(leg: Leg): string {
+  return leg.transit?.stopName ?? (leg.instruction === "arrive" ? "" : leg.streetName);
+}
