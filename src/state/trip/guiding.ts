@@ -1,0 +1,126 @@
+import { attempt } from "@config/logger";
+import type { Position } from "@domain/geometry";
+import type { ReplanHints, Route, TravelMode } from "@domain/route";
+import { createGuide } from "@guidance/guide";
+import type { IGuideProgress } from "@guidance/guideTypes";
+
+import { bank } from "../account/bank";
+import { NoPositionError } from "../failure";
+import { localize } from "../localize";
+import { locate, usePosition } from "../position";
+import { useSettings } from "../settings";
+import { announce } from "../voice/announcer";
+import { inBackground } from "./publish";
+import { startTracking } from "./tracking";
+import { isOngoing, type ITrip } from "./trip";
+import { say, unsay } from "./tripVoice";
+
+const FRESH_FIX_MS = 10_000;
+
+/** Where the user is now, as well as can be told. */
+export async function whereUserIs(trip: ITrip): Promise<Position | null> {
+  const { lastFix, reservation } = trip;
+  if (lastFix && Date.now() - lastFix.atMs < FRESH_FIX_MS)
+    return { lat: lastFix.lat, lon: lastFix.lon };
+  // Indoors there is no fix, and a searched address is where the user was at the start.
+  if (trip.stage === "atAtm") return { lat: reservation.atm.lat, lon: reservation.atm.lon };
+  return locate();
+}
+
+export function requestRoute(
+  trip: ITrip,
+  mode: TravelMode,
+  position: Position | null,
+  hints: ReplanHints = {},
+): Promise<Route> {
+  if (!position) return Promise.reject(new NoPositionError());
+  return bank().route({
+    ...hints,
+    reservationId: trip.reservation.id,
+    mode,
+    position: { lat: position.lat, lon: position.lon },
+    stepFree: useSettings.getState().stepFree,
+  });
+}
+
+export function outlastsReservation(trip: ITrip, route: Route): boolean {
+  return Date.now() + route.durationS * 1000 > trip.expiresAtMs;
+}
+
+export function warnIfTooLong(trip: ITrip, route: Route): void {
+  if (outlastsReservation(trip, route)) say("trip.tooLong", () => localize("trip.routeTooLong"));
+}
+
+async function replan(trip: ITrip, position: Position, hints: ReplanHints): Promise<void> {
+  const { guide, route: lastRoute } = trip;
+  if (!guide || !lastRoute) return;
+  // Once the last ride is behind the user, the rest is a walk.
+  const legsLeft = lastRoute.legs.slice(guide.view(Date.now()).legIndex);
+  const mode = legsLeft.some(({ transit }) => transit) ? "transit" : "walk";
+  const route =
+    (await attempt("re-plan", requestRoute(trip, mode, position, hints))) ??
+    (mode === "transit"
+      ? await attempt("re-plan on foot", requestRoute(trip, "walk", position, hints))
+      : null);
+  if (trip.guide !== guide) return;
+  if (!route) return guide.replanFailed(Date.now());
+  trip.route = route;
+  if (route.mode !== mode) say("trip.onFoot", () => localize("trip.onFoot"));
+  guide.followRoute(route, Date.now());
+  if (!outlastsReservation(trip, lastRoute)) warnIfTooLong(trip, route);
+}
+
+export function stopGuide(trip: ITrip): void {
+  if (!trip.guide) return;
+  trip.guide = null;
+  unsay("guide");
+}
+
+export function reachMachine(trip: ITrip, nowMs: number): void {
+  if (trip.stage === "atAtm") return;
+  trip.stage = "atAtm";
+  trip.quietSinceMs = nowMs;
+  trip.poll.dueMs = nowMs;
+  // Queued after the words of arrival, which the guide adds in this same turn.
+  void Promise.resolve().then(() =>
+    say("trip.stayUnlocked", () =>
+      isOngoing(trip) && !trip.machine.latest ? localize("trip.stayUnlocked") : null,
+    ),
+  );
+}
+
+export function followRoute(trip: ITrip, route: Route, progress?: IGuideProgress): void {
+  stopGuide(trip);
+  trip.route = route;
+  trip.guide = createGuide({
+    route,
+    progress,
+    atm: trip.reservation.atm,
+    isByHand: trip.isByHand,
+    settings: useSettings.getState,
+    announce: (announcement) => announce(announcement),
+    requestReplan: (position, hints) =>
+      // Deferred, because the guide is in the middle of a turn when it asks.
+      inBackground(
+        trip,
+        "re-plan",
+        Promise.resolve().then(() => replan(trip, position, hints)),
+      ),
+    onArrival: () => reachMachine(trip, Date.now()),
+  });
+  trip.guide.start(Date.now());
+}
+
+/** Starts location and the guide. Without exact fixes, the user steps through the route by hand. */
+export async function setOff(trip: ITrip, route: Route): Promise<void> {
+  const { permission, chosenPlace } = usePosition.getState();
+  const expectsFixes = permission === "granted" && chosenPlace === null;
+  // The stage changes first, or a tick during the wait would stop location again.
+  stopGuide(trip);
+  trip.stage = "guiding";
+  trip.route = route;
+  trip.isByHand = !expectsFixes || !(await startTracking());
+  if (!isOngoing(trip) || trip.stage !== "guiding" || trip.route !== route) return;
+  if (expectsFixes && trip.isByHand) say("trip.noFixes", () => localize("trip.noFixes"));
+  followRoute(trip, route);
+}

@@ -1,0 +1,174 @@
+import { isActive } from "@domain/lifecycle";
+import { RefusedError } from "@domain/refusal";
+import type { Route, TravelMode } from "@domain/route";
+import type { TGuideControl } from "@guidance/guideTypes";
+import { isRefusal } from "@services/bank/bankApi";
+import { dial } from "@services/dialler";
+import { sentences, verbatim } from "@voice/phrase";
+
+import { bank } from "../account/bank";
+import { useSession } from "../account/sessionStore";
+import { localize } from "../localize";
+import { inviteCard, sayCurrentStep, sayOutage } from "./atMachine";
+import { sayTimeLeft } from "./ending";
+import { outlastsReservation, reachMachine, requestRoute, setOff, whereUserIs } from "./guiding";
+import { closeOffer, findAlternative, makeOffer, moveTo, sayOffer } from "./offers";
+import { adoptReservation, fetchEventsBeforeEnding, pollSoon, whileChanging } from "./polling";
+import { publish } from "./publish";
+import { describeHelp } from "./rules/machinePhrases";
+import { holdsCardOrCash } from "./rules/machineSession";
+import { tick } from "./tick";
+import { currentTrip, isOngoing, type ITrip } from "./trip";
+import { currentLanguage, say, unsay } from "./tripVoice";
+
+export { reserveCash } from "./reserving";
+
+function ongoingTrip(): ITrip {
+  const trip = currentTrip();
+  if (!trip || trip.ending) throw new RefusedError("reservationEnded", "There is no trip");
+  return trip;
+}
+
+/** For a press that may come just after the trip has gone. */
+function withTrip(act: (trip: ITrip) => void): void {
+  const trip = currentTrip();
+  if (trip) act(trip);
+  tick(Date.now());
+}
+
+async function thenTick(work: Promise<void>): Promise<void> {
+  try {
+    await work;
+  } finally {
+    tick(Date.now());
+  }
+}
+
+export async function planRoute(mode: TravelMode): Promise<Route> {
+  const trip = ongoingTrip();
+  return requestRoute(trip, mode, await whereUserIs(trip));
+}
+
+export function isRouteLongerThanTimeLeft(route: Route): boolean {
+  const trip = currentTrip();
+  return trip !== null && outlastsReservation(trip, route);
+}
+
+/** Needs no connection: the server hears of the start with the next poll that gets through. */
+export async function startGuidance(route: Route): Promise<void> {
+  const trip = ongoingTrip();
+  if (trip.stage === "atAtm" || (trip.route === route && trip.stage === "guiding")) return;
+  await thenTick(setOff(trip, route).then(() => pollSoon(trip)));
+}
+
+export function controlGuidance(control: TGuideControl): void {
+  withTrip((trip) => {
+    if (trip.guide) return trip.guide.control(control, Date.now());
+    if (control !== "atMachine" || !isOngoing(trip)) return;
+    reachMachine(trip, Date.now());
+    inviteCard(trip);
+  });
+}
+
+async function cancelOnServer(trip: ITrip): Promise<void> {
+  const { id } = trip.reservation;
+  try {
+    const cancelled = await bank().cancel(id);
+    await fetchEventsBeforeEnding(trip, cancelled);
+    adoptReservation(trip, cancelled);
+  } catch (error) {
+    // In both cases the reservation is over, and the next poll tells the user how.
+    if (isRefusal(error, "cashAlreadyTaken", "reservationEnded")) return;
+    if (isOngoing(trip)) say("trip.stillOpen", () => localize("trip.stillOpen"));
+    throw error;
+  }
+}
+
+/** Nothing changes, and nothing is called cancelled, until the server says so. */
+export async function cancelTrip(): Promise<void> {
+  const trip = ongoingTrip();
+  if (trip.isCancelling) return;
+  if (!isActive(trip.reservation.state)) {
+    // It is over already, and the user is tired of waiting for the machine.
+    trip.holdUntilMs = 0;
+    return tick(Date.now());
+  }
+  trip.isCancelling = true;
+  publish();
+  await thenTick(
+    whileChanging(trip, () => cancelOnServer(trip)).finally(() => (trip.isCancelling = false)),
+  );
+}
+
+export async function requestOtherAtm(): Promise<void> {
+  const trip = ongoingTrip();
+  if (holdsCardOrCash(trip.machine))
+    return say("machine.help", () => localize("machine.help.stay"));
+  await thenTick(findAlternative(trip).then((found) => makeOffer(trip, "asked", found)));
+}
+
+export async function acceptOffer(): Promise<void> {
+  const trip = ongoingTrip();
+  const alternative = trip.offer?.alternative;
+  if (alternative && trip.poll.changesUnderWay === 0) await thenTick(moveTo(trip, alternative));
+}
+
+export function declineOffer(): void {
+  withTrip((trip) => {
+    if (!trip.offer) return;
+    closeOffer(trip);
+    say("trip.kept", () => localize("trip.offer.declined"));
+  });
+}
+
+export function keepWaiting(): void {
+  withTrip((trip) => {
+    trip.quietSinceMs = Date.now();
+    if (trip.wait === "silent") trip.wait = "none";
+    unsay("machine.silent");
+    say("machine.keepWaiting", () => localize("machine.keepWaiting"));
+  });
+}
+
+export function repeatTripMessage(): void {
+  withTrip((trip) => {
+    const { summary } = trip;
+    if (trip.ending) return void (summary && say("trip.summary", summary.message));
+    if (trip.offer) return sayOffer(trip);
+    if (trip.guide) trip.guide.control("repeat", Date.now());
+    if (trip.stage === "reserved") sayTimeLeft(trip);
+    if (trip.stage !== "atAtm") return;
+    if (trip.wait === "offline") sayOutage(trip);
+    else if (trip.machine.latest) sayCurrentStep(trip);
+    else if (!trip.guide) inviteCard(trip);
+  });
+}
+
+export function sayMachineHelp(): void {
+  withTrip((trip) =>
+    say("machine.help", () => describeHelp(currentLanguage(), trip.machine, trip.reservation)),
+  );
+}
+
+/** The only way that the machine's amounts and balances reach the loudspeaker. */
+export function readHiddenText(): void {
+  withTrip(({ hiddenText }) =>
+    say("machine.hidden", () =>
+      hiddenText === null
+        ? localize("machine.nothingHidden")
+        : sentences(localize("machine.showed"), verbatim(hiddenText)),
+    ),
+  );
+}
+
+export async function callBank(): Promise<void> {
+  const service = useSession.getState().service ?? (await bank().serviceInfo());
+  await dial(service.bankPhone);
+}
+
+export function dismissSummary(): void {
+  withTrip((trip) => {
+    trip.summary = null;
+    unsay("trip.summary");
+  });
+}
