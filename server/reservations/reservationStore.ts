@@ -1,0 +1,101 @@
+import { HISTORY_PAGE_SIZE } from "@domain/reservation";
+import { and, desc, eq, inArray, lt, lte, sql, type SQL } from "drizzle-orm";
+
+import type { IDatabase } from "../db/database";
+import { reservations, type TReservationDraft, type TReservationRow } from "../db/schema";
+import { WrittenRows } from "../db/writtenRows";
+
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+export class ReservationStore {
+  private readonly drizzle;
+  private readonly written;
+  private readonly selectById;
+
+  constructor(database: IDatabase) {
+    this.drizzle = database.drizzle;
+    this.written = new WrittenRows<TReservationRow>(database);
+    this.selectById = this.drizzle
+      .select()
+      .from(reservations)
+      .where(eq(reservations.id, sql.placeholder("id")))
+      .prepare("reservation_by_id");
+  }
+
+  async find(id: string): Promise<TReservationRow | undefined> {
+    if (!UUID.test(id)) return undefined;
+    return this.written.get(id) ?? (await this.selectById.execute({ id })).at(0);
+  }
+
+  findByKey(userId: string, idempotencyKey: string): Promise<TReservationRow | undefined> {
+    return this.newest(userId, eq(reservations.idempotencyKey, idempotencyKey));
+  }
+
+  /** Only a user's newest reservation can be active, or have a hold that is still open. */
+  async newest(userId: string, condition?: SQL): Promise<TReservationRow | undefined> {
+    return (await this.newestFirst(userId, 1, condition)).at(0);
+  }
+
+  history(userId: string, before?: TReservationRow): Promise<TReservationRow[]> {
+    const isOlder = before && lt(reservations.ordinal, before.ordinal);
+    const condition = and(eq(reservations.wasPlaced, true), isOlder);
+    return this.newestFirst(userId, HISTORY_PAGE_SIZE, condition);
+  }
+
+  /** Undefined when the user already has an active reservation, an open hold or this key. */
+  async insert(draft: TReservationDraft): Promise<TReservationRow | undefined> {
+    const rows = await this.drizzle
+      .insert(reservations)
+      .values(draft)
+      .onConflictDoNothing()
+      .returning();
+    return this.remember(rows.at(0));
+  }
+
+  /** Saves `decide(row)`. If the row has changed meanwhile, it decides again on the newer one. */
+  async change(
+    row: TReservationRow,
+    decide: (current: TReservationRow) => TReservationRow,
+  ): Promise<TReservationRow> {
+    const { id, ordinal, revision, ...fields } = decide(row);
+    const rows = await this.drizzle
+      .update(reservations)
+      .set({ ...fields, revision: revision + 1 })
+      .where(and(eq(reservations.id, id), eq(reservations.revision, revision)))
+      .returning();
+    const saved = this.remember(rows.at(0));
+    if (saved) return saved;
+    const [current] = await this.selectById.execute({ id });
+    return this.change(current, decide);
+  }
+
+  /** Takes rows that are due a check. If this process dies, they are due again at `leaseEnd`. */
+  claimDue(now: Date, leaseEnd: Date, limit: number): Promise<TReservationRow[]> {
+    const due = this.drizzle
+      .select({ id: reservations.id })
+      .from(reservations)
+      .where(lte(reservations.nextCheckAt, now))
+      .orderBy(reservations.nextCheckAt)
+      .limit(limit)
+      .for("update", { skipLocked: true });
+    return this.drizzle
+      .update(reservations)
+      .set({ nextCheckAt: leaseEnd })
+      .where(inArray(reservations.id, due))
+      .returning();
+  }
+
+  private newestFirst(userId: string, limit: number, condition?: SQL): Promise<TReservationRow[]> {
+    return this.drizzle
+      .select()
+      .from(reservations)
+      .where(and(eq(reservations.userId, userId), condition))
+      .orderBy(desc(reservations.ordinal))
+      .limit(limit);
+  }
+
+  private remember(row: TReservationRow | undefined): TReservationRow | undefined {
+    if (row) this.written.keep(row.id, row);
+    return row;
+  }
+}
