@@ -1,0 +1,78 @@
+import type { Language } from "@domain/user";
+
+import type { TCommand, TUnderstanding } from "../command";
+import { numberParts } from "./numberLexicon";
+import { isArticle, type TSegment } from "./segments";
+
+const COMMANDS_WITH_AMOUNT: readonly TCommand[] = ["withdraw", "yes", "choose", "otherAmount"];
+/** Words that may stand somewhere around "fifty euros" without being known. */
+const MAX_STRAY_WORDS = 2;
+/** A sentence that ends in one of these was cut short: "fifty euros and". */
+const UNFINISHED = /^(?:and|y|i|e|eta|con|amb|with|to|for)$/;
+/** What an English recogniser writes for "two" and "four". */
+const SOUNDS_LIKE_DIGIT = /^(?:to|for)$/;
+
+/**
+ * The sum of euros that was asked for, or null when the utterance is not about one. A wrong
+ * amount is worse than none, so any doubt is asked again.
+ */
+export function findAmount(language: Language, all: readonly TSegment[]): TUnderstanding | null {
+  const said = all.filter((part) => part.kind !== "pause");
+  const isBesideEuro = (part: TSegment): boolean =>
+    [-1, 1].some((side) => said[said.indexOf(part) + side]?.kind === "euro");
+  const numbers = said.filter(
+    (part) =>
+      part.kind === "number" && (!isArticle(part) || said.length === 1 || isBesideEuro(part)),
+  );
+  const [number] = numbers;
+  if (number?.kind !== "number") return null;
+  if (numbers.length > 1 || number.value === null) return { intent: "ambiguous" };
+
+  const others = said.filter((part) => part !== number);
+  const fits = isBesideEuro(number) ? fitsMarkedAmount(others) : others.every(isWrapping);
+  if (!fits) return null;
+  if (mayHaveLostPart(language, all, all.indexOf(number))) return { intent: "ambiguous" };
+  return { intent: "amount", euros: number.value };
+}
+
+function isWrapping(part: TSegment): boolean {
+  if (part.kind === "command") return COMMANDS_WITH_AMOUNT.includes(part.senses[0]);
+  return part.kind === "filler" || part.kind === "euro" || isArticle(part);
+}
+
+function fitsMarkedAmount(others: readonly TSegment[]): boolean {
+  const rest = others.filter((part) => !isWrapping(part) && part.kind !== "link");
+  return (
+    rest.length <= MAX_STRAY_WORDS &&
+    rest.every((part) =>
+      part.kind === "command"
+        ? part.senses[0] === "debit" || part.senses[0] === "credit"
+        : (part.kind === "unknown" || part.kind === "without") && /^[a-z]/.test(part.words[0]),
+    )
+  );
+}
+
+/** Whether a neighbouring word could be a misheard or cut-off piece of the number. */
+function mayHaveLostPart(language: Language, all: readonly TSegment[], at: number): boolean {
+  const isNumberWord = (word: string | undefined): boolean =>
+    word !== undefined && numberParts(language, word) !== null;
+  const before = all.slice(0, at).filter((part) => part.kind !== "euro");
+  const previous = before[before.length - 1];
+  const next: TSegment | undefined = all[at + 1];
+  const previousWord = previous?.words[previous.words.length - 1];
+
+  if (previous?.kind === "unknown" || previous?.kind === "without") return true;
+  if (next?.kind === "unknown" || isNumberWord(next?.words[0])) return true;
+  // "… y cinco" is the tail of a number whose head was lost or not understood.
+  const head: TSegment | undefined = before[before.length - 2];
+  if (isNumberWord(previousWord) && (!head || head.kind === "unknown")) return true;
+  if (language === "en" && hasHomophone(previousWord, all[at].words[0], next)) return true;
+  const last = all.filter((part) => part.kind !== "pause").pop();
+  return last?.words.length === 1 && UNFINISHED.test(last.words[0]);
+}
+
+/** "To hundred" is two hundred, and "forty to euros" forty-two. */
+function hasHomophone(previous: string | undefined, first: string, next?: TSegment): boolean {
+  if (SOUNDS_LIKE_DIGIT.test(previous ?? "") && /^(?:hundred|thousand)$/.test(first)) return true;
+  return next?.words.length === 1 && SOUNDS_LIKE_DIGIT.test(next.words[0]);
+}

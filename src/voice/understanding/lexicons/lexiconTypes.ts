@@ -1,0 +1,29 @@
+import type { TCommand } from "../../command";
+
+export const ROLES = [
+  /** Articles, prepositions and the app's nouns. Beside one, a bare number is no amount. */
+  "link",
+  /** Politeness, hesitation and "I would like", which change nothing. */
+  "filler",
+  "euro",
+  /** Makes a number something other than a plain sum of euros: cents, dollars, "at least". */
+  "qualifier",
+  /** Neither a yes nor a no, whatever its words: "one second", "no idea". */
+  "doubt",
+  "without",
+  "negation",
+] as const;
+export type TRole = (typeof ROLES)[number];
+
+/**
+ * Each string is a comma-separated list of patterns. In a pattern, `a|b` is either word and a
+ * closing `?` makes the slot optional. The longest phrase that fits wins.
+ */
+export interface ILexicon {
+  /** The first pattern is the plain wording that the app tells the user to say. */
+  commands: Record<TCommand, string>;
+  roles: Record<TRole, string>;
+  /** From "first". */
+  ordinals: readonly string[];
+  last: string;
+}
