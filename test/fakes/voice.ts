@@ -51,6 +51,7 @@ const freshPhone = () => ({
 const phone = freshPhone();
 const recognition = createEmitter();
 const accessibility = createEmitter();
+const battery = createEmitter();
 const later = (step: () => void) => void Promise.resolve().then(step);
 const recheck = () => require("@state/voice/support").checkVoiceSupport() as Promise<void>;
 
@@ -111,6 +112,7 @@ export const voiceDevice = {
   interruptSpeech: () => endUtterance("onStopped"),
   finishReader: (announcement: string) =>
     accessibility.emit("announcementFinished", { announcement, success: true }),
+  setLowPowerMode: (lowPowerMode: boolean) => battery.emit("change", { lowPowerMode }),
   setInCall: (isInCall: boolean) => void (phone.isInCall = isInCall),
   setScreenReader(isOn: boolean): void {
     phone.isReaderOn = isOn;
@@ -138,6 +140,7 @@ export const voiceDevice = {
     Object.assign(phone, freshPhone());
     Object.assign(voiceDevice, freshRecord());
     voiceDevice.setScreenReader(false);
+    voiceDevice.setLowPowerMode(false);
     void recheck();
   },
 };
@@ -220,6 +223,12 @@ const mockHaptics = {
   impactAsync: async () => void voiceDevice.taps++,
 };
 
+const mockBattery = {
+  isLowPowerModeEnabledAsync: async () => false,
+  addLowPowerModeListener: (listener: TListener) => battery.addListener("change", listener),
+};
+
+jest.mock("expo-battery", () => mockBattery);
 jest.mock("expo-speech", () => mockSpeech);
 jest.mock("expo-audio", () => mockAudio);
 jest.mock("expo-haptics", () => mockHaptics);

@@ -1,6 +1,7 @@
 import type { ErrorEvent, Exception, StackFrame } from "@sentry/react-native";
 
-const CLASS_NAME = /^[A-Za-z.]{1,80}$/;
+/** The SDK takes a thrown object's `name` as its type, and that could be a customer's. */
+const CLASS_NAME = /^[A-Za-z.]{0,80}(?:Error|Exception)$/;
 const FUNCTION_NAME = /^[A-Za-z_$?<][\w$.<>#]{0,120}$/;
 const CODE_FILE = /^[^\s?#]+\.(?:[cm]?[jt]sx?|(?:js)?bundle|hbc|java|kt)$/;
 

@@ -5,18 +5,17 @@ import { scrubEvent } from "./scrubEvent";
 /** These record addresses of pages and requests, and console output. */
 const PRYING_INTEGRATIONS = ["Breadcrumbs", "HttpContext"];
 
-/** Native crashes skip `beforeSend`, so the native SDKs are told to collect no trail at all. */
-const NATIVE_OPTIONS = {
+/** Native crashes skip `beforeSend`, so no trail is collected. Android needs only `maxBreadcrumbs`. */
+const IOS_OPTIONS = {
   enableAutoBreadcrumbTracking: false,
   enableNetworkBreadcrumbs: false,
   enableNetworkTracking: false,
-  enableNetworkEventBreadcrumbs: false,
 };
 
 /** Screenshots, replay, tracing and logs stay off by being left out. Never use `Sentry.wrap`. */
 export function startSentry(dsn: string): void {
   init({
-    ...NATIVE_OPTIONS,
+    ...IOS_OPTIONS,
     dsn,
     sendDefaultPii: false,
     maxBreadcrumbs: 0,

@@ -38,7 +38,7 @@ const queue = createAnnouncementQueue<IPlayable>(playback);
 
 /** Said in full since the last silence. */
 let delivered: IAnnouncement[] = [];
-/** Cut off by the talk button, or refused by a browser that had not been touched yet. */
+/** A trip's message cut off by the talk button, or a screen's that could not be spoken. */
 let unheard: IAnnouncement | null = null;
 let waiters: { untilMs: number; isMet(nowMs: number): boolean; resolve(): void }[] = [];
 let silenceListener: ((delivered: IAnnouncement[]) => void) | null = null;
@@ -138,15 +138,14 @@ export function hush(): void {
       announcement.priority === "screen" ||
       announcement.priority === "ambient",
   );
-  unheard = cut?.repeatsIfCut ? cut : null;
+  unheard = cut?.repeatsIfCut && cut.channel === "trip" ? cut : null;
 }
 
-/** Says again the message that the user has just missed, and returns whether there was one. */
-export function repeatUnheard(): boolean {
+/** Says again the message that the user has just missed, if there is one. */
+export function repeatUnheard(): void {
   const missed = unheard;
   unheard = null;
   if (missed) announce(missed);
-  return missed !== null;
 }
 
 function waitUntil(isMet: (nowMs: number) => boolean, maxWaitMs: number): Promise<void> {

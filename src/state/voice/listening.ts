@@ -1,4 +1,5 @@
 import type { Language } from "@domain/user";
+import { isInBackground } from "@services/foreground";
 import {
   closeMicrophone,
   listen,
@@ -12,7 +13,6 @@ import type { IChoice, IListeningContext } from "@voice/command";
 import type { TPhraseKey } from "@voice/phrase";
 import { understand } from "@voice/understanding/understand";
 import { commandWord, vocabulary } from "@voice/understanding/vocabulary";
-import { AppState } from "react-native";
 import { create } from "zustand";
 
 import { localize } from "../localize";
@@ -86,9 +86,7 @@ function obstacle(): TPhraseKey | null {
 
 function canListen(): boolean {
   return (
-    obstacle() === null &&
-    useVoiceSupport.getState().microphone === "granted" &&
-    AppState.currentState !== "background"
+    obstacle() === null && useVoiceSupport.getState().microphone === "granted" && !isInBackground()
   );
 }
 
@@ -99,7 +97,9 @@ export function refreshListening(): void {
   if (status !== useListening.getState().status) useListening.setState({ status });
 }
 
+/** The button may have cut off a direction for nothing, so that is said again first. */
 function reply(topic: string, key: TPhraseKey, heardIn?: Language): void {
+  repeatUnheard();
   const values = heardIn && { help: commandWord(heardIn, "help") };
   announce({
     topic,
@@ -115,7 +115,7 @@ function context(): IListeningContext {
 
 function miss(opener: TOpener, key: TPhraseKey, language: Language): void {
   // After a direction it was most likely a passer-by.
-  if (opener === "direction" || repeatUnheard()) return;
+  if (opener === "direction") return;
   cycle.misses += 1;
   if (cycle.misses <= MAX_MISSES) return reply(RETRY_TOPIC, key, language);
   cycle.misses = 0;
@@ -144,7 +144,7 @@ function hearNothing(kind: "silence" | "noise", opener: TOpener, language: Langu
   if (opener === "button" && kind === "noise") return miss(opener, "listen.noise", language);
   cycle.misses = 0;
   if (opener === "button") {
-    if (!repeatUnheard()) reply(NOTICE_TOPIC, "listen.silence");
+    reply(NOTICE_TOPIC, "listen.silence");
   } else if (opener === "prompt" && !cycle.hasExplainedSilence) {
     cycle.hasExplainedSilence = true;
     reply(NOTICE_TOPIC, "listen.whenReady");
@@ -160,7 +160,6 @@ async function explainFailure(
   if (kind === "noLanguage") markRecogniserMissing(language);
   if (kind === "notAllowed") await checkMicrophone();
   if (opener === "direction") return;
-  repeatUnheard();
   reply(NOTICE_TOPIC, obstacle() ?? (kind === "offline" ? "listen.offline" : "listen.failed"));
 }
 
@@ -225,7 +224,6 @@ export function pressTalk(): void {
   cycle.isButtonWaiting = reason === null;
   hush();
   if (!reason) return void listenWhenQuiet();
-  repeatUnheard();
   reply(NOTICE_TOPIC, reason);
 }
 

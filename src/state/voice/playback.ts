@@ -1,5 +1,6 @@
 import type { Language } from "@domain/user";
 import { sayWithReader } from "@services/assistive/screenReader";
+import { isInBackground } from "@services/foreground";
 import { playPattern } from "@services/haptics";
 import { closeMicrophone } from "@services/listening/listen";
 import { LONGEST_SOUND_MS, playSound } from "@services/sounds";
@@ -15,7 +16,6 @@ import type {
 } from "@voice/announcement";
 import type { IPhrase } from "@voice/phrase";
 import { REST_BETWEEN_PATTERNS_MS } from "@voice/queue/pulses";
-import { AppState } from "react-native";
 
 import { useSettings } from "../settings";
 import { useAssistive } from "./assistive";
@@ -62,7 +62,7 @@ export function isForReader(announcement: IAnnouncement): boolean {
   return (
     announcement.channel === "screen" &&
     useAssistive.getState().isScreenReaderOn &&
-    AppState.currentState !== "background"
+    !isInBackground()
   );
 }
 

@@ -1,4 +1,5 @@
 import { onReaderFinished } from "@services/assistive/screenReader";
+import { watchLowPowerMode } from "@services/haptics";
 import { onFirstTouch } from "@services/speech/firstTouch";
 import { AppState } from "react-native";
 
@@ -14,6 +15,7 @@ function connect(): Promise<void> {
   onSilence(listenAfter);
   onReaderFinished(readerFinished);
   onFirstTouch(repeatUnheard);
+  watchLowPowerMode();
   useVoiceSupport.subscribe(refreshListening);
   useSettings.subscribe((settings, before) => {
     if (settings.language !== before.language) void checkVoiceSupport();

@@ -31,6 +31,7 @@ export const useVoiceSupport = create<IVoiceSupport>(() => ({
 }));
 
 const recognisers: Partial<Record<Language, IRecogniser>> = {};
+const refusedOnline = new Set<Language>();
 let languageWarnedAbout: Language | null = null;
 
 /** Setup explains a missing voice. This covers one deleted since, or a language set elsewhere. */
@@ -66,7 +67,9 @@ export async function checkMicrophone(): Promise<void> {
 }
 
 async function checkRecogniser(language: Language): Promise<void> {
-  recognisers[language] = await findRecogniser(language);
+  const found = await findRecogniser(language);
+  const isRefused = found.status === "onlineOnly" && refusedOnline.has(language);
+  recognisers[language] = isRefused ? { ...found, status: "missing" } : found;
   publish();
 }
 
@@ -95,6 +98,7 @@ export async function requestMicrophone(): Promise<boolean> {
 /** An online recogniser admits that it lacks a language only when it is tried. */
 export function markRecogniserMissing(language: Language): void {
   const known = recognisers[language];
+  if (known?.status === "onlineOnly") refusedOnline.add(language);
   if (known) recognisers[language] = { ...known, status: "missing" };
   publish();
 }
