@@ -15,6 +15,8 @@ export interface IGraph {
   firstArcOut: Uint32Array;
   arcsOut: Uint32Array;
   arcEnd: Uint32Array;
+  /** The compass direction in which an arc sets off; NaN if it is too short to have one. */
+  arcBearingDeg: Float32Array;
   edgeWalkway: Uint32Array;
   edgeLengthM: Float32Array;
   edgeSeconds: Float32Array;

@@ -1,6 +1,7 @@
 import FlatQueue from "flatqueue";
 
 import { metresAfter, partOf, walkwayOf, type IGraph, type IProfile, type ISpot } from "./graph";
+import { turnCost } from "./weights";
 
 /** Routes are chosen by cost and listed by length, so the table holds a few more than are listed. */
 export const ATMS_PER_VERTEX = 12;
@@ -22,6 +23,8 @@ export interface INearestTable {
   length: Uint16Array;
   seconds: Uint16Array;
   crossings: Uint8Array;
+  /** Which of the arcs that leave the vertex the route takes. */
+  exit: Uint16Array;
 }
 
 /** The row of an ATM at a vertex, or -1. */
@@ -33,7 +36,19 @@ export function rowOf(table: INearestTable, vertex: number, atm: number): number
   return -1;
 }
 
-/** One search outwards from all ATMs at once, in which a vertex accepts only its first few. */
+export function nextArcOf(
+  graph: IGraph,
+  table: INearestTable,
+  vertex: number,
+  row: number,
+): number {
+  return graph.arcsOut[graph.firstArcOut[vertex] + table.exit[row]];
+}
+
+/**
+ * One search outwards from all ATMs at once, in which a vertex accepts only its first few.
+ * It keeps one route per vertex and ATM, whatever the way in, so turns are weighed nearly, not exactly.
+ */
 class TableSearch {
   readonly table: INearestTable;
   private readonly exactM: Float32Array;
@@ -58,6 +73,7 @@ class TableSearch {
       length: new Uint16Array(rows),
       seconds: new Uint16Array(rows),
       crossings: new Uint8Array(rows),
+      exit: new Uint16Array(rows),
     };
     this.exactM = new Float32Array(rows);
     this.exactS = new Float32Array(rows);
@@ -119,11 +135,18 @@ class TableSearch {
     table.cost[row] = cost;
     table.length[row] = Math.round(exactM[row] * UNITS_PER_METRE);
     table.seconds[row] = Math.round(exactS[row]);
-    for (let slot = graph.firstArcOut[vertex]; slot < graph.firstArcOut[vertex + 1]; slot++) {
+    this.spread(vertex, row, arc, cost);
+  }
+
+  private spread(vertex: number, row: number, exitArc: number, cost: number): void {
+    const { graph, table } = this;
+    const firstSlot = graph.firstArcOut[vertex];
+    for (let slot = firstSlot; slot < graph.firstArcOut[vertex + 1]; slot++) {
       const out = graph.arcsOut[slot];
-      if (out !== arc || spot) {
-        if (this.wants(graph.arcEnd[out], atm))
-          this.offer(out ^ 1, row, cost + this.profile.arcCost[out ^ 1]);
+      if (out === exitArc) table.exit[row] = slot - firstSlot;
+      else if (this.wants(graph.arcEnd[out], table.atm[row])) {
+        const into = out ^ 1;
+        this.offer(into, row, cost + this.profile.arcCost[into] + turnCost(graph, into, exitArc));
       }
     }
   }

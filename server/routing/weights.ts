@@ -1,5 +1,6 @@
 import type { Crossing, CrossingControl, HazardKind } from "@domain/route";
 
+import type { IGraph } from "./graph";
 import type { ICrossingFacts, IWalkway, TCrossingPlace, TWalkwayKind } from "./walkway";
 
 // Every cost is in metres of good pavement: a cost of 100 is worth a detour of 100 m to avoid.
@@ -8,15 +9,15 @@ import type { ICrossingFacts, IWalkway, TCrossingPlace, TWalkwayKind } from "./w
 const COST_PER_METRE: Record<TWalkwayKind, number> = {
   pavement: 1,
   assumedPavement: 1.05,
-  doubledPavement: 1.6,
+  doubledPavement: 1.25,
   livingStreet: 1.15,
   trail: 1.4,
-  serviceRoad: 1.4,
+  serviceRoad: 1.35,
   openSpace: 1.25,
-  cycleTrack: 2,
-  streetEdge: 1.8,
-  mainRoadEdge: 3.5,
-  median: 6,
+  cycleTrack: 1.7,
+  streetEdge: 1.6,
+  mainRoadEdge: 3,
+  median: 4,
   roadEnd: 4,
   stairs: 3,
   escalator: 3,
@@ -36,25 +37,35 @@ const COST_TO_ENTER: Partial<Record<TWalkwayKind, number>> = {
   escalator: 40,
   lift: 30,
   obstacle: 3,
+  roadEnd: 10,
   openSpace: 5,
 };
 
 const COST_TO_CROSS: Record<Crossing["over"], Record<CrossingControl, number>> = {
-  street: { sound: 5, signals: 15, marked: 22, unmarked: 150, unknown: 150 },
-  mainRoad: { sound: 8, signals: 25, marked: 40, unmarked: 450, unknown: 450 },
+  street: { sound: 5, signals: 15, marked: 22, unmarked: 450, unknown: 450 },
+  mainRoad: { sound: 8, signals: 25, marked: 40, unmarked: 850, unknown: 850 },
   tram: { sound: 8, signals: 20, marked: 35, unmarked: 60, unknown: 60 },
   railway: { sound: 40, signals: 60, marked: 100, unmarked: 150, unknown: 150 },
 };
 
 /** Scales the cost of a crossing that has neither signals nor a zebra. */
 const UNPROTECTED_PLACE_FACTOR: Record<TCrossingPlace, number> = {
-  nearSignals: 0.4,
-  mapped: 0.9,
+  nearSignals: 0.3,
+  mapped: 0.95,
   corner: 1,
   midBlock: 1.25,
 };
 
+/** So does the traffic, which is easier to judge by ear when it comes from one side. */
+const UNPROTECTED_TRAFFIC_FACTOR: Record<ICrossingFacts["traffic"], number> = {
+  oneWay: 0.55,
+  twoWay: 1,
+};
+
 const STEP_FREE_UNKNOWN_KERB_COST = 15;
+
+/** Every turn is an instruction to hear and a chance to go wrong. It counts in full from `fullDeg`. */
+const TURN = { cost: 14, freeDeg: 35, fullDeg: 65 };
 
 /** Setting off against the direction of travel, on a re-plan. */
 export const TURN_BACK_COST = 40;
@@ -92,8 +103,10 @@ export function isProtected(control: CrossingControl): boolean {
 }
 
 function crossingCost(crossing: ICrossingFacts, stepFree: boolean): number {
-  const { over, control, place, kerb } = crossing;
-  const factor = isProtected(control) ? 1 : UNPROTECTED_PLACE_FACTOR[place];
+  const { over, control, place, traffic, kerb } = crossing;
+  const factor = isProtected(control)
+    ? 1
+    : UNPROTECTED_PLACE_FACTOR[place] * UNPROTECTED_TRAFFIC_FACTOR[traffic];
   const kerbCost = stepFree && kerb === "unknown" ? STEP_FREE_UNKNOWN_KERB_COST : 0;
   return COST_TO_CROSS[over][control] * factor + kerbCost;
 }
@@ -106,6 +119,13 @@ export function costOf(walkway: IWalkway, lengthM: number, stepFree: boolean): n
     ? crossingCost(walkway.crossing, stepFree)
     : (COST_TO_ENTER[walkway.kind] ?? 0);
   return lengthM * perMetre + once;
+}
+
+export function turnCost({ arcBearingDeg }: IGraph, fromArc: number, toArc: number): number {
+  // Seen from the vertex between them, going straight on puts the arcs 180 degrees apart.
+  const turnDeg = Math.abs(180 - Math.abs(arcBearingDeg[fromArc ^ 1] - arcBearingDeg[toArc]));
+  const share = (turnDeg - TURN.freeDeg) / (TURN.fullDeg - TURN.freeDeg);
+  return share > 0 ? TURN.cost * Math.min(1, share) : 0;
 }
 
 export function secondsFor(walkway: IWalkway, lengthM: number): number {

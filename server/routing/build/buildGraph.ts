@@ -9,6 +9,7 @@ import { joinLinks } from "./joinLinks";
 import type { ILink } from "./links";
 import { addPaths } from "./paths";
 import { addPavements } from "./pavements";
+import { nameSlipRoads } from "./slipRoads";
 import { addSquares } from "./squares";
 import { readStreets } from "./streets";
 
@@ -22,6 +23,7 @@ function middleOf(values: Float64Array): number {
 export function buildGraph(map: IStreetMap): { graph: IGraph; closedWayCount: number } {
   const origin: Position = { lat: middleOf(map.lat), lon: middleOf(map.lon) };
   const streets = readStreets(map, planeAround(origin));
+  nameSlipRoads(streets.segments);
   placeCorners(streets);
   const links: ILink[] = [];
   addPavements(streets, links);

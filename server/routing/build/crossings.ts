@@ -1,8 +1,8 @@
 import type { Crossing, CrossingControl } from "@domain/route";
 import type { TTags } from "@server/region/osm/streetMap";
 
-import type { ICrossingFacts, TCrossingPlace } from "../walkway";
-import { crossingOf, type ILink } from "./links";
+import type { TCrossingPlace } from "../walkway";
+import { crossingOf, type ILink, type TPlaceFacts } from "./links";
 import { controlOf, kerbOf, tactileOf } from "./nodeTags";
 import type { IArm, IFooting, INode, IStreets } from "./streets";
 import { isCrossingWay, isRoad } from "./wayTags";
@@ -68,7 +68,7 @@ function worseEnd<T extends string>(ends: TTags[][], read: (tags: TTags) => T, o
   return order.find((value) => values.includes(value)) ?? order[0];
 }
 
-function factsOf(node: INode, arm: IArm, place: TCrossingPlace): Omit<ICrossingFacts, "over"> {
+function factsOf(node: INode, arm: IArm, place: TCrossingPlace): TPlaceFacts {
   const ends = [arm.left, arm.right].map((footing) => tagsOfKerb(node, footing));
   return {
     control: mappedControl(node) ?? "unknown",
@@ -120,11 +120,10 @@ function nodesDueACrossing(streets: IStreets): Set<INode> {
 
 function addCrossing(links: ILink[], node: INode, arm: IArm, isDue: boolean): void {
   const { way } = arm.segment;
-  if (!way.carriageway || arm.left === arm.right) return;
+  if (arm.left === arm.right) return;
   const place = isRoad(way) ? placeToCross(node, arm, isDue) : "mapped";
   if (!place) return;
-  const facts = { ...factsOf(node, arm, place), over: way.carriageway.over };
-  const walkway = crossingOf(way, facts, node.tags.wheelchair !== "no");
+  const walkway = crossingOf(way, factsOf(node, arm, place), node.tags.wheelchair !== "no");
   links.push({ from: arm.left, to: arm.right, walkway });
 }
 

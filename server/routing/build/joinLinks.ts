@@ -1,4 +1,4 @@
-import type { Position } from "@domain/geometry";
+import { bearingDeg, type Position } from "@domain/geometry";
 
 import type { IGraph } from "../graph";
 import { distance } from "../plane";
@@ -6,6 +6,9 @@ import type { IWalkway } from "../walkway";
 import { secondsFor } from "../weights";
 import type { ILink } from "./links";
 import type { IFooting } from "./streets";
+
+const BEARING_LOOK_M = 6;
+const SHORTEST_WITH_BEARING_M = 0.5;
 
 interface IEdge {
   walkway: number;
@@ -70,6 +73,17 @@ function lengthOf({ points }: IEdge): number {
   return metres;
 }
 
+function bearingsOfArcs(edges: IEdge[]): Float32Array {
+  return new Float32Array(2 * edges.length).map((_, arc) => {
+    const { points } = edges[arc >> 1];
+    const [first, last, step] = arc & 1 ? [points.length - 1, 0, -1] : [0, points.length - 1, 1];
+    let ahead = first + step;
+    while (ahead !== last && distance(points[first], points[ahead]) < BEARING_LOOK_M) ahead += step;
+    const isTooShort = distance(points[first], points[ahead]) < SHORTEST_WITH_BEARING_M;
+    return isTooShort ? NaN : bearingDeg(points[first], points[ahead]);
+  });
+}
+
 function numberVertices(edges: IEdge[], footingCount: number): [IFooting[], Uint32Array] {
   const vertices: IFooting[] = [];
   const vertexOf = new Int32Array(footingCount).fill(-1);
@@ -113,6 +127,7 @@ export function joinLinks(links: ILink[], origin: Position): IGraph {
     vertexY: new Float32Array(vertices.map(({ y }) => y)),
     ...groupArcs(arcEnd, vertices.length),
     arcEnd,
+    arcBearingDeg: bearingsOfArcs(edges),
     edgeWalkway: new Uint32Array(edges.map((edge) => edge.walkway)),
     edgeLengthM,
     edgeSeconds: edgeLengthM.map((metres, i) => secondsFor(walkways[edges[i].walkway], metres)),

@@ -1,6 +1,13 @@
 import { distance, pointBetween } from "../plane";
 import type { ICrossingFacts, IWalkway } from "../walkway";
-import { firstCut, footingAt, type IFooting, type ISegment, type IStreets } from "./streets";
+import {
+  allCuts,
+  footingAt,
+  type ICut,
+  type IFooting,
+  type ISegment,
+  type IStreets,
+} from "./streets";
 import { isRoad, type IWayFacts } from "./wayTags";
 
 /** A straight stretch between two footings. */
@@ -10,7 +17,19 @@ export interface ILink {
   walkway: IWalkway;
 }
 
-export function crossingOf(way: IWayFacts, crossing: ICrossingFacts, isStepFree = true): IWalkway {
+/** What a place to cross adds to the facts of the road itself. */
+export type TPlaceFacts = Omit<ICrossingFacts, "over" | "traffic">;
+
+const UNMAPPED: TPlaceFacts = {
+  control: "unknown",
+  kerb: "unknown",
+  tactile: "unknown",
+  place: "midBlock",
+};
+
+export function crossingOf(way: IWayFacts, facts: TPlaceFacts, isStepFree: boolean): IWalkway {
+  const { over = "street", flow } = way.carriageway ?? {};
+  const crossing: ICrossingFacts = { ...facts, over, traffic: flow ? "oneWay" : "twoWay" };
   return {
     kind: "crossing",
     name: way.name,
@@ -27,46 +46,31 @@ function isInTheWay({ level, roadSide }: IWalkway, { way }: ISegment): boolean {
   return way.level === level && (roadSide ? isRoad(way) : way.carriageway !== undefined);
 }
 
+function isImpassable(walkway: IWalkway, { segment }: ICut): boolean {
+  const { isFenced, over } = segment.way.carriageway ?? {};
+  return isFenced === true || over === "railway" || walkway.flight !== undefined;
+}
+
 /**
  * Adds a link. Where it cuts a road that the map does not join it to, that part becomes a crossing,
  * so that nobody is led over a road without a word.
  */
 export function addWalk(streets: IStreets, links: ILink[], link: ILink): void {
-  const { to, walkway } = link;
-  const passed: ISegment[] = [];
-  let { from } = link;
-  for (;;) {
-    const cut = firstCut(streets, from, to, (s) => isInTheWay(walkway, s) && !passed.includes(s));
-    const carriageway = cut?.segment.way.carriageway;
-    if (!cut || !carriageway) break;
-    const { over, halfWidthM, isFenced } = carriageway;
-    if (isFenced || over === "railway" || walkway.flight) return;
-    const halfShare = halfWidthM / distance(from, to);
-    const nearKerb = footingAt(pointBetween(from, to, Math.max(0, cut.share - halfShare)));
-    const beyond = pointBetween(from, to, Math.min(1, cut.share + halfShare));
-    passed.push(cut.segment);
-    const next = firstCut(
-      streets,
-      from,
-      beyond,
-      (s) => isInTheWay(walkway, s) && !passed.includes(s),
+  const { from, to, walkway } = link;
+  const cuts = allCuts(streets, from, to, (segment) => isInTheWay(walkway, segment));
+  if (cuts.some((cut) => isImpassable(walkway, cut))) return;
+  let reached = from;
+  cuts.forEach(({ segment: { way }, share }, i) => {
+    const halfShare = (way.carriageway?.halfWidthM ?? 0) / distance(from, to);
+    const earliest = i === 0 ? 0 : (cuts[i - 1].share + share) / 2;
+    const latest = i === cuts.length - 1 ? 1 : (share + cuts[i + 1].share) / 2;
+    const nearKerb = footingAt(pointBetween(from, to, Math.max(earliest, share - halfShare)));
+    const farKerb = footingAt(pointBetween(from, to, Math.min(latest, share + halfShare)));
+    links.push(
+      { from: reached, to: nearKerb, walkway },
+      { from: nearKerb, to: farKerb, walkway: crossingOf(way, UNMAPPED, walkway.isStepFree) },
     );
-    const farKerb = footingAt(
-      next
-        ? pointBetween(
-            pointBetween(from, to, cut.share),
-            pointBetween(from, beyond, next.share),
-            0.5,
-          )
-        : beyond,
-    );
-    const crossing = crossingOf(
-      cut.segment.way,
-      { control: "unknown", kerb: "unknown", tactile: "unknown", over, place: "midBlock" },
-      walkway.isStepFree,
-    );
-    links.push({ from, to: nearKerb, walkway }, { from: nearKerb, to: farKerb, walkway: crossing });
-    from = farKerb;
-  }
-  links.push({ from, to, walkway });
+    reached = farKerb;
+  });
+  links.push({ from: reached, to, walkway });
 }

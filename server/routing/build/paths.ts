@@ -25,7 +25,7 @@ function roadBeside(streets: IStreets, path: ISegment): ISegment | undefined {
 
 /** A footway along a road takes that road's name, and knows which side the traffic is on. */
 function walkwayAlong(streets: IStreets, segment: ISegment, path: IWalkway): IWalkway {
-  const canBePavement = path.kind === "pavement" || path.kind === "cycleTrack";
+  const canBePavement = path.kind !== "serviceRoad" && path.kind !== "livingStreet";
   const road = canBePavement && !isCrossingWay(segment.way) && roadBeside(streets, segment);
   if (!road) return path;
   const isOnRoadsLeft = leftness(road.a, road.b, pointBetween(segment.a, segment.b, 0.5)) > 0;

@@ -171,19 +171,23 @@ export function readStreets(map: IStreetMap, plane: IPlane): IStreets {
   };
 }
 
-/** The first of the segments that count to be cut on the way from `p` to `q`. */
-export function firstCut(
+/** The segments that count and are cut on the way from `p` to `q`, in that order. */
+export function allCuts(
   streets: IStreets,
   p: IPoint,
   q: IPoint,
   counts: (segment: ISegment) => boolean,
-): ICut | undefined {
-  let first: ICut | undefined;
+): ICut[] {
+  const cuts: ICut[] = [];
   for (const segment of streets.near(p, q, 0)) {
     const share = cutShare(p, q, segment.a, segment.b);
-    if (share < (first?.share ?? Infinity) && counts(segment)) first = { segment, share };
+    if (share !== Infinity && counts(segment)) cuts.push({ segment, share });
   }
-  return first;
+  return cuts.length > 1 ? cuts.sort((a, b) => a.share - b.share) : cuts;
+}
+
+export function firstCut(...line: Parameters<typeof allCuts>): ICut | undefined {
+  return allCuts(...line)[0];
 }
 
 export function isRoadOn(level: number, { way }: ISegment): boolean {

@@ -2,7 +2,7 @@ import { turnBetween } from "@domain/geometry";
 
 import { leftness } from "../plane";
 import type { IStride } from "./strides";
-import type { IStretch, ITrailPoint } from "./trail";
+import { bendAt, type IStretch, type ITrailPoint } from "./trail";
 
 /** Something to tell the walker at a point of the trail. */
 export interface ICall {
@@ -14,38 +14,66 @@ export interface ICall {
 }
 
 const SMALLEST_TURN_DEG = 40;
+const TURN_BACK_DEG = 160;
 /** A stride shorter than this is part of the turn around it. */
 const SHORTEST_STRIDE_M = 6;
 const SHORTEST_END_STRIDE_M = 3;
 /** A crossing set back by up to this much is told as one crossing, with no turns around it. */
-const LONGEST_SIDESTEP_M = 10;
+const LONGEST_SIDESTEP_M = 12;
 const SHORTEST_SIDESTEP_M = 3;
+const WIDEST_CARRY_ON_DEG = 50;
 /** A corner that is cut or rounded over up to this length is one turn. */
 const LONGEST_CHAMFER_M = 14;
 const WIDEST_CHAMFER_DEG = 135;
 const LONGEST_TURN_M = 18;
 
-function isNextToCrossing(strides: IStride[], i: number): boolean {
-  return [-1, 1].some((step) => {
-    const next = strides[i + step];
-    return next?.crossing ?? (next?.lengthM < SHORTEST_STRIDE_M && strides[i + 2 * step]?.crossing);
-  });
+/** The index of the crossing just before (-1) or after (1) a stride, looking past one scrap; or -1. */
+function crossingBeside(strides: IStride[], i: number, step: -1 | 1): number {
+  if (strides[i + step]?.crossing) return i + step;
+  const isPastScrap = strides[i + step]?.lengthM < SHORTEST_STRIDE_M;
+  return isPastScrap && strides[i + 2 * step]?.crossing ? i + 2 * step : -1;
+}
+
+function angleBetween(a: IStride, b: IStride): number {
+  return Math.abs(turnBetween(a.bearingDeg, b.bearingDeg));
+}
+
+/** Whether a stride only steps aside to a crossing that carries on the way the walker was going. */
+function stepsAside(strides: IStride[], i: number): boolean {
+  const crossing = strides[crossingBeside(strides, i, 1)];
+  if (i < 1 || !crossing || strides[i].crossing) return false;
+  const carriesOn = angleBetween(strides[i - 1], crossing) < WIDEST_CARRY_ON_DEG;
+  return carriesOn && strides[i].lengthM <= LONGEST_SIDESTEP_M;
+}
+
+/** Whether a stride only undoes, after a crossing, the step aside that was made before it. */
+function stepsBack(strides: IStride[], i: number): boolean {
+  const crossing = crossingBeside(strides, i, -1);
+  if (crossing < 0 || strides[i].lengthM > LONGEST_SIDESTEP_M + SHORTEST_STRIDE_M) return false;
+  const carriesOn = angleBetween(strides[crossing], strides[i + 1]) < WIDEST_CARRY_ON_DEG;
+  return (
+    carriesOn &&
+    [crossing - 1, crossing - 2].some(
+      (aside) =>
+        stepsAside(strides, aside) &&
+        angleBetween(strides[aside], strides[i]) > 90 &&
+        Math.abs(strides[aside].lengthM - strides[i].lengthM) < SHORTEST_STRIDE_M,
+    )
+  );
 }
 
 /** Whether the walker follows a stride as a direction of its own. */
 function standsAlone(strides: IStride[], i: number): boolean {
   const { crossing, lengthM, bendDeg: into } = strides[i];
-  if (crossing || lengthM > LONGEST_CHAMFER_M) return true;
+  if (crossing) return true;
   if (i === 0 || i === strides.length - 1) return lengthM >= SHORTEST_END_STRIDE_M;
-  if (lengthM < SHORTEST_STRIDE_M) return false;
-  const outOf = strides[i + 1].bendDeg;
-  if (into * outOf > 0) {
-    // The turn onto a crossing is made at its kerb, so a real turn before it is told apart.
-    const isRealTurn = strides[i + 1].crossing && Math.abs(into) >= SMALLEST_TURN_DEG;
-    return Boolean(isRealTurn) || Math.abs(into + outOf) > WIDEST_CHAMFER_DEG;
-  }
-  const isSidestep = Math.min(Math.abs(into), Math.abs(outOf)) >= SMALLEST_TURN_DEG / 2;
-  return !(isSidestep && lengthM <= LONGEST_SIDESTEP_M && isNextToCrossing(strides, i));
+  if (lengthM < SHORTEST_STRIDE_M || stepsAside(strides, i) || stepsBack(strides, i)) return false;
+  if (lengthM > LONGEST_CHAMFER_M) return true;
+  const { bendDeg: outOf, crossing: crossingNext } = strides[i + 1];
+  // The turn onto a crossing is made at its kerb, so a real turn before it is told apart.
+  if (crossingNext) return Math.abs(into) >= SMALLEST_TURN_DEG;
+  if (into * outOf > 0) return Math.abs(into + outOf) > WIDEST_CHAMFER_DEG;
+  return Math.min(Math.abs(into), Math.abs(outOf)) >= SMALLEST_TURN_DEG / 2;
 }
 
 /** Keeps the longest strides of a run of short ones, until no turn is spread over too long a way. */
@@ -73,7 +101,12 @@ function mainStrides(strides: IStride[]): number[] {
 }
 
 /** The net turn between two main strides, told where most of it happens. */
-function turnCall(strides: IStride[], from: number, to: number): ICall | undefined {
+function turnCall(
+  points: ITrailPoint[],
+  strides: IStride[],
+  from: number,
+  to: number,
+): ICall | undefined {
   const bends = strides.slice(from + 1, to + 1);
   const netDeg = bends.reduce((sum, { bendDeg }) => sum + bendDeg, 0);
   const shortWayDeg = turnBetween(0, netDeg);
@@ -82,7 +115,14 @@ function turnCall(strides: IStride[], from: number, to: number): ICall | undefin
   const turnDeg = isHairpin ? Math.sign(netDeg) * 180 : shortWayDeg;
   if (Math.abs(turnDeg) < SMALLEST_TURN_DEG) return undefined;
   const sharpest = bends.reduce((a, b) => (b.bendDeg * turnDeg > a.bendDeg * turnDeg ? b : a));
-  return { point: sharpest.first, turnDeg };
+  const point = sharpest.first;
+  if (Math.abs(turnDeg) < TURN_BACK_DEG) return { point, turnDeg };
+  // Either hand turns a walker back; the one to tell is the side that the way back lies on.
+  const seenDeg = bendAt(points, point, LONGEST_SIDESTEP_M);
+  return {
+    point,
+    turnDeg: Math.abs(seenDeg) > 90 ? Math.sign(seenDeg) * Math.abs(turnDeg) : turnDeg,
+  };
 }
 
 function crossCall(points: ITrailPoint[], stride: IStride, approach?: IStride): ICall {
@@ -102,7 +142,7 @@ export function callsAlong(points: ITrailPoint[], strides: IStride[]): ICall[] {
   for (const i of mainStrides(strides)) {
     const call = strides[i].crossing
       ? crossCall(points, strides[i], strides[before])
-      : before >= 0 && turnCall(strides, before, i);
+      : before >= 0 && turnCall(points, strides, before, i);
     if (call) calls.push(call);
     before = i;
   }

@@ -3,12 +3,13 @@ import type { Crossing, Leg } from "@domain/route";
 
 import type { IGraph } from "../graph";
 import { distance } from "../plane";
-import { oppositeSide, type TSide } from "../walkway";
+
+import { withoutBends } from "./bends";
 import { callsAlong, type ICall } from "./calls";
 import { withForks } from "./forks";
 import { hazardRuns, hazardsBetween } from "./hazards";
 import { stridesOf } from "./strides";
-import { placeBeyond, type IStretch, type ITrail } from "./trail";
+import { placeBeyond, sideOf, type IStretch, type ITrail } from "./trail";
 
 /** About a centimetre. */
 const DEGREE_FRACTIONS = 1e7;
@@ -22,10 +23,6 @@ const AT_THE_DESTINATION_M = 1;
 
 function nameOf({ walkway }: IStretch): string {
   return walkway.name;
-}
-
-function sideOf({ walkway: { roadSide }, arc }: IStretch): TSide | null {
-  return roadSide && arc & 1 ? oppositeSide(roadSide) : roadSide;
 }
 
 /** The value that holds for most of the way between two distances, crossings aside. */
@@ -93,7 +90,7 @@ function coordinatesOf(plane: IPlane, point: IPoint): [number, number] {
 /** Cuts a trail into legs at its crossings and turns. */
 export function legsOf(graph: IGraph, plane: IPlane, trail: ITrail, destination: Position): Leg[] {
   const { points, stretches } = trail;
-  const calls = withForks(graph, trail, callsAlong(points, stridesOf(trail)));
+  const calls = withForks(graph, trail, withoutBends(trail, callsAlong(points, stridesOf(trail))));
   calls.push(arrivalCall(trail, plane.toPoint(destination)));
   const runs = hazardRuns(stretches);
   const coordinates = points.map((point) => coordinatesOf(plane, point));
@@ -126,8 +123,11 @@ export function legsOf(graph: IGraph, plane: IPlane, trail: ITrail, destination:
       leg.streetName = nameOf(call.crossing);
       leg.crossing = describeCrossing(call, next);
     } else {
-      const untilM = Math.min(points[next.point].atM, toM + NAMING_REACH_M);
-      leg.streetName = prevailing(stretches, toM, untilM, nameOf) ?? "";
+      const nextM = points[next.point].atM;
+      leg.streetName =
+        prevailing(stretches, toM, Math.min(nextM, toM + NAMING_REACH_M), nameOf) ??
+        prevailing(stretches, toM, nextM, nameOf) ??
+        "";
     }
     return leg;
   });

@@ -1,8 +1,8 @@
-import type { IPoint } from "@domain/geometry";
+import { bearingDeg, turnBetween, type IPoint } from "@domain/geometry";
 
 import { partOf, pointAt, walkwayOf, type IGraph, type ISpot } from "../graph";
 import { distance, pointBetween } from "../plane";
-import type { IWalkway } from "../walkway";
+import { oppositeSide, type IWalkway, type TSide } from "../walkway";
 
 export interface ITrailPoint extends IPoint {
   /** From the start of the walk. */
@@ -28,6 +28,11 @@ export interface ITrail {
 }
 
 const SAME_POINT_M = 0.05;
+
+/** Where the traffic is, in the direction walked. */
+export function sideOf({ walkway: { roadSide }, arc }: IStretch): TSide | null {
+  return roadSide && arc & 1 ? oppositeSide(roadSide) : roadSide;
+}
 
 function extend(points: ITrailPoint[], { x, y }: IPoint): void {
   const last = points[points.length - 1];
@@ -75,4 +80,13 @@ export function placeBeyond(points: ITrailPoint[], index: number, metres: number
     if (share <= 1) return pointBetween(near, far, share);
   }
   return points[step < 0 ? 0 : points.length - 1];
+}
+
+/** The change of direction at a point, seen over some metres each way; positive is to the right. */
+export function bendAt(points: ITrailPoint[], index: number, lookM: number): number {
+  const here = points[index];
+  return turnBetween(
+    bearingDeg(placeBeyond(points, index, -lookM), here),
+    bearingDeg(here, placeBeyond(points, index, lookM)),
+  );
 }

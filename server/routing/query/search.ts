@@ -3,8 +3,7 @@ import FlatQueue from "flatqueue";
 import { arcBetween, metresAfter, partOf, type IGraph, type ISpot } from "../graph";
 import { ATMS_PER_VERTEX, HIGHEST_TABLE_COST, rowOf } from "../nearestTable";
 import type { IStoredProfile } from "../networkFile";
-import { distance } from "../plane";
-import { TURN_BACK_COST } from "../weights";
+import { TURN_BACK_COST, turnCost } from "../weights";
 
 export interface IJourney {
   profile: IStoredProfile;
@@ -15,10 +14,10 @@ export interface IJourney {
   /** The arc of the start's edge that the walker is already following, if known. */
   arcAhead?: number;
   blocked: ISpot[];
+  /** The search gives up on walks that cost more. */
+  highestCost: number;
 }
 
-/** Bounds the search when blocked stretches have cut the destination off. */
-const BLOCKED_DETOUR = { timesDirect: 5, plus: 4000 };
 /** A block this close to the walker is taken to be just ahead of them. */
 const AT_THE_BLOCK_M = 2;
 const FROM_START = -1;
@@ -47,12 +46,9 @@ export class Search {
   /** The arcs of the cheapest walk. The first begins at the start, and the last stops at the end. */
   cheapestArcs(journey: IJourney): number[] | undefined {
     const { graph, queue } = this;
-    const { start, end, blocked } = journey;
+    const { start, end } = journey;
     this.begin(journey);
-    let bestCost =
-      blocked.length > 0
-        ? distance(start, end) * BLOCKED_DETOUR.timesDirect + BLOCKED_DETOUR.plus
-        : Infinity;
+    let bestCost = journey.highestCost;
     let best: number[] | undefined;
     if (start.edge === end.edge) {
       const arc = arcBetween(start, end);
@@ -65,12 +61,13 @@ export class Search {
       this.settledStamp[vertex] = this.current;
       for (let slot = graph.firstArcOut[vertex]; slot < graph.firstArcOut[vertex + 1]; slot++) {
         const arc = graph.arcsOut[slot];
+        const soFar = this.cost[vertex] + turnCost(graph, this.arrivedBy[vertex], arc);
         if (arc >> 1 === end.edge) {
-          const cost = this.cost[vertex] + this.costToFinish(journey, arc);
+          const cost = soFar + this.costToFinish(journey, arc);
           if (cost < bestCost) [bestCost, best] = [cost, [...this.arcsTo(vertex), arc]];
         }
         if (this.blockedStamp[arc >> 1] === this.current) continue;
-        this.reach(journey, arc, vertex, this.cost[vertex] + journey.profile.arcCost[arc]);
+        this.reach(journey, arc, vertex, soFar + journey.profile.arcCost[arc]);
       }
     }
     return best;
@@ -96,8 +93,8 @@ export class Search {
       return aheadM > 0 && aheadM <= metres;
     });
     if (meetsBlock) return Infinity;
-    const turnCost = arcAhead === (arc ^ 1) ? TURN_BACK_COST : 0;
-    return partOf(this.graph, start.edge, profile.arcCost[arc], metres) + turnCost;
+    const turnBack = arcAhead === (arc ^ 1) ? TURN_BACK_COST : 0;
+    return partOf(this.graph, start.edge, profile.arcCost[arc], metres) + turnBack;
   }
 
   private costToFinish({ profile, end, blocked }: IJourney, arc: number): number {
@@ -121,7 +118,7 @@ export class Search {
   }
 
   /**
-   * The table of nearest ATMs gives the exact cost where it lists the destination, so the search
+   * The table of nearest ATMs gives the cost left where it lists the destination, so the search
    * then walks straight there. Elsewhere the destination costs more than any ATM that is listed.
    */
   private leastCostLeft({ profile: { nearest }, end, atm }: IJourney, vertex: number): number {
