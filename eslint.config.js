@@ -2,7 +2,7 @@ import expo from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import typescript from "typescript-eslint";
 
-const TESTS = ["**/*.test.{ts,tsx}", "test/**"];
+const TESTS = ["**/*.test.{ts,tsx}", "test/**", "e2e/*.ts"];
 const PURE = ["domain", "src/guidance", "src/voice"];
 const ADAPTERS = ["src/services", "src/storage", "src/config"];
 const INTERFACE = ["src/screens", "src/components", "src/nav", "src/styles"];

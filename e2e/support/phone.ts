@@ -18,6 +18,8 @@ import { Transcript } from "./transcript";
 const JOURNEY_SPEED = 15;
 /** On the page's clock, and longer than the gap between two queued announcements. */
 const QUIET_MS = 1500;
+/** On the page's clock. The app takes a sooner press in the same place for a tremor. */
+const AFTER_PRESS_MS = 450;
 const PRESSABLE_ROLES = ["radio", "switch", "checkbox", "link"] as const;
 
 /** The app on its stand-in phone, with a user who listens, speaks and walks. */
@@ -35,6 +37,7 @@ export class Phone extends Transcript {
       this.page.getByRole("button", { name }),
     );
     await control.click();
+    await this.page.evaluate((ms) => new Promise((done) => setTimeout(done, ms)), AFTER_PRESS_MS);
   }
 
   async openShortcut(customer?: ICustomerOptions): Promise<void> {

@@ -2,7 +2,7 @@ import { metresBetween, planeAround, type Position } from "@domain/geometry";
 import { InputError } from "@domain/inputError";
 import type { IRegion } from "@server/region/region";
 
-import { DEMO_START } from "../town/demoTown";
+import { DEMO_START } from "../town/demoStart";
 
 const WANTED_WALK_M = 300;
 const ATMS_TRIED = 10;

@@ -15,7 +15,7 @@ const STEP_OF_ACTION: Record<string, AtmStep> = {
   enterPin: "enterPin",
   enterWrongPin: "enterPin",
   keepCard: "enterPin",
-  showBalance: "takeCard",
+  showBalance: "enterPin",
   takeCard: "takeCard",
   takeCash: "takeCash",
 };
@@ -27,10 +27,13 @@ export function machineDisplay({ reservation }: IStandInState): IMachineDisplay 
 }
 
 function obstacleTo(action: string, state: IStandInState): string | null {
-  const { step, screen } = machineDisplay(state);
+  const display = machineDisplay(state);
+  const step = display.step ?? "insertCard";
   // A card that is inside must come back, even if the reservation has ended meanwhile.
-  const unreserved = step === "insertCard" || step === null ? needsReservation(state) : null;
-  return unreserved ?? (step === STEP_OF_ACTION[action] ? null : `The machine says: ${screen}`);
+  const unreserved = step === "insertCard" ? needsReservation(state) : null;
+  return (
+    unreserved ?? (step === STEP_OF_ACTION[action] ? null : `The machine says: ${display.screen}`)
+  );
 }
 
 function machineControl(button: HTMLElement): IControl {

@@ -16,7 +16,9 @@ const ACTIVITY_TEXT: Record<TActivity, string> = {
   arrived: "At the cash machine",
 };
 
-const brokenAtmIds = new Set<string>();
+// The sandbox bank remembers a broken ATM, so the page must too if it is to mend it after a reload.
+const BROKEN_ATMS_KEY = "demo:brokenAtms";
+const brokenAtmIds = new Set<string>(JSON.parse(localStorage.getItem(BROKEN_ATMS_KEY) ?? "[]"));
 
 export function describeActivity({ activity, isOffline }: IStandInState): string {
   return ACTIVITY_TEXT[activity] + (isOffline ? ", offline" : "");
@@ -42,11 +44,13 @@ async function setBroken(atmId: string, isBroken: boolean): Promise<void> {
   await sandbox.setAtmStatus(atmId, isBroken ? "outOfService" : "available");
   if (isBroken) brokenAtmIds.add(atmId);
   else brokenAtmIds.delete(atmId);
+  localStorage.setItem(BROKEN_ATMS_KEY, JSON.stringify([...brokenAtmIds]));
   await loadAtms();
 }
 
 export async function mendAtms(): Promise<void> {
-  for (const atmId of brokenAtmIds) await setBroken(atmId, false);
+  // One that another region had is no longer there to mend.
+  await Promise.allSettled([...brokenAtmIds].map((atmId) => setBroken(atmId, false)));
 }
 
 export const STREET_CONTROLS: IControl[] = [
