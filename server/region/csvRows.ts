@@ -12,6 +12,8 @@ export function forEachCsvRow(
   Papa.parse<string[]>(text.replace(/\r\n?/g, "\n"), {
     delimiter,
     newline: "\n",
+    // The fast mode would hold every line of the file at once.
+    fastMode: false,
     step: ({ data: cells, errors }) => {
       rowNumber++;
       if (errors.length > 0) {

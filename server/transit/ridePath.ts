@@ -12,32 +12,37 @@ function distanceToSegment(point: IPoint, a: IPoint, b: IPoint): number {
   return Math.sqrt((a.x + dx * share - point.x) ** 2 + (a.y + dy * share - point.y) ** 2);
 }
 
+/** Whether a point comes no earlier than another, travelling from `a` to `b`. */
+function isAheadOf(point: IPoint, other: IPoint, a: IPoint, b: IPoint): boolean {
+  return (point.x - other.x) * (b.x - a.x) + (point.y - other.y) * (b.y - a.y) >= 0;
+}
+
 /**
  * The segment of the line that each stop is on. Lines loop and double back, so the nearest will
  * not do: it takes the assignment in travelling order with the least distance in total.
  */
 function matchInOrder(stops: IPoint[], line: IPoint[]): number[] {
   const segmentCount = line.length - 1;
-  const totals: Float32Array[] = [];
-  for (const stop of stops) {
-    const before = totals.at(-1);
-    const row = new Float32Array(segmentCount);
-    let bestBefore = before ? Infinity : 0;
+  let totals = new Float64Array(segmentCount);
+  const cameFrom = stops.map((stop, call) => {
+    const before = totals;
+    const origins = new Uint32Array(segmentCount);
+    totals = new Float64Array(segmentCount);
+    let best = 0;
     for (let segment = 0; segment < segmentCount; segment++) {
-      if (before) bestBefore = Math.min(bestBefore, before[segment]);
-      row[segment] = bestBefore + distanceToSegment(stop, line[segment], line[segment + 1]);
+      const [a, b] = [line[segment], line[segment + 1]];
+      const isAhead = isAheadOf(stop, stops[call - 1] ?? stop, a, b);
+      origins[segment] = isAhead && before[segment] < before[best] ? segment : best;
+      totals[segment] = before[origins[segment]] + distanceToSegment(stop, a, b);
+      if (segment === 0 && !isAhead) totals[segment] = Infinity;
+      if (before[segment] < before[best]) best = segment;
     }
-    totals.push(row);
-  }
+    return origins;
+  });
 
-  const segments: number[] = [];
-  let last = segmentCount - 1;
-  for (const row of totals.reverse()) {
-    for (let segment = last - 1; segment >= 0; segment--)
-      if (row[segment] < row[last]) last = segment;
-    segments.push(last);
-  }
-  return segments.reverse();
+  const segments = [totals.reduce((best, total, at) => (total < totals[best] ? at : best), 0)];
+  for (let call = stops.length - 1; call > 0; call--) segments.unshift(cameFrom[call][segments[0]]);
+  return segments;
 }
 
 /** The points that a vehicle passes between two of its calls, without the two stops themselves. */

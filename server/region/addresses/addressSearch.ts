@@ -56,20 +56,27 @@ function withOneTypo(word: string): Query {
   return { combineWith: "OR", queries: [{ queries: [word], fuzzy: 1, prefix: true }, ...swaps] };
 }
 
-/** The door with that number, or else the closest in number, preferring the same side. */
-function closestDoor(doors: TDoor[], wanted: string): TDoor | undefined {
-  const gap = ([number]: TDoor): number => {
-    if (wordsOf(number).join("") === wanted) return -1;
-    const difference = Math.abs(parseInt(number) - parseInt(wanted));
-    return difference + (difference % 2) * 2;
-  };
-  return [...doors].sort((a, b) => gap(a) - gap(b))[0];
+/** 0 for the very door. A number on the other side of the street counts as a little farther. */
+function gapTo([number]: TDoor, wanted: string): number {
+  if (wordsOf(number).join("") === wanted) return 0;
+  const difference = Math.abs(parseInt(number) - parseInt(wanted));
+  return 1 + difference + (difference % 2) * 2;
 }
 
-function namePoints(name: string, asked: string[], found: string[]): number {
-  const words = new Set(wordsOf(name));
+function closestDoor(doors: TDoor[], wanted: string): TDoor | undefined {
+  const gaps = doors.map((door) => gapTo(door, wanted));
+  return doors[gaps.indexOf(Math.min(...gaps))];
+}
+
+/** The first number that is not part of the street's name, as in "Calle 8 de Marzo 8". */
+function houseNumberIn(asked: string[], names: string[][]): string | undefined {
+  const inName = new Set(names.flat());
+  return asked.find((word) => isNumber(word) && !inName.delete(word));
+}
+
+function namePoints(name: string[], asked: string[], found: string[]): number {
   let points = 0;
-  for (const word of words) {
+  for (const word of new Set(name)) {
     if (isStreetKind(word)) points += asked.includes(word) ? POINTS.streetKind : 0;
     else if (asked.includes(word)) points += POINTS.wordInName;
     else points += found.includes(word) ? POINTS.nearWordInName : POINTS.nameWordNotAsked;
@@ -83,14 +90,14 @@ function toMatch(entry: IGazetteerEntry, asked: string[], { match }: SearchResul
   if (inTownOnly.length === found.length) return [];
 
   const { name, locality, lat, lon } = entry;
-  const nameWords = wordsOf(name);
-  const number = asked.find((word) => isNumber(word) && !nameWords.includes(word));
+  const names = [name, ...entry.aliases].map(wordsOf);
+  const number = houseNumberIn(asked, names);
   const door = number ? closestDoor(entry.doors, number) : undefined;
   const points =
-    Math.max(...[name, ...entry.aliases].map((each) => namePoints(each, asked, found))) +
+    Math.max(...names.map((each) => namePoints(each, asked, found))) +
     inTownOnly.filter((word) => asked.includes(word)).length * POINTS.wordInTown +
     (entry.isStreet ? POINTS.street : 0) +
-    (door && wordsOf(door[0]).join("") === number ? POINTS.exactDoor : 0);
+    (door && number ? POINTS.exactDoor / Math.sqrt(1 + gapTo(door, number)) : 0);
   const place = door
     ? { name: `${name} ${door[0]}`, locality, lat: door[1], lon: door[2] }
     : { name, locality, lat, lon };

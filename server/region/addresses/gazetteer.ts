@@ -14,7 +14,7 @@ import type { IStreetMap, TTags } from "../osm/streetMap";
 import { indexPositions } from "../positionIndex";
 import { tidy } from "../text";
 import { separateNamesakes } from "./namesakes";
-import { wordsOf } from "./words";
+import { streetKey, withDayInDigits } from "./words";
 
 export type TDoor = [houseNumber: string, lat: number, lon: number];
 
@@ -76,12 +76,11 @@ function streetParts(map: IStreetMap): IPart[][] {
     );
   const doors = findParts(map, hasHouseNumber, true);
 
-  // Addresses often spell their street a little differently from the street itself.
   const keys = new Map<string, string>();
   const keyOf = (part: IPart): string => {
     const name = nameOf(part);
-    if (!keys.has(name)) keys.set(name, wordsOf(name).join(" "));
-    return keys.get(name) || name;
+    if (!keys.has(name)) keys.set(name, streetKey(name));
+    return keys.get(name) ?? name;
   };
   return [...groupBy([...stretches, ...doors], keyOf).values()].flatMap(separateNamesakes);
 }
@@ -118,12 +117,13 @@ export function buildGazetteer(map: IStreetMap): IGazetteerEntry[] {
     const towns = distinct([...parts.map(({ tags }) => tags["addr:city"]), townNear(middle)]);
     const localities = distinct([localityNear(middle), ...towns]);
     const tagSets = [...new Set(named.map(({ tags }) => tags))];
+    const otherNames = tagSets.flatMap((tags) => ALIAS_KEYS.map((key) => tags[key]));
     return {
       ...roundPosition(middle),
       name,
       locality: localities.find((locality) => locality !== name) ?? "",
       isStreet,
-      aliases: distinct(tagSets.flatMap((tags) => ALIAS_KEYS.map((key) => tags[key]))),
+      aliases: distinct([...otherNames, withDayInDigits(name)]),
       towns,
       doors: doorsOf(parts),
     };

@@ -61,3 +61,24 @@ export function wordsOf(text: string): string[] {
     .filter((word) => !FILLERS.has(word))
     .map((word) => FULL_FORMS.get(word) ?? word);
 }
+
+/** The same for a street and its addresses, which often leave out "Calle" or abbreviate. */
+export function streetKey(name: string): string {
+  const words = wordsOf(name).filter((word) => word !== "calle");
+  return words.join(" ") || name;
+}
+
+const DAYS =
+  `primero dos tres cuatro cinco seis siete ocho nueve diez once doce trece catorce quince
+  dieciseis diecisiete dieciocho diecinueve veinte veintiuno veintidos veintitres veinticuatro
+  veinticinco veintiseis veintisiete veintiocho veintinueve treinta`.split(/\s+/);
+const NAMED_DATE = new RegExp(
+  `\\b(${DAYS.join("|")})(?= de (enero|febrero|marzo|abril|mayo|junio|julio|agosto|septiembre|octubre|noviembre|diciembre))`,
+);
+
+/** "Avenida Primero de Mayo" as a recogniser writes it, with "1"; undefined for other names. */
+export function withDayInDigits(name: string): string | undefined {
+  const plain = fold(name);
+  const inDigits = plain.replace(NAMED_DATE, (day) => String(DAYS.indexOf(day) + 1));
+  return inDigits === plain ? undefined : inDigits;
+}

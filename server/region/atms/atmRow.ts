@@ -94,7 +94,7 @@ export class AtmRowReader {
 
   private status(): AtmStatus {
     const text = this.cell("status");
-    const status = statusSpelled(text);
+    const status = text ? statusSpelled(text) : "available";
     if (status) return status;
     throw new InputError(`the status ${quoted(text)} is not available, outOfService or noCash.`);
   }

@@ -2,9 +2,9 @@ import type { AtmStatus } from "@domain/atm";
 
 import { fold } from "../text";
 
-/** Case, accents, spaces and punctuation never tell two headers or two answers apart. */
+/** Case, accents, spaces and punctuation never tell two answers apart. A tick or a cross does. */
 function keyOf(text: string): string {
-  return fold(text).replace(/[^\p{L}\p{N}]/gu, "");
+  return fold(text).replace(/[^\p{L}\p{N}\p{S}]/gu, "");
 }
 
 function lookUp<T extends string>(spellings: Record<T, string>): (text: string) => T | undefined {
@@ -65,7 +65,7 @@ export const answerSpelled = lookUp({
 });
 
 export const statusSpelled = lookUp<AtmStatus>({
-  available: `, in service, active, ok, disponible, operativo, en servicio, activo, operatiu,
+  available: `in service, active, ok, disponible, operativo, en servicio, activo, operatiu,
     en servei, actiu, erabilgarri, erabilgarria, eskuragarri, martxan, dispoñible, en servizo`,
   outOfService: `out of order, unavailable, fuera de servicio, averiado, no disponible,
     fora de servei, avariat, zerbitzuz kanpo, matxuratuta, fóra de servizo, avariado`,
