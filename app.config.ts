@@ -47,8 +47,12 @@ function verifiedLinks(host: string | undefined): Pick<ExpoConfig, "ios" | "andr
 /** The plugin uploads source maps, and fails a release build that has no Sentry project. */
 function sentryPlugin(): NonNullable<ExpoConfig["plugins"]> {
   if (!process.env.EXPO_PUBLIC_SENTRY_DSN) return [];
-  const { SENTRY_ORG: organization, SENTRY_PROJECT: project, SENTRY_URL: url } = process.env;
-  return [["@sentry/react-native/expo", { organization, project, url }]];
+  const settings = {
+    organization: process.env.SENTRY_ORG,
+    project: process.env.SENTRY_PROJECT,
+    url: process.env.SENTRY_URL,
+  };
+  return [["@sentry/react-native/expo", settings]];
 }
 
 export default function configure({ config }: ConfigContext): Partial<ExpoConfig> {

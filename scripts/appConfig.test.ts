@@ -61,6 +61,7 @@ describe("the native projects", () => {
       "VIBRATE",
     ]);
     expect(permissions(true)).toEqual([
+      "ACTIVITY_RECOGNITION",
       "READ_EXTERNAL_STORAGE",
       "SYSTEM_ALERT_WINDOW",
       "WRITE_EXTERNAL_STORAGE",

@@ -4,7 +4,7 @@ import { getLocales } from "expo-localization";
 import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
 import { Platform } from "react-native";
 
-import { findTag, isInLanguage, LANGUAGE_TAGS } from "../speech/languageTags";
+import { findTag, LANGUAGE_TAGS } from "../speech/languageTags";
 
 export interface IRecogniser {
   /** `onDevice` only where the phone has said that audio stays on it. */
@@ -18,9 +18,9 @@ async function findOnIphone(language: Language): Promise<IRecogniser> {
   const tag = findTag(locales, language);
   if (!tag) return { status: "missing", tag: LANGUAGE_TAGS[language] };
 
-  const phoneTag = getLocales()[0].languageTag;
+  const { languageCode, languageTag: phoneTag } = getLocales()[0];
   const isOnDevice =
-    isInLanguage(phoneTag, language) &&
+    languageCode === language &&
     locales.includes(phoneTag) &&
     ExpoSpeechRecognitionModule.supportsOnDeviceRecognition();
   return isOnDevice ? { status: "onDevice", tag: phoneTag } : { status: "onlineOnly", tag };

@@ -79,6 +79,7 @@ function obstacle(): TPhraseKey | null {
   if (useVoiceSupport.getState().microphone === "denied") return "listen.microphoneOff";
   if (useSettings.getState().interactionMode === "haptic") return "listen.commandsOff";
   const found = commandRecogniser();
+  if (found === "unknown") return "listen.failed";
   if (found === "missing") return "listen.noRecogniser";
   if (found === "needsConsent") return "listen.needsConsent";
   return null;
@@ -156,10 +157,10 @@ async function explainFailure(
   opener: TOpener,
   language: Language,
 ): Promise<void> {
-  cycle.hasFailed = true;
   if (kind === "noLanguage") markRecogniserMissing(language);
   if (kind === "notAllowed") await checkMicrophone();
   if (opener === "direction") return;
+  cycle.hasFailed = true;
   reply(NOTICE_TOPIC, obstacle() ?? (kind === "offline" ? "listen.offline" : "listen.failed"));
 }
 

@@ -89,7 +89,9 @@ describe("on an iPhone", () => {
   });
 
   it("trusts on-device recognition only in the phone's own language", async () => {
-    platformDevice.languages = ["ca-ES"];
+    jest
+      .spyOn(jest.requireMock("expo-localization"), "getLocales")
+      .mockReturnValue([{ languageCode: "ca", languageTag: "ca-ES" }]);
     await voiceDevice.setRecognisers(["es-ES", "ca-ES"]);
     const found = [];
     for (const language of ["ca", "es", "eu"] as const) {

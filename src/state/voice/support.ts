@@ -109,7 +109,7 @@ export interface ICommandRecogniser {
 }
 
 /** What the user has agreed to be heard by, or why there is nothing. */
-export function commandRecogniser(): ICommandRecogniser | "needsConsent" | "missing" {
+export function commandRecogniser(): ICommandRecogniser | "needsConsent" | "missing" | "unknown" {
   const settings = useSettings.getState();
   const languages: Language[] = [settings.language];
   if (settings.usesSpanishCommands) languages.push("es");
@@ -120,5 +120,7 @@ export function commandRecogniser(): ICommandRecogniser | "needsConsent" | "miss
   const allowed = candidates.find(
     ({ recogniser }) => recogniser.status === "onDevice" || settings.allowsOnlineRecognition,
   );
-  return allowed ?? (candidates.length > 0 ? "needsConsent" : "missing");
+  if (allowed) return allowed;
+  if (candidates.length > 0) return "needsConsent";
+  return recognisers[settings.language] ? "missing" : "unknown";
 }
