@@ -42,8 +42,8 @@ const COST_TO_ENTER: Partial<Record<TWalkwayKind, number>> = {
 };
 
 const COST_TO_CROSS: Record<Crossing["over"], Record<CrossingControl, number>> = {
-  street: { sound: 5, signals: 15, marked: 22, unmarked: 450, unknown: 450 },
-  mainRoad: { sound: 8, signals: 25, marked: 40, unmarked: 850, unknown: 850 },
+  street: { sound: 5, signals: 15, marked: 22, unmarked: 500, unknown: 500 },
+  mainRoad: { sound: 8, signals: 25, marked: 40, unmarked: 950, unknown: 950 },
   tram: { sound: 8, signals: 20, marked: 35, unmarked: 60, unknown: 60 },
   railway: { sound: 40, signals: 60, marked: 100, unmarked: 150, unknown: 150 },
 };
@@ -65,7 +65,7 @@ const UNPROTECTED_TRAFFIC_FACTOR: Record<ICrossingFacts["traffic"], number> = {
 const STEP_FREE_UNKNOWN_KERB_COST = 15;
 
 /** Every turn is an instruction to hear and a chance to go wrong. It counts in full from `fullDeg`. */
-const TURN = { cost: 14, freeDeg: 35, fullDeg: 65 };
+const TURN = { cost: 20, freeDeg: 35, fullDeg: 65 };
 
 /** Setting off against the direction of travel, on a re-plan. */
 export const TURN_BACK_COST = 40;

@@ -5,6 +5,7 @@ import type { IStreetMap } from "@server/region/osm/streetMap";
 import type { IGraph } from "../graph";
 import { placeCorners } from "./corners";
 import { addCrossings } from "./crossings";
+import { addIslands } from "./islands";
 import { joinLinks } from "./joinLinks";
 import type { ILink } from "./links";
 import { addPaths } from "./paths";
@@ -29,6 +30,7 @@ export function buildGraph(map: IStreetMap): { graph: IGraph; closedWayCount: nu
   addPavements(streets, links);
   addPaths(streets, links);
   addCrossings(streets, links);
+  addIslands(streets, links);
   addSquares(streets, links);
   const graph = joinLinks(links, origin);
   if (graph.edgeLengthM.length === 0) {

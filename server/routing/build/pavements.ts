@@ -60,7 +60,9 @@ function walkwayBeside(streets: IStreets, road: ISegment, side: TSide): IWalkway
   if (tagged?.kind !== "assumedPavement" && tagged?.kind !== "pavement") return tagged;
   const found = lookBeside(streets, road, side);
   if (found === "drawn") return { ...tagged, kind: "doubledPavement" };
-  return found === "median" && tagged.kind === "assumedPavement" ? asMedian(tagged) : tagged;
+  if (found !== "median") return tagged;
+  // `sidewalk=both` is often copied onto both carriageways, so it is avoided but not contradicted.
+  return tagged.kind === "pavement" ? { ...tagged, kind: "median" } : asMedian(tagged);
 }
 
 /** Joins the two pavements of a road around its end. */

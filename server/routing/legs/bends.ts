@@ -1,15 +1,15 @@
-import type { ICall } from "./calls";
-import { bendAt, sideOf, type ITrail } from "./trail";
+import { SMALLEST_TURN_DEG, type ICall } from "./calls";
+import { bendAt, LOOK_M, sideOf, stretchesBetween, type ITrail } from "./trail";
 
 /** A walker who follows a kerb or a wall goes round a gentler bend than this unprompted. */
 const SHARPEST_SILENT_BEND_DEG = 62;
-const LOOK_M = 12;
-const LONGEST_DOGLEG_M = 10;
-const DOGLEG_SLACK_DEG = 35;
+
+const LONGEST_KINK_M = 12;
+const KINK_MARGIN_M = 5;
 
 function staysOnOneWay({ points, stretches }: ITrail, point: number): boolean {
   const { atM } = points[point];
-  const around = stretches.filter(({ fromM, toM }) => toM > atM - LOOK_M && fromM < atM + LOOK_M);
+  const around = stretchesBetween(stretches, atM - LOOK_M, atM + LOOK_M);
   const { name, roadSide } = around[0].walkway;
   return around.every(
     ({ walkway }) =>
@@ -20,29 +20,32 @@ function staysOnOneWay({ points, stretches }: ITrail, point: number): boolean {
   );
 }
 
-/** A step left and right between two drawings of one pavement is not there on the ground. */
-function isDogleg(trail: ITrail, first: ICall | undefined, second: ICall | undefined): boolean {
-  if (!first || !second || first.crossing || second.crossing) return false;
-  const [fromM, toM] = [first, second].map(({ point }) => trail.points[point].atM);
-  if (toM - fromM > LONGEST_DOGLEG_M || Math.abs(first.turnDeg + second.turnDeg) > DOGLEG_SLACK_DEG)
-    return false;
-  const [before, after] = [fromM - LOOK_M, toM + LOOK_M].map((atM) =>
-    trail.stretches.find((stretch) => stretch.toM >= atM),
-  );
-  if (!before || !after || !sideOf(before)) return false;
-  const hasCrossing = trail.stretches.some(
-    (stretch) => stretch.walkway.crossing && stretch.toM > before.toM && stretch.toM <= after.toM,
-  );
+/** Two turns in a few steps along one kerb are a kink in the drawing, or one that a cane follows. */
+function isKink({ points, stretches }: ITrail, first: ICall, second: ICall): boolean {
+  const [fromM, toM] = [points[first.point].atM, points[second.point].atM];
+  if (first.crossing || second.crossing || toM - fromM > LONGEST_KINK_M) return false;
+  const around = stretchesBetween(stretches, fromM - KINK_MARGIN_M, toM + KINK_MARGIN_M);
+  const side = sideOf(around[0]);
   return (
-    !hasCrossing && sideOf(before) === sideOf(after) && before.walkway.name === after.walkway.name
+    side !== null &&
+    side === sideOf(around[around.length - 1]) &&
+    first.turnDeg * second.turnDeg < 0 &&
+    around.every(({ walkway }) => !walkway.crossing)
   );
+}
+
+/** What is left to tell of a kink: its net turn, if that is a real one. */
+function netTurnOf(first: ICall, second: ICall): ICall[] {
+  const turnDeg = first.turnDeg + second.turnDeg;
+  const { point } = Math.abs(first.turnDeg) > Math.abs(second.turnDeg) ? first : second;
+  return Math.abs(turnDeg) < SMALLEST_TURN_DEG ? [] : [{ point, turnDeg }];
 }
 
 function isOnlyABend(trail: ITrail, { point, turnDeg, crossing }: ICall): boolean {
   return (
     !crossing &&
     Math.abs(turnDeg) <= SHARPEST_SILENT_BEND_DEG &&
-    Math.abs(bendAt(trail.points, point, LOOK_M)) <= SHARPEST_SILENT_BEND_DEG &&
+    Math.abs(bendAt(trail.points, point)) <= SHARPEST_SILENT_BEND_DEG &&
     staysOnOneWay(trail, point)
   );
 }
@@ -51,7 +54,8 @@ function isOnlyABend(trail: ITrail, { point, turnDeg, crossing }: ICall): boolea
 export function withoutBends(trail: ITrail, calls: ICall[]): ICall[] {
   const kept: ICall[] = [];
   for (const call of calls) {
-    if (isDogleg(trail, kept.at(-1), call)) kept.pop();
+    const before = kept.at(-1);
+    if (before && isKink(trail, before, call)) kept.splice(-1, 1, ...netTurnOf(before, call));
     else kept.push(call);
   }
   return kept.filter((call) => !isOnlyABend(trail, call));

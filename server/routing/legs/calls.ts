@@ -13,13 +13,13 @@ export interface ICall {
   asideM?: number;
 }
 
-const SMALLEST_TURN_DEG = 40;
+export const SMALLEST_TURN_DEG = 40;
 const TURN_BACK_DEG = 160;
 /** A stride shorter than this is part of the turn around it. */
 const SHORTEST_STRIDE_M = 6;
 const SHORTEST_END_STRIDE_M = 3;
 /** A crossing set back by up to this much is told as one crossing, with no turns around it. */
-const LONGEST_SIDESTEP_M = 12;
+const LONGEST_SIDESTEP_M = 14;
 const SHORTEST_SIDESTEP_M = 3;
 const WIDEST_CARRY_ON_DEG = 50;
 /** A corner that is cut or rounded over up to this length is one turn. */
@@ -118,7 +118,7 @@ function turnCall(
   const point = sharpest.first;
   if (Math.abs(turnDeg) < TURN_BACK_DEG) return { point, turnDeg };
   // Either hand turns a walker back; the one to tell is the side that the way back lies on.
-  const seenDeg = bendAt(points, point, LONGEST_SIDESTEP_M);
+  const seenDeg = bendAt(points, point);
   return {
     point,
     turnDeg: Math.abs(seenDeg) > 90 ? Math.sign(seenDeg) * Math.abs(turnDeg) : turnDeg,

@@ -4,9 +4,8 @@ import { pointAt, walkwayOf, type IGraph } from "../graph";
 import { distance } from "../plane";
 import type { TWalkwayKind } from "../walkway";
 import type { ICall } from "./calls";
-import { bendAt, placeBeyond, type IStretch, type ITrail } from "./trail";
+import { bendAt, LOOK_M, placeBeyond, type IStretch, type ITrail } from "./trail";
 
-const LOOK_M = 10;
 const SMALLEST_FORK_DEG = 18;
 /** A branch this much more to the side than the route is not taken by mistake. */
 const CLEARLY_ASIDE_DEG = 15;
@@ -41,7 +40,7 @@ function forkAt(
   if (endSlot - firstSlot < 3) return undefined;
   const here = points[after.first];
   const heading = bearingDeg(placeBeyond(points, after.first, -LOOK_M), here);
-  const turnDeg = bendAt(points, after.first, LOOK_M);
+  const turnDeg = bendAt(points, after.first);
   if (Math.abs(turnDeg) < SMALLEST_FORK_DEG || Math.abs(turnDeg) > WIDEST_FORK_DEG)
     return undefined;
   for (let slot = firstSlot; slot < endSlot; slot++) {

@@ -27,11 +27,17 @@ export interface ITrail {
   seconds: number;
 }
 
+/** A direction is judged over this distance. */
+export const LOOK_M = 12;
 const SAME_POINT_M = 0.05;
 
 /** Where the traffic is, in the direction walked. */
 export function sideOf({ walkway: { roadSide }, arc }: IStretch): TSide | null {
   return roadSide && arc & 1 ? oppositeSide(roadSide) : roadSide;
+}
+
+export function stretchesBetween(stretches: IStretch[], fromM: number, toM: number): IStretch[] {
+  return stretches.filter((stretch) => stretch.toM > fromM && stretch.fromM < toM);
 }
 
 function extend(points: ITrailPoint[], { x, y }: IPoint): void {
@@ -82,11 +88,11 @@ export function placeBeyond(points: ITrailPoint[], index: number, metres: number
   return points[step < 0 ? 0 : points.length - 1];
 }
 
-/** The change of direction at a point, seen over some metres each way; positive is to the right. */
-export function bendAt(points: ITrailPoint[], index: number, lookM: number): number {
+/** The change of direction at a point, seen a little way back and ahead; positive is to the right. */
+export function bendAt(points: ITrailPoint[], index: number): number {
   const here = points[index];
   return turnBetween(
-    bearingDeg(placeBeyond(points, index, -lookM), here),
-    bearingDeg(here, placeBeyond(points, index, lookM)),
+    bearingDeg(placeBeyond(points, index, -LOOK_M), here),
+    bearingDeg(here, placeBeyond(points, index, LOOK_M)),
   );
 }
