@@ -1,4 +1,5 @@
 import { passSignInToOpener } from "@services/bankSignInPage";
+import { startCrashReports } from "@services/crashReports";
 import { onReturnToApp } from "@services/foreground";
 import { watchLinks } from "@services/links";
 
@@ -7,6 +8,8 @@ import { followLink, refreshAccount, restoreSession } from "./account/session";
 import { watchConnection } from "./connection";
 import { recheckLocationPermission } from "./position";
 import { catchUp, restoreTrip, welcomeBack } from "./trip/continuity";
+import { repeatTripMessage } from "./trip/tripActions";
+import { useAnnouncer } from "./voice/announcer";
 import { startVoice } from "./voice/startVoice";
 
 let booting: Promise<void> | undefined;
@@ -16,11 +19,19 @@ function syncWithServer(): void {
   catchUp();
 }
 
+/** During a call the trip's messages were only felt. */
+function repeatAfterPhoneCalls(): void {
+  useAnnouncer.subscribe((now, before) => {
+    if (before.isLoudspeakerTaken && !now.isLoudspeakerTaken) repeatTripMessage();
+  });
+}
+
 async function start(): Promise<void> {
   // The window that the bank redirected to is about to be closed, and must not start talking.
   if (passSignInToOpener()) return new Promise(() => undefined);
+  startCrashReports();
   await Promise.all([restoreSettings(), restoreSession(), recheckLocationPermission()]);
-  startVoice();
+  await startVoice();
   await restoreTrip();
   watchConnection(syncWithServer);
   watchLinks((url) => void followLink(url));
@@ -28,6 +39,7 @@ async function start(): Promise<void> {
     welcomeBack();
     void recheckLocationPermission();
   });
+  repeatAfterPhoneCalls();
   syncWithServer();
 }
 

@@ -1,6 +1,7 @@
 import { attempt } from "@config/logger";
 import type { Position } from "@domain/geometry";
 import type { Place } from "@domain/place";
+import type { IFix } from "@guidance/guideTypes";
 import { withDeadline } from "@services/deadline";
 import {
   askBackgroundPermission,
@@ -43,12 +44,20 @@ export function choosePlace(chosenPlace: Place | null): void {
   usePosition.setState({ chosenPlace });
 }
 
+/** Turn guidance needs exact fixes, and a route that starts where the phone is. */
+export function canBeFollowed(): boolean {
+  const { permission, chosenPlace } = usePosition.getState();
+  return permission === "granted" && chosenPlace === null;
+}
+
+export function fixWithin(limitMs: number): Promise<IFix | null> {
+  return attempt("get a position", withDeadline(limitMs, currentFix));
+}
+
 /** The chosen place if there is one, else a fresh fix. Never raises the system's permission prompt. */
 export async function locate(): Promise<Position | null> {
   const { permission, chosenPlace } = usePosition.getState();
   const mayLocate = permission === "granted" || permission === "approximate";
-  const found =
-    chosenPlace ??
-    (mayLocate ? await attempt("get a position", withDeadline(FIX_LIMIT_MS, currentFix)) : null);
+  const found = chosenPlace ?? (mayLocate ? await fixWithin(FIX_LIMIT_MS) : null);
   return found && { lat: found.lat, lon: found.lon };
 }

@@ -41,6 +41,8 @@ const noListeners = () => ({
   appState: new Set<(state: AppStateStatus) => void>(),
   links: new Set<(event: { url: string }) => void>(),
   tasks: new Set<TTask>(),
+  headings: new Set<(heading: object) => void>(),
+  gravity: new Set<(sample: object) => void>(),
 });
 
 function toLocation({ lat, lon, accuracyM = 4, speedMps, headingDeg }: IFakeFix): LocationObject {
@@ -68,6 +70,11 @@ function createPlatformDevice() {
       if (!this.tracking) return;
       const body = { data: { locations: [toLocation(fix)] }, error: null };
       await Promise.all([...this.listeners.tasks].map((task) => task(body)));
+    },
+    point(trueHeading: number, held: "flat" | "upright"): void {
+      this.listeners.headings.forEach((listener) => listener({ trueHeading, accuracy: 3 }));
+      const sample = held === "flat" ? { x: 0, y: 0, z: -1 } : { x: 0, y: -1, z: 0 };
+      this.listeners.gravity.forEach((listener) => listener(sample));
     },
     setOnline(isOnline: boolean): void {
       this.isOnline = isOnline;
@@ -103,6 +110,11 @@ const shared = globalThis as { platformDevice?: ReturnType<typeof createPlatform
 export const platformDevice = (shared.platformDevice ??= createPlatformDevice());
 const mockDevice = platformDevice;
 const mockToLocation = toLocation;
+
+function mockSubscribe<TListener>(listeners: Set<TListener>, listener: TListener) {
+  listeners.add(listener);
+  return { remove: () => void listeners.delete(listener) };
+}
 
 Object.defineProperty(AppState, "currentState", {
   get: () => mockDevice.appState,
@@ -143,12 +155,21 @@ jest.mock("expo-location", () => {
       if (!mockDevice.areLocationServicesOn) throw new Error("Location services are off");
       mockDevice.tracking = options;
     },
+    watchHeadingAsync: async (listener: () => void) =>
+      mockSubscribe(mockDevice.listeners.headings, listener),
     hasStartedLocationUpdatesAsync: async () => mockDevice.tracking !== null,
     async stopLocationUpdatesAsync() {
       mockDevice.tracking = null;
     },
   };
 });
+
+jest.mock("expo-sensors", () => ({
+  Accelerometer: {
+    setUpdateInterval: () => undefined,
+    addListener: (listener: () => void) => mockSubscribe(mockDevice.listeners.gravity, listener),
+  },
+}));
 
 jest.mock("expo-task-manager", () => ({
   defineTask: (_name: string, task: TTask) => mockDevice.listeners.tasks.add(task),

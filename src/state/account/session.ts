@@ -54,7 +54,7 @@ function forgetPerson(): Promise<void> {
 
 function enter({ token, user }: Session): void {
   const { ownerId } = useSession.getState();
-  void attempt("replace the token", currentToken().then(revoke));
+  void attempt("read the token", currentToken()).then((old) => revoke(old === token ? null : old));
   if (ownerId !== null && ownerId !== user.id) void forgetPerson();
   bank().setToken(token);
   void storedUser.write(user);

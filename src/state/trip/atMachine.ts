@@ -6,7 +6,7 @@ import { isSignedIn } from "../account/sessionStore";
 import { localize } from "../localize";
 import { reachMachine, stopGuide } from "./guiding";
 import { describeCurrent, describeReport, describeStep } from "./rules/machinePhrases";
-import { afterEvent, eventsInOrder, toReport } from "./rules/machineSession";
+import { afterEvent, eventsInOrder, holdsCardOrCash, toReport } from "./rules/machineSession";
 import { isInCrossing, type ITrip } from "./trip";
 import { currentLanguage, say, unsay } from "./tripVoice";
 
@@ -57,7 +57,7 @@ function noteEvents(trip: ITrip, events: AtmSessionEvent[], nowMs: number): void
   if (trip.holdUntilMs !== null) trip.holdUntilMs = nowMs + HOLD_MS;
   if (trip.wait === "silent") trip.wait = "none";
   reachMachine(trip, nowMs);
-  unsay("machine.current", "machine.silent", "machine.help", "trip.stayUnlocked");
+  unsay("machine.current", "machine.silent", "machine.help", "machine.invitation");
   // A machine may ask for the card while the last crossing is still to be called.
   const isOnlyInviting = events.every(({ kind, step }) => kind === "step" && step === "insertCard");
   if (!wasApproaching || !isOnlyInviting) stopGuide(trip);
@@ -106,13 +106,25 @@ function saySilence(trip: ITrip, nowMs: number): void {
   );
 }
 
-/** Without a guide, nothing else asks for the card until the machine wakes. */
-export function inviteCard(trip: ITrip): void {
-  const describe = (): IPhrase | null =>
-    trip.machine.latest || trip.offer
-      ? null
-      : describeStep(currentLanguage(), "insertCard", trip.reservation);
-  say("machine.current", describe);
+/** A machine says nothing until it has a card, so the app asks for it. */
+export function describeInvitation({ machine, reservation }: ITrip): IPhrase | null {
+  if (machine.latest || reservation.atm.status !== "available") return null;
+  return sentences(
+    localize("machine.find"),
+    describeStep(currentLanguage(), "insertCard", reservation),
+  );
+}
+
+/** Once, and not while a turn or a crossing is still to be called. */
+function inviteCard(trip: ITrip, nowMs: number, isOverdue: boolean): void {
+  const legsLeft =
+    trip.guide && trip.route ? trip.route.legs.length - 1 - trip.guide.view(nowMs).legIndex : 0;
+  if (trip.wasCardInvited || trip.offer || (legsLeft > 0 && !isOverdue)) return;
+  trip.wasCardInvited = true;
+  say("machine.invitation", () => describeInvitation(trip));
+  say("trip.stayUnlocked", () =>
+    holdsCardOrCash(trip.machine) ? null : localize("trip.stayUnlocked"),
+  );
 }
 
 /** Tells a quiet machine from a lost connection, and repeats what must not be left behind. */
@@ -120,6 +132,7 @@ export function watchMachine(trip: ITrip, nowMs: number): void {
   if (trip.stage !== "atAtm" || trip.poll.changesUnderWay > 0 || isInCrossing(trip, nowMs)) return;
   const { failingSinceMs, answeredMs } = trip.poll;
   const isQuiet = nowMs - trip.quietSinceMs >= SILENCE_MS;
+  inviteCard(trip, nowMs, isQuiet);
   if (failingSinceMs !== null) {
     const isDue = trip.wait === "offline" ? isQuiet : nowMs - failingSinceMs >= OUTAGE_PATIENCE_MS;
     if (!isDue) return;

@@ -1,7 +1,7 @@
 import { useSession } from "../account/sessionStore";
 import { localize } from "../localize";
 import { usePosition } from "../position";
-import { inviteCard } from "./atMachine";
+
 import { isLongPast } from "./ending";
 import { followRoute, stopGuide } from "./guiding";
 import { sayOffer } from "./offers";
@@ -39,7 +39,6 @@ export async function restoreTrip(): Promise<void> {
     } else {
       trip.owesCurrentStep = true;
       if (trip.stage !== "reserved") resumeGuide(trip, progress);
-      if (trip.stage === "atAtm" && !trip.guide) inviteCard(trip);
     }
   }
   // The system keeps a location task running after the app that started it has died.

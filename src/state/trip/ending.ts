@@ -41,8 +41,9 @@ function outcomeOf(trip: ITrip, nowMs: number): TOutcome | null {
   if (state === "completed" || state === "cancelled" || state === "expired" || state === "failed")
     return state;
   // With no server to ask, the phone's clock ends the trip, or location would run for ever.
-  const isOverdue = nowMs >= trip.expiresAtMs + EXPIRY_GRACE_MS;
-  return isOverdue && (trip.poll.failingSinceMs !== null || trip.ending) ? "expired" : null;
+  const overdueMs = trip.expiresAtMs + EXPIRY_GRACE_MS;
+  const isOverdue = trip.ending ? nowMs >= overdueMs : trip.poll.lastFailedMs >= overdueMs;
+  return isOverdue ? "expired" : null;
 }
 
 /** True while the summary waits: for the card or the cash, a missing event, or the far kerb. */

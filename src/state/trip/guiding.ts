@@ -2,12 +2,12 @@ import { attempt } from "@config/logger";
 import type { Position } from "@domain/geometry";
 import type { ReplanHints, Route, TravelMode } from "@domain/route";
 import { createGuide } from "@guidance/guide";
-import type { IGuideProgress } from "@guidance/guideTypes";
+import type { IFix, IGuideProgress } from "@guidance/guideTypes";
 
 import { bank } from "../account/bank";
 import { NoPositionError } from "../failure";
 import { localize } from "../localize";
-import { locate, usePosition } from "../position";
+import { canBeFollowed, locate } from "../position";
 import { useSettings } from "../settings";
 import { announce } from "../voice/announcer";
 import { inBackground } from "./publish";
@@ -17,13 +17,16 @@ import { say, unsay } from "./tripVoice";
 
 const FRESH_FIX_MS = 10_000;
 
+export function freshFix({ lastFix }: ITrip): IFix | null {
+  return lastFix && Date.now() - lastFix.atMs < FRESH_FIX_MS ? lastFix : null;
+}
+
 /** Where the user is now, as well as can be told. */
 export async function whereUserIs(trip: ITrip): Promise<Position | null> {
-  const { lastFix, reservation } = trip;
-  if (lastFix && Date.now() - lastFix.atMs < FRESH_FIX_MS)
-    return { lat: lastFix.lat, lon: lastFix.lon };
+  const fix = freshFix(trip);
+  if (fix) return fix;
   // Indoors there is no fix, and a searched address is where the user was at the start.
-  if (trip.stage === "atAtm") return { lat: reservation.atm.lat, lon: reservation.atm.lon };
+  if (trip.stage === "atAtm") return trip.reservation.atm;
   return locate();
 }
 
@@ -81,12 +84,6 @@ export function reachMachine(trip: ITrip, nowMs: number): void {
   trip.stage = "atAtm";
   trip.quietSinceMs = nowMs;
   trip.poll.dueMs = nowMs;
-  // Queued after the words of arrival, which the guide adds in this same turn.
-  void Promise.resolve().then(() =>
-    say("trip.stayUnlocked", () =>
-      isOngoing(trip) && !trip.machine.latest ? localize("trip.stayUnlocked") : null,
-    ),
-  );
 }
 
 export function followRoute(trip: ITrip, route: Route, progress?: IGuideProgress): void {
@@ -108,13 +105,16 @@ export function followRoute(trip: ITrip, route: Route, progress?: IGuideProgress
       ),
     onArrival: () => reachMachine(trip, Date.now()),
   });
+  // Knowing where the user is and faces, it leads them to the route instead of raising an alarm.
+  const fix = trip.isByHand ? null : freshFix(trip);
+  if (fix) trip.guide.fix(fix, Date.now());
+  if (trip.lastHeading) trip.guide.compass(trip.lastHeading.deg, trip.lastHeading.atMs);
   trip.guide.start(Date.now());
 }
 
 /** Starts location and the guide. Without exact fixes, the user steps through the route by hand. */
 export async function setOff(trip: ITrip, route: Route): Promise<void> {
-  const { permission, chosenPlace } = usePosition.getState();
-  const expectsFixes = permission === "granted" && chosenPlace === null;
+  const expectsFixes = canBeFollowed();
   // The stage changes first, or a tick during the wait would stop location again.
   stopGuide(trip);
   trip.stage = "guiding";

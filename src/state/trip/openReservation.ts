@@ -16,7 +16,7 @@ const RETRY_MS = 5000;
 /** The search ends with the first answer at or after `untilMs`. */
 let search: { dueMs: number; untilMs: number } | null = null;
 
-export function hasOngoingTrip(): boolean {
+function hasOngoingTrip(): boolean {
   return currentTrip()?.ending === null;
 }
 
@@ -28,6 +28,7 @@ export function takeUp(reservation: Reservation): ITrip | null {
   unsay("guide", "trip.", "machine.");
   search = null;
   const trip = newTrip(reservation, Date.now());
+  trip.poll.answeredMs = Date.now();
   setCurrentTrip(trip);
   return trip;
 }
@@ -40,7 +41,9 @@ export async function fetchOpenReservation(): Promise<Reservation | null> {
 }
 
 export function resumeFound(reservation: Reservation): void {
-  if (!takeUp(reservation)) return;
+  const trip = takeUp(reservation);
+  if (!trip) return;
+  trip.owesCurrentStep = true;
   say("trip.found", () =>
     sentences(localize("trip.found"), atmAddress(currentLanguage(), reservation.atm)),
   );

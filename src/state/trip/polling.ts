@@ -39,6 +39,7 @@ function leaveAtm(trip: ITrip, moved: Reservation): void {
     route: null,
     machine: newMachineSession(trip.machine.lastSeq),
     hiddenText: null,
+    wasCardInvited: false,
     wait: "none",
   } satisfies Partial<ITrip>);
   say("trip.moved", () =>
@@ -114,6 +115,7 @@ export async function pollServer(trip: ITrip, nowMs: number): Promise<void> {
     nowMs + (ending && nowMs - ending.atMs > SLOWS_AFTER_ENDING_MS ? SLOW_POLL_MS : POLL_MS);
   if (!isSignedIn()) {
     poll.failingSinceMs ??= nowMs;
+    poll.lastFailedMs = nowMs;
     return;
   }
   poll.isUnderWay = true;
@@ -121,6 +123,7 @@ export async function pollServer(trip: ITrip, nowMs: number): Promise<void> {
     await ask(trip, nowMs);
   } catch (error) {
     logFailure("poll", error);
+    poll.lastFailedMs = nowMs;
     if (poll.answeredMs < nowMs) poll.failingSinceMs ??= nowMs;
     // Otherwise a reservation that the server has lost could never be cancelled.
     if (isRefusal(error, "notFound"))

@@ -1,8 +1,10 @@
 import { logFailure } from "@config/logger";
-import { keepScreenAwake } from "@services/foreground";
+import { isInBackground, keepScreenAwake } from "@services/foreground";
+import { watchCompass } from "@services/location/compass";
 import { sentences, type IPhrase } from "@voice/phrase";
 import { shallow } from "zustand/shallow";
 
+import { canBeFollowed } from "../position";
 import { setListeningForbidden } from "../voice/listening";
 import { describeCurrent } from "./rules/machinePhrases";
 import type { TMachineSession } from "./rules/machineSession";
@@ -54,6 +56,25 @@ const isUnderWay = ({ phase }: ITripView): boolean => phase === "guiding" || pha
 const isEnteringPin = ({ phase, machine }: ITripView): boolean =>
   phase === "atAtm" && machine.step === "enterPin";
 
+let stopCompass: (() => void) | null = null;
+
+function onHeading(deg: number): void {
+  const trip = currentTrip();
+  if (!trip) return;
+  trip.lastHeading = { deg, atMs: Date.now() };
+  trip.guide?.compass(deg, Date.now());
+}
+
+/** It starts at Route choice, so that the first instruction can say which way to turn. */
+function keepCompass({ phase, guide }: ITripView): void {
+  if ((phase === "reserved" || guide) && canBeFollowed() && !isInBackground()) {
+    stopCompass ??= watchCompass(onHeading);
+  } else {
+    stopCompass?.();
+    stopCompass = null;
+  }
+}
+
 /** Brings the screens, the stored copy and the phone's hardware into line with the trip. */
 export function publish(): void {
   const trip = currentTrip();
@@ -62,6 +83,7 @@ export function publish(): void {
   if (isEnteringPin(view) !== isEnteringPin(shown)) setListeningForbidden(isEnteringPin(view));
   if (isUnderWay(view) !== isUnderWay(shown)) keepScreenAwake(isUnderWay(view));
   if (isTracking() && !isUnderWay(view)) void stopTracking();
+  keepCompass(view);
   saveTrip(trip);
   if (!shallow(view, shown)) useTrip.setState(view);
 }

@@ -21,6 +21,7 @@ export interface ITrip {
   guide: IGuide | null;
   isByHand: boolean;
   lastFix: IFix | null;
+  lastHeading: { deg: number; atMs: number } | null;
   isCancelling: boolean;
   /** Requests under way, which keep the background task open. */
   work: Set<Promise<void>>;
@@ -32,6 +33,7 @@ export interface ITrip {
     /** When the machine's events were last fetched. */
     answeredMs: number;
     failingSinceMs: number | null;
+    lastFailedMs: number;
     gapSinceMs: number | null;
     /** Counts the starts and ends of cancels and moves, so that a poll that overlaps one is ignored. */
     changeCount: number;
@@ -44,6 +46,7 @@ export interface ITrip {
   wait: IMachineView["wait"];
   quietSinceMs: number;
   reminderDueMs: number;
+  wasCardInvited: boolean;
   /** After a restart or an unlock, the next answer is followed by the current step. */
   owesCurrentStep: boolean;
   wasErrorSaid: boolean;
@@ -77,6 +80,7 @@ export function newTrip(reservation: Reservation, nowMs: number): ITrip {
     guide: null,
     isByHand: false,
     lastFix: null,
+    lastHeading: null,
     isCancelling: false,
     work: new Set(),
     poll: {
@@ -85,6 +89,7 @@ export function newTrip(reservation: Reservation, nowMs: number): ITrip {
       reservationDueMs: nowMs,
       answeredMs: -Infinity,
       failingSinceMs: null,
+      lastFailedMs: -Infinity,
       gapSinceMs: null,
       changeCount: 0,
       changesUnderWay: 0,
@@ -93,7 +98,8 @@ export function newTrip(reservation: Reservation, nowMs: number): ITrip {
     hiddenText: null,
     wait: "none",
     quietSinceMs: nowMs,
-    reminderDueMs: nowMs,
+    reminderDueMs: Infinity,
+    wasCardInvited: false,
     owesCurrentStep: false,
     wasErrorSaid: false,
     offer: null,

@@ -9,9 +9,18 @@ import { sentences, verbatim } from "@voice/phrase";
 import { bank } from "../account/bank";
 import { useSession } from "../account/sessionStore";
 import { localize } from "../localize";
-import { inviteCard, sayCurrentStep, sayOutage } from "./atMachine";
+import { canBeFollowed, fixWithin } from "../position";
+import { describeInvitation, sayCurrentStep, sayOutage } from "./atMachine";
 import { sayTimeLeft } from "./ending";
-import { outlastsReservation, reachMachine, requestRoute, setOff, whereUserIs } from "./guiding";
+import {
+  freshFix,
+  outlastsReservation,
+  reachMachine,
+  requestRoute,
+  setOff,
+  stopGuide,
+  whereUserIs,
+} from "./guiding";
 import { closeOffer, findAlternative, makeOffer, moveTo, sayOffer } from "./offers";
 import { adoptReservation, fetchEventsBeforeEnding, pollSoon, whileChanging } from "./polling";
 import { publish } from "./publish";
@@ -22,6 +31,8 @@ import { currentTrip, isOngoing, type ITrip } from "./trip";
 import { currentLanguage, say, unsay } from "./tripVoice";
 
 export { reserveCash } from "./reserving";
+
+const FIRST_FIX_WAIT_MS = 2000;
 
 function ongoingTrip(): ITrip {
   const trip = currentTrip();
@@ -57,16 +68,19 @@ export function isRouteLongerThanTimeLeft(route: Route): boolean {
 /** Needs no connection: the server hears of the start with the next poll that gets through. */
 export async function startGuidance(route: Route): Promise<void> {
   const trip = ongoingTrip();
-  if (trip.stage === "atAtm" || (trip.route === route && trip.stage === "guiding")) return;
+  if (canBeFollowed() && !freshFix(trip)) trip.lastFix = await fixWithin(FIRST_FIX_WAIT_MS);
+  const isStarted = trip.stage === "guiding" && trip.route === route;
+  if (!isOngoing(trip) || trip.stage === "atAtm" || isStarted) return;
   await thenTick(setOff(trip, route).then(() => pollSoon(trip)));
 }
 
 export function controlGuidance(control: TGuideControl): void {
   withTrip((trip) => {
-    if (trip.guide) return trip.guide.control(control, Date.now());
-    if (control !== "atMachine" || !isOngoing(trip)) return;
+    if (control !== "atMachine") return trip.guide?.control(control, Date.now());
+    if (!isOngoing(trip)) return;
+    stopGuide(trip);
     reachMachine(trip, Date.now());
-    inviteCard(trip);
+    trip.wasCardInvited = false;
   });
 }
 
@@ -140,7 +154,7 @@ export function repeatTripMessage(): void {
     if (trip.stage !== "atAtm") return;
     if (trip.wait === "offline") sayOutage(trip);
     else if (trip.machine.latest) sayCurrentStep(trip);
-    else if (!trip.guide) inviteCard(trip);
+    else say("machine.invitation", () => describeInvitation(trip));
   });
 }
 
