@@ -10,7 +10,6 @@ import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import type { ISession } from "../accounts/sessions";
 
 declare module "fastify" {
-  // eslint-disable-next-line @typescript-eslint/naming-convention -- the name is Fastify's
   interface FastifyRequest {
     /** Set on the routes that need a token. */
     session: ISession;

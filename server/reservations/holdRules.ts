@@ -43,7 +43,8 @@ export function absorb(
   { state, version, events }: THoldReport,
   atm: Atm | undefined,
 ): TReservationRow {
-  if (version <= row.holdVersion) return row;
+  const reopensHold = state === "held" && !isHoldOpen(row);
+  if (version <= row.holdVersion || reopensHold) return row;
   let next: TReservationRow = { ...row, holdState: state, holdVersion: version, events };
   if (row.state === "draft" && state !== "released") {
     next = { ...after(next, "holdPlaced"), wasPlaced: true };
