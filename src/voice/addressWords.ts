@@ -75,8 +75,12 @@ export function addressWords(language: Language, raw: string): string {
   return address
     .replace(/\bK\.(?= ?(?:,|\d|$))/i, "kalea")
     .replace(/(\S )St\b\.?(?= ?(?:,|\d|$))/, "$1Street")
-    .replace(WORD, (word, at: number) => expand(word, at === 0, addressLanguage))
+    .replace(WORD, (word, at: number) =>
+      // "C-31" is a road's code, not a "calle".
+      expand(word, at === 0 && address[word.length] !== "-", addressLanguage),
+    )
     .replace(/(\d) ?- ?(?=\d)/g, "$1, ")
+    .replace(/([A-Z])-(?=\d)/g, "$1 ")
     .replace(PLAIN_NUMBER, (_match, before: string, digits: string, at: number, all: string) => {
       const isBeforeLetter = /[a-z]/i.test(all.charAt(at + before.length + digits.length));
       const gap = /[a-z,]/i.test(before.slice(-1)) ? " " : "";

@@ -30,7 +30,8 @@ translations.interpolate = (_i18n, template) => template;
 const PLACEHOLDER = /%\{(\w+)(:f)?\}/g;
 
 /** A following word that is not a link ("uno de tres") is the noun that the number counts. */
-const COUNTED_NOUN = /^ (?!(?:de|del|a|al|en|y|i|o|es|és|con|amb|por|per|para)\s|d')[a-zà-ÿ]/;
+const COUNTED_NOUN =
+  /^ (?!(?:de|del|a|al|en|y|i|o|es|és|con|amb|sin|sense|por|per|para)\s|d')[a-zà-ÿ]/;
 
 /** Texts put a plural article before a time, and one o'clock alone takes the singular. */
 const ONE_O_CLOCK: Partial<Record<Language, readonly [RegExp, string]>> = {

@@ -36,20 +36,23 @@ export function findAmount(language: Language, all: readonly TSegment[]): TUnder
 }
 
 function isWrapping(part: TSegment): boolean {
+  // "With my debit card" goes with an amount, but "debit 4320" names a card.
+  if (isCardType(part)) return part.words.length > 1;
   if (part.kind === "command") return COMMANDS_WITH_AMOUNT.includes(part.senses[0]);
   return part.kind === "filler" || part.kind === "euro" || isArticle(part);
 }
 
+function isCardType(part: TSegment): boolean {
+  return part.kind === "command" && (part.senses[0] === "debit" || part.senses[0] === "credit");
+}
+
 function fitsMarkedAmount(others: readonly TSegment[]): boolean {
-  const rest = others.filter((part) => !isWrapping(part) && part.kind !== "link");
-  return (
-    rest.length <= MAX_STRAY_WORDS &&
-    rest.every((part) =>
-      part.kind === "command"
-        ? part.senses[0] === "debit" || part.senses[0] === "credit"
-        : (part.kind === "unknown" || part.kind === "without") && /^[a-z]/.test(part.words[0]),
-    )
+  const strays = others.filter(
+    (part) => !isWrapping(part) && !isCardType(part) && part.kind !== "link",
   );
+  const isPlainWord = ({ kind, words }: TSegment): boolean =>
+    (kind === "unknown" || kind === "without") && /^[a-z]/.test(words[0]);
+  return strays.length <= MAX_STRAY_WORDS && strays.every(isPlainWord);
 }
 
 /** Whether a neighbouring word could be a misheard or cut-off piece of the number. */

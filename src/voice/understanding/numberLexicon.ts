@@ -49,6 +49,7 @@ const VARIANTS: Record<Language, Record<string, number>> = {
     huitanta: 80,
   },
   eu: {
+    laur: 4,
     bortz: 5,
     hameka: 11,
     hamabortz: 15,
@@ -65,11 +66,13 @@ const VARIANTS: Record<Language, Record<string, number>> = {
     milla: 1000,
   },
   gl: {
+    dezases: 16,
     dazaseis: 16,
     dazasete: 17,
     dazaoito: 18,
     dazanove: 19,
     carenta: 40,
+    coarenta: 40,
     cincoenta: 50,
     quinentos: 500,
     quinentas: 500,
@@ -86,8 +89,8 @@ const HUNDREDS: Partial<Record<Language, string>> = {
 /** Shorter words are too close to ordinary ones to be matched by sound: "sen" is not "cen". */
 const SHORTEST_BY_SOUND = 5;
 const LONGEST_COMPOUND = 48;
-/** Basque "the one of": hogeikoa, berrogeita hamarreko billetea. */
-const BASQUE_SUFFIX = /e?koa?$/;
+/** Basque "the" and "the one of": hogeia, hogeikoa, berrogeita hamarreko billetea. */
+const BASQUE_SUFFIX = /e?koa?$|a$/;
 
 interface INumberTables {
   exact: Map<string, INumberPart>;
@@ -148,9 +151,12 @@ export function numberParts(language: Language, token: string): INumberPart[] | 
   const known = exact.get(token);
   if (known) return [known];
   if (token.length < SHORTEST_BY_SOUND || token.length > LONGEST_COMPOUND) return null;
-  if (language === "en") return splitCompound(token, exact);
-  // "hogeitamar" shares one "a" between "hogeita" and "hamar".
-  const sound = soundOf(token).replace(/([eo]i)ta(?=ma|me)/, "$1taa");
+  const compound = splitCompound(token, exact);
+  if (compound || language === "en") return compound;
+  // In speech, "hogeita hamar" wears down to "hogeitamar" and "hogetamar".
+  const sound = soundOf(token)
+    .replace(/oge(?=ta)/, "ogei")
+    .replace(/ita(?=m[ae])/, "itaa");
   const parts = splitCompound(sound, bySound);
   if (parts || language !== "eu" || token === "ehuneko") return parts;
   return splitCompound(sound.replace(BASQUE_SUFFIX, ""), bySound);

@@ -22,6 +22,9 @@ const NORTHERN_TWENTIES = /\b(?:(hirur?e?tan)|laur?e?tan) h?og[eo]i/gi;
 /** "50eko" is "of 50", and "ehuneko" is "per cent" unless a banknote follows. */
 const BASQUE_OF = /(\d|\behun(?=eko billete))-?e?koa?\b/gi;
 
+/** "Hogeiko bat" is "a twenty". */
+const BASQUE_ONE_NOTE = /(geiko|hamarreko|\de?ko) bat\b/gi;
+
 export function segment(language: Language, utterance: string): TSegment[] {
   const tokens = tokenise(language === "eu" ? standardBasque(utterance) : utterance);
   const segments: TSegment[] = [];
@@ -39,6 +42,7 @@ export function segment(language: Language, utterance: string): TSegment[] {
 function standardBasque(utterance: string): string {
   return utterance
     .replace(NORTHERN_TWENTIES, (_match, three) => (three ? "hirurogei" : "laurogei"))
+    .replace(BASQUE_ONE_NOTE, "$1")
     .replace(BASQUE_OF, "$1");
 }
 
@@ -58,7 +62,8 @@ function numberAt(language: Language, tokens: string[], start: number): TSegment
   let end = start;
   for (; end < tokens.length; end++) {
     if (tokens[end] === PAUSE && continuesAfterPause(language, parts, tokens[end + 1])) continue;
-    const more = numberParts(language, tokens[end]);
+    const isSpokenZero = language === "en" && tokens[end] === "oh" && end > start;
+    const more = numberParts(language, isSpokenZero ? "zero" : tokens[end]);
     if (!more || (end === start && more[0].kind === "and")) break;
     // "mil gracias" is thanks.
     if (end > start && (longestPhrase(language, tokens, end)?.words.length ?? 0) > 1) break;

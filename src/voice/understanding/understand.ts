@@ -44,7 +44,10 @@ function interpret(
   if (row) return row;
 
   const isHarmless = commands.every((command) => HARMLESS.includes(command));
-  const extras = strays + said.filter(isReference).length;
+  // Unaccented, "sí" is also "if": "si el cajero está aquí" agrees to nothing.
+  const isRambling =
+    commands[0] === "yes" && said.filter((part) => part.kind === "link").length > MAX_STRAY_WORDS;
+  const extras = strays + said.filter(isReference).length + Number(isRambling);
   const isCommand = commands.length > 0 && extras <= (isHarmless ? MAX_STRAY_WORDS : 0);
   const commanded = isCommand ? byCommands(commands, choices) : null;
   if (commanded?.intent === "choice" && extras === 0) return commanded;
@@ -67,14 +70,14 @@ function interpretNegative(
     const answer = commandsIn(said.filter(isNegative), choices)[0] ?? "no";
     return byCommands([answer], refusals);
   }
-  const isCorrection = said[1]?.kind === "pause" && !said.slice(1).some(isNegative);
+  const isAnswerFirst = said[0].kind === "command" && !said.slice(1).some(isNegative);
+  const isCorrection = isAnswerFirst && said[1]?.kind === "pause";
   if (isPlain && commands.length === 1 && commands[0] === "cancel") {
     const keep = carriers("no", refusals);
     const alsoCancels = keep.some((choice) => choice.commands?.includes("cancel"));
     return alsoCancels && !isCorrection ? AMBIGUOUS : byCommands(["no"], refusals);
   }
   if (!isCorrection || commands.includes("cancel")) {
-    const isAnswerFirst = isNegative(said[0]) && !said.slice(1).some(isNegative);
     const answers = isAnswerFirst ? carriers("no", refusals) : [];
     return (
       pick(byLabelWords(language, said, refusals)) ??

@@ -5,6 +5,7 @@ const REPEAT = "repetir|repeteix|repetiu|repeteixi|repetix|repetisca|repetesqui"
 const WITHDRAW = "treure|treu|traieu|tregui|traure|trau|traga|retirar|retira|retireu|retiri|retire";
 const CHANGE = "canviar|canvia|canvieu|canviï|canvie|canviau";
 const GO_ON = `continuar|continua|continueu|continuï|continue|continuau|seguir|segueix|seguiu|segueixi|seguix|seguisca`;
+const VEHICLE = "autobús|bus|tren|metro|tramvia";
 const RETURN = "tornar|torna|torneu|torni|torne|tornau";
 const WAIT = "esperar|espera|espereu|esperi|espere|esperau";
 const SEARCH = "cercar|cerca|cerqueu|cerqui|cercau|buscar|busca|busqueu|busqui|busque";
@@ -45,9 +46,10 @@ export const ca: ILexicon = {
     cannotUseAtm: `un altre caixer, altre caixer, ${CHANGE} de caixer, ${SEARCH} un altre caixer,
       no el? puc usar|utilitzar|emprar|fer-servir, no funciona, fora de servei,
       avariat|espatllat|espenyat|trencat`,
-    boarded: "he pujat, a bord, soc|estic|som a-l|al autobús|bus|tren|metro|tramvia",
-    alighted: "he baixat, he davallat, he sortit|eixit del|de-l autobús|bus|tren|metro|tramvia",
+    boarded: `he pujat, a bord, soc|estic|som|he-pujat a-l|al ${VEHICLE}`,
+    alighted: `he baixat, he davallat, he baixat|davallat|sortit|eixit del|de-l ${VEHICLE}`,
     withdraw: `treure diners, ${WITHDRAW}|treu-me|retirada|reintegrament, nou reintegrament,
+      extreure|extraure|reservar,
       reservar|reserva|reserveu|reservi diners|efectiu`,
     repeatLast: `repeteix l'últim reintegrament, ${REPEAT} l|el|es? últim|darrer reintegrament|import?,
       ${REPEAT} l|la|sa? última|darrera retirada|operació|reserva?, el de sempre, com sempre,
@@ -60,10 +62,10 @@ export const ca: ILexicon = {
       ${CHANGE} l|la|d|de? import|quantitat`,
     delete: `esborra, esborrar|esborreu|esborri|esborre|esborrau|borrar|borra|eliminar|elimina,
       corregir|corregeix|corregiu`,
-    debit: "dèbit",
-    credit: "crèdit",
+    debit: "dèbit, amb la|sa? meva|meua? targeta? de? dèbit",
+    credit: "crèdit, amb la|sa? meva|meua? targeta? de? crèdit",
     walk: "a peu, caminant|caminar|camina|camineu|camini",
-    transit: "transport públic, transport|autobús|bus|tren|metro|tramvia",
+    transit: `transport públic, transport|${VEHICLE}`,
     map: "mapa, plànol",
     list: "llista, llistat",
     searchAddress: `cerca una adreça, ${SEARCH}, altra? adreça|direcció`,
@@ -95,9 +97,11 @@ export const ca: ILexicon = {
       uns|unes|exactes|justos|són|vull|vui|voldria|volia|necessito|necessite|necessit|prefereixo,
       agradaria|pots|pot|podeu|puc|podries|podria|dona'm|doni'm|doneu|donau|donar|dones|posa'm|posa,
       posi'm|poseu|posau|poses|siguin|seran|serien|diners|doblers|efectiu|bitllet|import|quantitat,
+      mmm|ehm|necessitaria|voldríem|volem|donis|doni|dóna|crec|seria|posem|billet|fes-me,
+      en vull|voldria, res més, em fan|fa falta, em calen|cal, en total,
       l'import, la quantitat, si us|et plau, sis plau, per favor, moltes|mil gràcies, ho sento,
       un milió de gràcies, a veure, bon dia, bona tarda|nit|vesprada, vaig a, si pot ser, en efectiu,
-      amb|de la|sa meva|meua? targeta, amb|de la|sa meva|meua? targeta? de dèbit|crèdit`,
+      amb|de la|sa meva|meua? targeta`,
     euro: "euro, euros|eur|€|eurets",
     qualifier: `cèntim|cèntims|centaus|dòlar|dòlars|lliura|lliures|pessetes|duros|pesos|francs|iens,
       coma|punt|mig|mitja|meitat|doble|triple|vegades|cops|cada|o|entre|fins|gairebé|quasi|almenys,

@@ -1,6 +1,7 @@
 import type { ILexicon } from "./lexiconTypes";
 
 const MACHINE = "cash? machine|atm|cashpoint";
+const VEHICLE = "bus|train|tram|metro";
 const CANNOT = "can't|cannot|cant";
 
 export const en: ILexicon = {
@@ -31,10 +32,10 @@ export const en: ILexicon = {
     cannotUseAtm: `another machine, another|other|different|change ${MACHINE},
       ${CANNOT} use this|the|that ${MACHINE}, ${CANNOT} use it, can not use this|the ${MACHINE},
       out of order|service, broken, not|isn't working, doesn't work, does not work`,
-    boarded: "I'm on board, on board, aboard|onboard|boarded, got on, on the bus|train|tram|metro",
-    alighted: "I got off, got|gotten off, alighted, i'm|am off, off the bus|train|tram|metro",
+    boarded: `I'm on board, on board, aboard|onboard|boarded, got on, got? on the ${VEHICLE}`,
+    alighted: `I got off, got|gotten|i'm|am off, alighted, got|gotten|i'm|am? off the ${VEHICLE}`,
     withdraw: `withdraw cash, withdraw, new? withdrawal, take|get|draw out, get cash|money,
-      reserve cash|money`,
+      reserve cash|money?`,
     repeatLast: `repeat last withdrawal, repeat the|my? last|previous withdrawal|amount,
       same as last time, same as before, same again, the usual, last withdrawal`,
     settings: "settings, setting|preferences|configuration",
@@ -42,10 +43,10 @@ export const en: ILexicon = {
     home: "home, main menu|screen, back home, back to the? start|beginning, finish|done",
     otherAmount: `other amount, another|different|custom amount|sum, change the? amount, keypad`,
     delete: "delete, erase|clear|backspace",
-    debit: "debit",
-    credit: "credit",
+    debit: "debit, from|with|on|using my|the debit card?",
+    credit: "credit, from|with|on|using my|the credit card?",
     walk: "walk, walking, on|by foot",
-    transit: "public transport, public? transit|transport|transportation, bus|train|tram|metro",
+    transit: `public transport, public? transit|transport|transportation, ${VEHICLE}`,
     map: "map",
     list: "list",
     searchAddress: "search for an address, search, find|enter|type an|the? address, address",
@@ -64,15 +65,15 @@ export const en: ILexicon = {
     link: `the|this|that|my|at|in|on|with|by|from|for|am|i'm|have|i've|it's|there|here|card|option,
       number|button|screen|page|trip|journey|route|reservation|guidance|directions|instruction,
       message|way|path|road|street|pavement|bank|ending|ends|go|open|show|tell|say|press|tap|use,
-      take|little|bit|speak|talk|st|nd|rd|th|last-four|digits, ${MACHINE}`,
+      little|bit|speak|talk|st|nd|rd|th|last-four|digits, ${MACHINE}`,
     filler: `please|thanks|cheers|kindly|sorry|hello|hi|hey|um|umm|uh|er|erm|hmm|oh|ah|well|so|then,
       now|just|only|actually|today|and|a|an|to|of|it|is|be|me|i|you|some|about|around|exactly,
-      want|need|like|wanna|i'd|i'll|would|will|could|can|may|let's|give|get|cash|money|amount|note,
+      want|need|like|wanna|i'd|i'll|would|will|could|can|may|let's|give|take|get|cash|money|amount|note,
       thank you, thanks|thank-you very|so much, thanks a lot|million|bunch, a thousand thanks,
       many thanks, excuse me, good morning|afternoon|evening, if you can|could|would, for me|now,
-      make it|that, i'll|will|let's|can-i|could-i|may-i|to take|have|do|say, go for|with, i think,
+      make it|that, i'll|will|let's|can-i|could-i|may-i|to have|do|say, let's? go for|with, i think,
       change it|that? to, the amount is, would be great|fine|good|nice, is fine|good, in cash,
-      right now, from|with|on|using my|the debit|credit? card|account`,
+      right now, let me have, how|what about, in total, hand|dispense|mmm|uhm, from|with|using my|the card|account`,
     euro: "euro, euros|eur|€",
     qualifier: `cent|cents|pence|penny|pound|pounds|quid|dollar|dollars|buck|bucks|yen|francs|pesos,
       point|dot|comma|half|quarter|percent|minus|negative|times|twice|double|triple|each|or|between,

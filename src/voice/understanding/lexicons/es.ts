@@ -1,14 +1,15 @@
 import type { ILexicon } from "./lexiconTypes";
 
 const REPEAT = "repetir|repite|repita";
-const WITHDRAW = "sacar|saca|saque|sácame|sáqueme|retirar|retira|retire";
+const WITHDRAW = "sacar|saca|saque|sácame|sáqueme|retirar|retira|retire|extraer";
 const CHANGE = "cambiar|cambia|cambie";
 const GO_ON = "seguir|sigue|siga|sigo|continuar|continúa|continúe";
+const VEHICLE = "autobús|bus|guagua|tren|metro|tranvía";
 const RETURN = "volver|vuelve|vuelva";
 
 export const es: ILexicon = {
   commands: {
-    repeat: `repetir, ${REPEAT}|repites|repítelo|repítalo|repíteme|repítame|repítemelo|repetirlo,
+    repeat: `repetir, ${REPEAT}|repites|repítelo|repítalo|repíteme|repítame|repítemelo|repítamelo|repetirlo,
       otra vez, de nuevo, una vez más, ${RETURN} a decir|decirlo|repetir, qué has|ha dicho,
       no te|le|lo? entiendo|oigo, no te|le|lo? he entendido|oído`,
     back: `atrás, ${RETURN}, regresar|regresa|regrese|retroceder|retrocede|retroceda,
@@ -39,11 +40,10 @@ export const es: ILexicon = {
       estoy frente al cajero, he llegado, llegué, estoy aquí`,
     cannotUseAtm: `otro cajero, ${CHANGE} de cajero, buscar|busca|busque otro cajero,
       no puedo usar|utilizar|usarlo, no funciona, fuera de servicio, averiado|roto|estropeado`,
-    boarded:
-      "he subido, subí, a bordo, estoy en el autobús|bus|tren|metro|tranvía, estoy en la guagua",
-    alighted: "he bajado, bajé, he salido del autobús|bus|tren|metro|tranvía",
-    withdraw: `sacar dinero, ${WITHDRAW}|retirada|reintegro, nueva retirada,
-      reservar|reserva|reserve dinero|efectivo`,
+    boarded: `he subido, subí, a bordo, estoy en el|la ${VEHICLE}, he-subido|subí al|a-la ${VEHICLE}`,
+    alighted: `he bajado, bajé, he-bajado|bajé|he-salido del|de-la ${VEHICLE}`,
+    withdraw: `sacar dinero, ${WITHDRAW}|retirada|reintegro|reservar|resérvame, nueva retirada,
+      reservar|reserva|reserve dinero|efectivo, para sacar|retirar, disponer de`,
     repeatLast: `repetir la última retirada, ${REPEAT} la|mi? última retirada|operación|reserva?,
       ${REPEAT} el último importe|reintegro, lo de siempre, lo mismo de siempre|antes,
       lo-mismo-que|como la última vez, última retirada`,
@@ -53,10 +53,10 @@ export const es: ILexicon = {
       terminar|termina|termine|finalizar|finaliza|finalice|listo|hecho`,
     otherAmount: `otro importe, otra cantidad|cifra, ${CHANGE} el|la|de? importe|cantidad, teclado`,
     delete: "borrar, borra|borre|bórralo|eliminar|elimina|elimine|corregir|corrige|corrija",
-    debit: "débito",
-    credit: "crédito",
-    walk: "a pie, andando|caminando|andar|anda|ande|caminar|camina|camine",
-    transit: "transporte público, transporte|autobús|bus|guagua|tren|metro|tranvía",
+    debit: "débito, con la|mi? tarjeta? de? débito",
+    credit: "crédito, con la|mi? tarjeta? de? crédito",
+    walk: "a pie, andando|caminando|andar|ande|caminar|camina|camine",
+    transit: `transporte público, transporte|${VEHICLE}`,
     map: "mapa, plano",
     list: "lista, listado",
     searchAddress: "buscar una dirección, buscar|busca|busque|dirección, otra dirección",
@@ -84,11 +84,13 @@ export const es: ILexicon = {
       bueno|venga|entonces|ahora|ya|hoy|solo|mejor|y|de|que|me|yo|unos|unas|exactos|justos|es|son,
       quiero|quería|querría|quisiera|necesito|necesitaría|deseo|prefiero|gustaría|puedes|puede|puedo,
       podrías|podría|dame|deme|darme|das|da|ponme|póngame|pon|ponga|ponerme|pones|sean|serán|serían,
+      anda|mmm|ehm|des|dé|dar|creo|vendrían|sería|pongamos, pues nada, nada más,
+      me hacen|hace falta, en total,
       dinero|efectivo|billete|importe|cantidad, el importe, la cantidad, por favor, lo siento,
       muchas|muchísimas|mil gracias, un millón de gracias, mil perdones|disculpas, a ver, buenos días,
       buenas tardes|noches?, voy|vamos a, si puede ser, si es posible, si puedes, en efectivo,
-      con|de la|mi tarjeta|cuenta, con|de la|mi tarjeta? de débito|crédito, con débito|crédito`,
-    euro: "euro, euros|eur|€|pavos|eurillos|euritos",
+      con|de la|mi tarjeta|cuenta`,
+    euro: "euro, euros|eur|€|pavos|eurillos|euritos|eurazos",
     qualifier: `céntimo|céntimos|centavos|dólar|dólares|libra|libras|pesetas|duros|pesos|francos|yenes,
       coma|punto|medio|media|mitad|doble|triple|veces|cada|o|u|hasta|casi|máximo|mínimo|límite|saldo,
       millón|millones|miles|pico|tantos|algo|docena|par|billetes|otros|excepto|salvo|pero|sino|digo,

@@ -4,6 +4,7 @@ const REPEAT = "repetir|repite|repita";
 const WITHDRAW = "sacar|saca|saque|sácame|retirar|retira|retire|quitar|quita|quite";
 const CHANGE = "cambiar|cambia|cambie|mudar|muda|mude";
 const GO_ON = "seguir|segue|siga|sigo|continuar|continúa|continúe";
+const VEHICLE = "autobús|bus|tren|metro|tranvía";
 const RETURN = "volver|volve|volva|voltar|volta";
 const WAIT = "esperar|espera|espere|agardar|agarda|agarde";
 
@@ -38,9 +39,10 @@ export const gl: ILexicon = {
     atMachine: "estou no caixeiro, estou diante do caixeiro, cheguei, estou aquí",
     cannotUseAtm: `outro caixeiro, ${CHANGE} de caixeiro, buscar|busca|busque outro caixeiro,
       non o? podo usar|utilizar|usalo, non funciona, fóra de servizo, avariado|roto|estragado`,
-    boarded: "xa subín, subín, a bordo, estou no autobús|bus|tren|metro|tranvía",
-    alighted: "xa baixei, baixei, saín do autobús|bus|tren|metro|tranvía",
-    withdraw: `sacar diñeiro, ${WITHDRAW}|retirada|reintegro, novo reintegro, nova retirada,
+    boarded: `xa subín, subín, a bordo, estou no ${VEHICLE}, xa? subín ao|ó ${VEHICLE}`,
+    alighted: `xa baixei, baixei, xa? baixei|saín do ${VEHICLE}`,
+    withdraw: `sacar diñeiro, ${WITHDRAW}|retirada|reintegro|reservar|resérvame, novo reintegro, nova retirada,
+      extraer|levantar, para sacar|retirar|quitar,
       reservar|reserva|reserve diñeiro|cartos|efectivo`,
     repeatLast: `repetir o último reintegro, ${REPEAT} o? último reintegro|importe?,
       ${REPEAT} a? última retirada|operación|reserva?, o de sempre, o mesmo de sempre|antes,
@@ -51,10 +53,10 @@ export const gl: ILexicon = {
       rematar|remata|remate|terminar|termina|termine|finalizar|finaliza|listo|feito`,
     otherAmount: `outro importe, outra cantidade|cifra, ${CHANGE} o|a|de? importe|cantidade, teclado`,
     delete: "borrar, borra|borre|bórrao|eliminar|elimina|elimine|corrixir|corrixe|corrixa",
-    debit: "débito",
-    credit: "crédito",
+    debit: "débito, coa miña? tarxeta? de débito",
+    credit: "crédito, coa miña? tarxeta? de crédito",
     walk: "a pé, andando|camiñando|andar|anda|ande|camiñar|camiña|camiñe",
-    transit: "transporte público, transporte|autobús|bus|tren|metro|tranvía",
+    transit: `transporte público, transporte|${VEHICLE}`,
     map: "mapa, plano",
     list: "lista, listaxe",
     searchAddress: `buscar un enderezo, buscar|busca|busque|procurar|procura|procure,
@@ -83,10 +85,10 @@ export const gl: ILexicon = {
       ben|bo|bueno|veña|entón|logo|agora|xa|hoxe|só|mellor|e|de|que|me|eu|uns|unhas|exactos|xustos,
       son|quero|quería|querería|quixera|necesito|preciso|precisaba|desexo|prefiro|gustaríame|podes,
       pode|podo|poderías|podería|dáme|déame|deme|darme|dásme|ponme|póñame|pon|poña|sexan|serán|serían,
-      diñeiro|cartos|efectivo|billete|importe|cantidade, o importe, a cantidade, por favor, síntoo,
+      mmm|ehm|necesitaría|precisaría|deas|dea|dar|creo|coido|sería|poñamos,
+      nada máis, fanme|faime falta, en total, diñeiro|cartos|efectivo|billete|importe|cantidade, o importe, a cantidade, por favor, síntoo,
       moitas|mil grazas|gracias, un millón de grazas, a ver, bos días, boas tardes|noites?, vou|imos a?,
-      se pode ser, se fai|fas o favor, en efectivo, coa|da miña? tarxeta|conta,
-      coa|da miña? tarxeta? de débito|crédito`,
+      se pode ser, se fai|fas o favor, en efectivo, coa|da miña? tarxeta|conta`,
     euro: "euro, euros|eur|€|pavos|euriños",
     qualifier: `céntimo|céntimos|centavos|dólar|dólares|libra|libras|pesetas|pesos|duros|francos|iens,
       coma|punto|medio|media|metade|dobre|triplo|veces|cada|ou|ata|até|case|máximo|mínimo|límite|saldo,
