@@ -10,6 +10,12 @@ export const phone = (globalThis as unknown as { platformDevice: typeof platform
   .platformDevice;
 export const FIFTY_EUROS = { atmId: "atm_1", cardId: "debit", amountCents: 5000 };
 
+// These hold no state of the app's, and loading them for each test would take most of its time.
+for (const library of ["zod", "i18n-js"]) {
+  const loaded = jest.requireActual(library);
+  jest.doMock(library, () => loaded);
+}
+
 function loadApp() {
   jest.resetModules();
   require("./fakes/platform");
@@ -77,7 +83,7 @@ export async function restartApp(): Promise<void> {
 }
 
 /** Gives each test a new phone, bank and app, and fails it if speech and listening ever collided. */
-export function useFreshApp(): void {
+export function startAfreshInEachTest(): void {
   beforeEach(() => {
     jest.useFakeTimers({ now: Date.parse("2027-01-11T10:00:00Z"), doNotFake: ["setImmediate"] });
     walker = { x: 0, y: 0 };

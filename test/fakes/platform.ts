@@ -208,7 +208,11 @@ jest.mock("expo-secure-store", () => ({
 }));
 
 jest.mock("expo-localization", () => ({
-  getLocales: () => mockDevice.languages.map((languageCode) => ({ languageCode })),
+  getLocales: () =>
+    mockDevice.languages.map((languageCode) => ({
+      languageCode,
+      languageTag: `${languageCode}-${languageCode === "en" ? "GB" : "ES"}`,
+    })),
 }));
 
 jest.mock("expo-linking", () => ({

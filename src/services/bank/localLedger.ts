@@ -76,7 +76,9 @@ export class LocalLedger {
   change(userId: string, id: string, event: TLifecycleEvent, atmId?: string): Reservation {
     const entry = this.entry(userId, id);
     const { state } = this.view(entry);
-    if (event === "cancel" && state === "completed") {
+    const hasPaidOut =
+      state === "completed" || entry.events.some(({ step }) => step === "takeCash");
+    if (event === "cancel" && hasPaidOut) {
       throw new RefusedError("cashAlreadyTaken", "The cash was taken");
     }
     if (event !== "cancel" && !isActive(state)) {
@@ -100,7 +102,7 @@ export class LocalLedger {
       ...event,
     });
     if (atmId) entry.reservation.atmId = atmId;
-    if (event.kind === "error") entry.reservation.failureReason = event.text ?? null;
+    if (event.kind === "error") entry.reservation.failureReason = event.code ?? "machineError";
     const outcomes = {
       prompt: "arrive",
       step: "arrive",

@@ -12,11 +12,11 @@ import {
   settle,
   signIn,
   trip,
-  useFreshApp,
+  startAfreshInEachTest,
   wait,
 } from "@test/runningApp";
 
-useFreshApp();
+startAfreshInEachTest();
 
 const OFFLINE = { error: new Error("offline") };
 const storedToken = () => [...phone.secureStorage.values()][0];

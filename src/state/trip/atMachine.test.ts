@@ -8,11 +8,11 @@ import {
   restartApp,
   standAtMachine,
   trip,
-  useFreshApp,
+  startAfreshInEachTest,
   wait,
 } from "@test/runningApp";
 
-useFreshApp();
+startAfreshInEachTest();
 
 const OFFLINE = { error: new Error("offline") };
 const notice = (seq: number, text: string) => local.emit({ kind: "prompt", seq, text });
@@ -38,6 +38,15 @@ describe("at the machine", () => {
     expect(trip().phase).toBe("none");
     expect(phone.storage.has("atmfinder.trip")).toBe(false);
     expect(jest.getTimerCount()).toBe(0);
+  });
+
+  it("asks for the card when the user says, with no route, that they are at the machine", async () => {
+    await reserve();
+    app.controlGuidance("atMachine");
+    await wait(5);
+    expect(heard()).toMatch(/^Insert your debit card\. \| Keep your phone unlocked/);
+    expect(trip().reservation?.state).toBe("atAtm");
+    expect(phone.isScreenKeptAwake).toBe(true);
   });
 
   it("polls every 2 s, also before setting off, and follows a card that goes in unannounced", async () => {
@@ -146,6 +155,7 @@ describe("at the machine", () => {
 
   it("never listens during PIN entry", async () => {
     await standAtMachine();
+    app.changeSettings({ allowsOnlineRecognition: true });
     local.emitStep("enterPin");
     await wait(3);
     app.setVoiceTarget({ choices: [], onChoice: jest.fn() });

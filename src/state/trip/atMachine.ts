@@ -6,9 +6,9 @@ import { isSignedIn } from "../account/sessionStore";
 import { localize } from "../localize";
 import { reachMachine, stopGuide } from "./guiding";
 import { describeCurrent, describeReport, describeStep } from "./rules/machinePhrases";
-import { afterEvent, eventsInOrder, holdsCardOrCash, toReport } from "./rules/machineSession";
-import { isInCrossing, type ITrip } from "./trip";
-import { currentLanguage, say, unsay } from "./tripVoice";
+import { afterEvent, eventsInOrder, toReport } from "./rules/machineSession";
+import { hasTurnsLeft, isInCrossing, type ITrip } from "./trip";
+import { currentLanguage, say, sayAside, unsay } from "./tripVoice";
 
 const SILENCE_MS = 30_000;
 const REMINDER_MS = 10_000;
@@ -94,37 +94,35 @@ export function sayOutage(trip: ITrip): void {
       localize(isSignedIn() ? "machine.noConnection" : "machine.signedOut"),
       localize("machine.dontLeaveCard"),
     );
-  say("machine.outage", describe, { sound: "alert" });
+  sayAside("machine.outage", describe, { sound: "alert" });
 }
 
 function saySilence(trip: ITrip, nowMs: number): void {
   trip.wait = "silent";
   trip.quietSinceMs = nowMs;
   const mayCancel = isActive(trip.reservation.state);
-  say("machine.silent", () =>
+  sayAside("machine.silent", () =>
     sentences(localize("machine.waiting"), mayCancel && localize("machine.waitOrCancel")),
   );
 }
 
-/** A machine says nothing until it has a card, so the app asks for it. */
-export function describeInvitation({ machine, reservation }: ITrip): IPhrase | null {
-  if (machine.latest || reservation.atm.status !== "available") return null;
-  return sentences(
-    localize("machine.find"),
-    describeStep(currentLanguage(), "insertCard", reservation),
-  );
+/** A machine says nothing until it has a card. Where there is a guide, the guide asks for it. */
+export function inviteCard(trip: ITrip): void {
+  trip.wasCardInvited = true;
+  say("machine.invitation", () => {
+    const { machine, reservation } = trip;
+    const isReady = !machine.latest && reservation.atm.status === "available";
+    return isReady ? describeStep(currentLanguage(), "insertCard", reservation) : null;
+  });
 }
 
-/** Once, and not while a turn or a crossing is still to be called. */
-function inviteCard(trip: ITrip, nowMs: number, isOverdue: boolean): void {
-  const legsLeft =
-    trip.guide && trip.route ? trip.route.legs.length - 1 - trip.guide.view(nowMs).legIndex : 0;
-  if (trip.wasCardInvited || trip.offer || (legsLeft > 0 && !isOverdue)) return;
-  trip.wasCardInvited = true;
-  say("machine.invitation", () => describeInvitation(trip));
-  say("trip.stayUnlocked", () =>
-    holdsCardOrCash(trip.machine) ? null : localize("trip.stayUnlocked"),
-  );
+function greet(trip: ITrip, nowMs: number): void {
+  if (trip.offer || trip.reservation.atm.status !== "available" || hasTurnsLeft(trip, nowMs))
+    return;
+  if (!trip.guide && !trip.wasCardInvited) inviteCard(trip);
+  if (trip.wasToldNotToLock) return;
+  trip.wasToldNotToLock = true;
+  sayAside("trip.stayUnlocked", () => localize("trip.stayUnlocked"));
 }
 
 /** Tells a quiet machine from a lost connection, and repeats what must not be left behind. */
@@ -132,7 +130,7 @@ export function watchMachine(trip: ITrip, nowMs: number): void {
   if (trip.stage !== "atAtm" || trip.poll.changesUnderWay > 0 || isInCrossing(trip, nowMs)) return;
   const { failingSinceMs, answeredMs } = trip.poll;
   const isQuiet = nowMs - trip.quietSinceMs >= SILENCE_MS;
-  inviteCard(trip, nowMs, isQuiet);
+  greet(trip, nowMs);
   if (failingSinceMs !== null) {
     const isDue = trip.wait === "offline" ? isQuiet : nowMs - failingSinceMs >= OUTAGE_PATIENCE_MS;
     if (!isDue) return;

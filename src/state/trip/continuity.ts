@@ -38,6 +38,7 @@ export async function restoreTrip(): Promise<void> {
       trip.holdUntilMs = 0;
     } else {
       trip.owesCurrentStep = true;
+      trip.wasToldNotToLock = trip.stage === "atAtm";
       if (trip.stage !== "reserved") resumeGuide(trip, progress);
     }
   }

@@ -9,11 +9,11 @@ import {
   skipMinutes,
   standAtMachine,
   trip,
-  useFreshApp,
+  startAfreshInEachTest,
   wait,
 } from "@test/runningApp";
 
-useFreshApp();
+startAfreshInEachTest();
 
 const OFFLINE = { error: new Error("offline") };
 const CASH_TAKEN = { kind: "result", code: "cashTaken", card: "withCustomer" } as const;
@@ -121,6 +121,17 @@ describe("cancelling", () => {
     await wait(25);
     expect(trip().summary?.outcome).toBe("completed");
     expect(heard()).not.toContain("cancelled");
+  });
+
+  it("is refused with the cash in the tray, and the user is told to take it", async () => {
+    await standAtMachine();
+    local.emitStep("takeCash");
+    await wait(4);
+    heard();
+    await app.cancelTrip();
+    await wait(4);
+    expect(heard()).toMatch(/^It is too late to cancel.* \| Take your cash\.$/);
+    expect(trip().phase).toBe("atAtm");
   });
 
   it("keeps relaying prompts until the card is back, even one that went in a moment before", async () => {

@@ -9,7 +9,7 @@ import { holdsCardOrCash } from "./rules/machineSession";
 import { describeEnding, endingKey, offersBankCall, type IEndingFacts } from "./rules/summary";
 import { isInCrossing, type ITrip } from "./trip";
 import type { TOutcome } from "./tripStore";
-import { currentLanguage, say, unsay } from "./tripVoice";
+import { currentLanguage, say, sayAside, unsay } from "./tripVoice";
 
 const MINUTE_MS = 60_000;
 const WARNINGS_LEFT_MS = [2 * MINUTE_MS, 10 * MINUTE_MS];
@@ -21,7 +21,7 @@ const LATE_NEWS_MS = 5 * MINUTE_MS;
 const FORGOTTEN_AFTER_MS = 60 * MINUTE_MS;
 
 export function sayTimeLeft(trip: ITrip): void {
-  say("trip.timeLeft", () => {
+  sayAside("trip.timeLeft", () => {
     const minutes = Math.max(1, Math.round((trip.expiresAtMs - Date.now()) / MINUTE_MS));
     return localize("trip.timeLeft", { time: duration(currentLanguage(), minutes * 60) });
   });

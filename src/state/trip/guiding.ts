@@ -13,7 +13,7 @@ import { announce } from "../voice/announcer";
 import { inBackground } from "./publish";
 import { startTracking } from "./tracking";
 import { isOngoing, type ITrip } from "./trip";
-import { say, unsay } from "./tripVoice";
+import { say, sayAside, unsay } from "./tripVoice";
 
 const FRESH_FIX_MS = 10_000;
 
@@ -51,7 +51,8 @@ export function outlastsReservation(trip: ITrip, route: Route): boolean {
 }
 
 export function warnIfTooLong(trip: ITrip, route: Route): void {
-  if (outlastsReservation(trip, route)) say("trip.tooLong", () => localize("trip.routeTooLong"));
+  if (outlastsReservation(trip, route))
+    sayAside("trip.tooLong", () => localize("trip.routeTooLong"));
 }
 
 async function replan(trip: ITrip, position: Position, hints: ReplanHints): Promise<void> {
@@ -74,7 +75,6 @@ async function replan(trip: ITrip, position: Position, hints: ReplanHints): Prom
 }
 
 export function stopGuide(trip: ITrip): void {
-  if (!trip.guide) return;
   trip.guide = null;
   unsay("guide");
 }
@@ -100,7 +100,6 @@ export function followRoute(trip: ITrip, route: Route, progress?: IGuideProgress
       // Deferred, because the guide is in the middle of a turn when it asks.
       inBackground(
         trip,
-        "re-plan",
         Promise.resolve().then(() => replan(trip, position, hints)),
       ),
     onArrival: () => reachMachine(trip, Date.now()),

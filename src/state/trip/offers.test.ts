@@ -1,3 +1,4 @@
+import { voiceDevice } from "@test/fakes/voice";
 import {
   app,
   heard,
@@ -6,12 +7,12 @@ import {
   setOff,
   standAtMachine,
   trip,
-  useFreshApp,
+  startAfreshInEachTest,
   wait,
   walkTo,
 } from "@test/runningApp";
 
-useFreshApp();
+startAfreshInEachTest();
 
 async function breakAtm(): Promise<void> {
   heard();
@@ -66,7 +67,7 @@ describe("an ATM that fails", () => {
     await walkTo(68, 28);
     const said = heard();
     expect(said).toContain("out of service");
-    expect(said).not.toContain("Insert");
+    expect(said).not.toMatch(/insert/i);
   });
 
   it("withdraws the offer when the ATM works again", async () => {
@@ -76,6 +77,20 @@ describe("an ATM that fails", () => {
     await wait(6);
     expect(trip().offer).toBeNull();
     expect(heard()).toContain("available again");
+  });
+
+  it("lets a turn cut in, and then makes the offer again", async () => {
+    await setOff();
+    await walkTo(0, 12);
+    voiceDevice.setEngine("held");
+    await breakAtm();
+    expect(heard()).toMatch(/^Your cash machine is out of service/);
+    await walkTo(0, 26);
+    expect(heard()).toMatch(/turn right/i);
+    voiceDevice.finishSpeech();
+    voiceDevice.setEngine("instant");
+    await wait(8);
+    expect(heard()).toContain("Move your reservation there?");
   });
 
   it("says when there is no other ATM", async () => {

@@ -11,13 +11,13 @@ import { bank } from "../account/bank";
 import { NoPositionError } from "../failure";
 import { localize } from "../localize";
 import { useSettings } from "../settings";
-import { requestRoute, setOff, warnIfTooLong, whereUserIs } from "./guiding";
+import { requestRoute, setOff, stopGuide, warnIfTooLong, whereUserIs } from "./guiding";
 import { adoptReservation, whileChanging } from "./polling";
 import { inBackground } from "./publish";
 import { chooseAlternative } from "./rules/alternative";
 import { holdsCardOrCash } from "./rules/machineSession";
-import { isInCrossing, isOngoing, type ITrip, type TOfferReason } from "./trip";
-import { say, unsay } from "./tripVoice";
+import { hasTurnsLeft, isInCrossing, isOngoing, type ITrip, type TOfferReason } from "./trip";
+import { sayAside, unsay } from "./tripVoice";
 
 const OFFER_REPEAT_MS = 45_000;
 const SEARCH_RETRY_MS = 15_000;
@@ -44,10 +44,15 @@ function describeOffer(reason: TOfferReason, found: TSearchResult): IPhrase {
 }
 
 export function sayOffer(trip: ITrip): void {
-  const describe = (): IPhrase | null =>
-    trip.offer &&
-    sentences(trip.offer.message(), isInBackground() && localize("trip.offer.unlock"));
-  say("trip.offer", describe, { sound: "alert", pattern: "atmStep" });
+  function describe(): IPhrase | null {
+    if (!trip.offer) return null;
+    if (!isInCrossing(trip, Date.now())) {
+      return sentences(trip.offer.message(), isInBackground() && localize("trip.offer.unlock"));
+    }
+    trip.offerDueMs = 0;
+    return null;
+  }
+  sayAside("trip.offer", describe, { sound: "alert", pattern: "atmStep" });
 }
 
 export function closeOffer(trip: ITrip): void {
@@ -105,15 +110,18 @@ export function watchAtm(trip: ITrip, nowMs: number): void {
     const wasThisAtm = trip.announcedTrouble.startsWith(`${id} `);
     trip.announcedTrouble = null;
     if (trip.offer?.reason !== "asked") closeOffer(trip);
-    if (wasThisAtm) say("trip.atmWorks", () => localize("trip.atmWorksAgain"));
+    if (wasThisAtm) sayAside("trip.atmWorks", () => localize("trip.atmWorksAgain"));
   }
+  // The guide's last words would ask for the card.
+  if (status !== "available" && trip.stage === "atAtm" && !hasTurnsLeft(trip, nowMs))
+    stopGuide(trip);
   // Someone who declined on the way hears it once more on reaching the broken machine.
   const trouble = `${id} ${trip.stage === "atAtm"}`;
   if (status !== "available" && trouble !== trip.announcedTrouble) {
     trip.announcedTrouble = trouble;
-    inBackground(trip, "offer another ATM", renewOffer(trip, status));
+    inBackground(trip, renewOffer(trip, status));
   } else if (trip.offer && nowMs >= trip.offerDueMs) {
-    inBackground(trip, "repeat the offer", renewOffer(trip, trip.offer.reason));
+    inBackground(trip, renewOffer(trip, trip.offer.reason));
   }
 }
 

@@ -1,4 +1,4 @@
-import { logFailure } from "@config/logger";
+import { reportCrash } from "@services/crashReports";
 import { isInBackground, keepScreenAwake } from "@services/foreground";
 import { watchCompass } from "@services/location/compass";
 import { sentences, type IPhrase } from "@voice/phrase";
@@ -88,13 +88,11 @@ export function publish(): void {
   if (!shallow(view, shown)) useTrip.setState(view);
 }
 
-/** Runs a request that nobody waits for, and publishes what it changed. */
-export function inBackground(trip: ITrip, task: string, work: Promise<void>): void {
-  const settled = work
-    .catch((error: unknown) => logFailure(task, error))
-    .then(() => {
-      trip.work.delete(settled);
-      publish();
-    });
+/** Runs a request that nobody waits for, and publishes what it changed. It handles its own refusals. */
+export function inBackground(trip: ITrip, work: Promise<void>): void {
+  const settled = work.catch(reportCrash).then(() => {
+    trip.work.delete(settled);
+    publish();
+  });
   trip.work.add(settled);
 }

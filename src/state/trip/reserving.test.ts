@@ -8,11 +8,11 @@ import {
   restartApp,
   signIn,
   trip,
-  useFreshApp,
+  startAfreshInEachTest,
   wait,
 } from "@test/runningApp";
 
-useFreshApp();
+startAfreshInEachTest();
 
 const failureOf = (work: Promise<unknown>) =>
   work.then(

@@ -31,7 +31,6 @@ function advance(trip: ITrip, nowMs: number): void {
   } else if (isPollDue(trip, nowMs)) {
     inBackground(
       trip,
-      "poll",
       pollServer(trip, nowMs).then(() => decide(trip, Date.now())),
     );
   }

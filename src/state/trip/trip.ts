@@ -47,6 +47,7 @@ export interface ITrip {
   quietSinceMs: number;
   reminderDueMs: number;
   wasCardInvited: boolean;
+  wasToldNotToLock: boolean;
   /** After a restart or an unlock, the next answer is followed by the current step. */
   owesCurrentStep: boolean;
   wasErrorSaid: boolean;
@@ -100,6 +101,7 @@ export function newTrip(reservation: Reservation, nowMs: number): ITrip {
     quietSinceMs: nowMs,
     reminderDueMs: Infinity,
     wasCardInvited: false,
+    wasToldNotToLock: false,
     owesCurrentStep: false,
     wasErrorSaid: false,
     offer: null,
@@ -132,4 +134,9 @@ export function isOngoing(trip: ITrip): boolean {
 /** Speech that can wait does, until the far kerb. */
 export function isInCrossing(trip: ITrip, nowMs: number): boolean {
   return trip.guide?.view(nowMs).isInCrossing ?? false;
+}
+
+/** Arrival comes 15 m early, so a turn or a crossing may still be ahead. */
+export function hasTurnsLeft({ guide, route }: ITrip, nowMs: number): boolean {
+  return guide !== null && route !== null && guide.view(nowMs).legIndex < route.legs.length - 1;
 }

@@ -8,9 +8,10 @@ import { sentences, verbatim } from "@voice/phrase";
 
 import { bank } from "../account/bank";
 import { useSession } from "../account/sessionStore";
+import { describeFailure } from "../failure";
 import { localize } from "../localize";
 import { canBeFollowed, fixWithin } from "../position";
-import { describeInvitation, sayCurrentStep, sayOutage } from "./atMachine";
+import { inviteCard, sayCurrentStep, sayOutage } from "./atMachine";
 import { sayTimeLeft } from "./ending";
 import {
   freshFix,
@@ -18,7 +19,6 @@ import {
   reachMachine,
   requestRoute,
   setOff,
-  stopGuide,
   whereUserIs,
 } from "./guiding";
 import { closeOffer, findAlternative, makeOffer, moveTo, sayOffer } from "./offers";
@@ -28,7 +28,7 @@ import { describeHelp } from "./rules/machinePhrases";
 import { holdsCardOrCash } from "./rules/machineSession";
 import { tick } from "./tick";
 import { currentTrip, isOngoing, type ITrip } from "./trip";
-import { currentLanguage, say, unsay } from "./tripVoice";
+import { currentLanguage, say, sayAside, unsay } from "./tripVoice";
 
 export { reserveCash } from "./reserving";
 
@@ -76,11 +76,12 @@ export async function startGuidance(route: Route): Promise<void> {
 
 export function controlGuidance(control: TGuideControl): void {
   withTrip((trip) => {
-    if (control !== "atMachine") return trip.guide?.control(control, Date.now());
-    if (!isOngoing(trip)) return;
-    stopGuide(trip);
+    trip.guide?.control(control, Date.now());
+    if (control !== "atMachine" || !isOngoing(trip)) return;
+    // The guide is let go, and its last words, which ask for the card, are still said.
+    trip.wasCardInvited = trip.guide !== null;
+    trip.guide = null;
     reachMachine(trip, Date.now());
-    trip.wasCardInvited = false;
   });
 }
 
@@ -91,9 +92,12 @@ async function cancelOnServer(trip: ITrip): Promise<void> {
     await fetchEventsBeforeEnding(trip, cancelled);
     adoptReservation(trip, cancelled);
   } catch (error) {
-    // In both cases the reservation is over, and the next poll tells the user how.
-    if (isRefusal(error, "cashAlreadyTaken", "reservationEnded")) return;
-    if (isOngoing(trip)) say("trip.stillOpen", () => localize("trip.stillOpen"));
+    if (isRefusal(error, "cashAlreadyTaken")) {
+      // The cash may still be in the tray. The next poll says so, or completes the trip.
+      trip.owesCurrentStep = true;
+      return say("machine.tooLate", () => describeFailure(error));
+    }
+    if (isOngoing(trip)) sayAside("trip.stillOpen", () => localize("trip.stillOpen"));
     throw error;
   }
 }
@@ -131,7 +135,7 @@ export function declineOffer(): void {
   withTrip((trip) => {
     if (!trip.offer) return;
     closeOffer(trip);
-    say("trip.kept", () => localize("trip.offer.declined"));
+    sayAside("trip.kept", () => localize("trip.offer.declined"));
   });
 }
 
@@ -140,7 +144,7 @@ export function keepWaiting(): void {
     trip.quietSinceMs = Date.now();
     if (trip.wait === "silent") trip.wait = "none";
     unsay("machine.silent");
-    say("machine.keepWaiting", () => localize("machine.keepWaiting"));
+    sayAside("machine.keepWaiting", () => localize("machine.keepWaiting"));
   });
 }
 
@@ -154,7 +158,7 @@ export function repeatTripMessage(): void {
     if (trip.stage !== "atAtm") return;
     if (trip.wait === "offline") sayOutage(trip);
     else if (trip.machine.latest) sayCurrentStep(trip);
-    else say("machine.invitation", () => describeInvitation(trip));
+    else if (!trip.guide) inviteCard(trip);
   });
 }
 

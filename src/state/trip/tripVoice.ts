@@ -1,5 +1,5 @@
 import type { Language } from "@domain/user";
-import type { IUtterance } from "@voice/announcement";
+import type { IUtterance, TPriority } from "@voice/announcement";
 import type { IPhrase } from "@voice/phrase";
 
 import { useSettings } from "../settings";
@@ -11,15 +11,17 @@ export function currentLanguage(): Language {
   return useSettings.getState().language;
 }
 
-/** Heard with the screen locked, and said again if cut short. A null message is dropped unsaid. */
-export function say(
+type TSignal = Omit<IUtterance, "phrase">;
+
+function enqueue(
   topic: TTopic,
+  priority: TPriority,
   message: () => IPhrase | null,
-  signal: Omit<IUtterance, "phrase"> = {},
+  signal?: TSignal,
 ): void {
   announce({
     topic,
-    priority: "instruction",
+    priority,
     channel: "trip",
     repeatsIfCut: true,
     compose() {
@@ -27,6 +29,16 @@ export function say(
       return phrase && { ...signal, phrase };
     },
   });
+}
+
+/** Heard with the screen locked, and said again if cut short. A null message is dropped unsaid. */
+export function say(topic: TTopic, message: () => IPhrase | null, signal?: TSignal): void {
+  enqueue(topic, "instruction", message, signal);
+}
+
+/** Gives way to a direction or an ATM step and starts again after it, so that no kerb is called late. */
+export function sayAside(topic: TTopic, message: () => IPhrase | null, signal?: TSignal): void {
+  enqueue(topic, "screen", message, signal);
 }
 
 /** Drops what is waiting or being said on topics that start with any of these. */
