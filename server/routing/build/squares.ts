@@ -1,16 +1,29 @@
 import type { IPoint } from "@domain/geometry";
 
-import { cutShare, distance, pointBetween } from "../plane";
+import { cutShare, distance, distanceToLine, leftness, pointBetween } from "../plane";
 import type { ILink } from "./links";
-import { barsWalkers, obstacleAt } from "./nodeTags";
-import { firstCut, type IFooting, type INode, type ISquare, type IStreets } from "./streets";
+import {
+  firstCut,
+  type IFooting,
+  type INode,
+  type ISegment,
+  type ISquare,
+  type IStreets,
+} from "./streets";
 import { walkwayFrom } from "./wayTags";
 
 /** These bound the work on a square with very many ways in. */
-const MOST_ENTRANCES = 200;
-const LINES_PER_ENTRANCE = 16;
+const MOST_STATIONS = 200;
+const LINES_PER_STATION = 16;
 /** Lines are tested this far short of their ends, which lie on the outline. */
 const END_MARGIN_M = 0.3;
+
+interface IStation {
+  node: INode;
+  footing: IFooting;
+  /** Set on a corner: the nodes before and after it. */
+  neighbours?: INode[];
+}
 
 function isInside({ outline }: ISquare, p: IPoint): boolean {
   let isIn = false;
@@ -37,54 +50,78 @@ function hasStairsInside(streets: IStreets, square: ISquare, level: number): boo
     );
 }
 
-/** The outline's nodes where other ways meet it, each with its footing on the square. */
-function entrancesOf({ outline }: ISquare): Map<INode, IFooting> {
-  const entrances = new Map<INode, IFooting>();
+function neighboursOnOutline({ outline }: ISquare): Map<INode, INode[]> {
+  const neighbours = new Map<INode, INode[]>();
   for (const [a, b] of outline) {
-    for (const [node, along] of [
-      [a, b],
-      [b, a],
-    ]) {
-      const arm = node.arms.find(({ to, segment }) => to === along && segment.way.path);
-      const isOpen = !barsWalkers(node.tags) && !obstacleAt(node.tags);
-      if (arm && (node.arms.length > 2 || !isOpen)) entrances.set(node, arm.left);
-    }
+    neighbours.set(a, [...(neighbours.get(a) ?? []), b]);
+    neighbours.set(b, [...(neighbours.get(b) ?? []), a]);
   }
-  return entrances;
+  return neighbours;
 }
 
-function isClear(streets: IStreets, square: ISquare, from: IPoint, to: IPoint): boolean {
-  const margin = END_MARGIN_M / distance(from, to);
-  const [p, q] = [pointBetween(from, to, margin), pointBetween(to, from, margin)];
+/** Whether the outline juts into the square at a node, as at the corner of a fountain. */
+function jutsIn(square: ISquare, node: INode, [before, after]: INode[]): boolean {
+  if (!after || distanceToLine(before, after, node) < END_MARGIN_M) return false;
+  const between = pointBetween(before, after, 0.5);
+  return !isInside(square, pointBetween(node, between, END_MARGIN_M / 2 / distance(node, between)));
+}
+
+/** The places where a line across may begin: the entrances first, then the corners to get round. */
+function stationsOf(square: ISquare): IStation[] {
+  const entrances: IStation[] = [];
+  const corners: IStation[] = [];
+  for (const [node, neighbours] of neighboursOnOutline(square)) {
+    const arm = node.arms.find(({ to, segment }) => neighbours.includes(to) && segment.way.path);
+    if (!arm) continue;
+    if (node.arms.length > 2) entrances.push({ node, footing: arm.left });
+    else if (corners.length < MOST_STATIONS && jutsIn(square, node, neighbours)) {
+      corners.push({ node, footing: arm.left, neighbours });
+    }
+  }
+  return entrances.length < 2 ? [] : [...entrances, ...corners].slice(0, MOST_STATIONS);
+}
+
+/** A shortest walk only ever grazes a corner. */
+function canLeave({ node, neighbours }: IStation, towards: INode): boolean {
+  if (!neighbours) return true;
+  return leftness(node, towards, neighbours[0]) * leftness(node, towards, neighbours[1]) >= 0;
+}
+
+function shortened(from: IPoint, to: IPoint): [IPoint, IPoint] {
+  const margin = Math.min(0.01, END_MARGIN_M / distance(from, to));
+  return [pointBetween(from, to, margin), pointBetween(to, from, margin)];
+}
+
+function isClear(streets: IStreets, square: ISquare, from: IStation, to: IStation): boolean {
+  const [p, q] = shortened(from.node, to.node);
   return (
     isInside(square, pointBetween(p, q, 0.5)) &&
     square.outline.every(([a, b]) => cutShare(p, q, a, b) === Infinity) &&
-    !firstCut(streets, p, q, ({ way }) => way.level >= 0 && (!way.path || !!way.path.flight))
+    !firstCut(streets, ...shortened(from.footing, to.footing), isInTheWay)
   );
+}
+
+/** Roads, tracks, walls and stairs are; paths are not. */
+function isInTheWay({ way }: ISegment): boolean {
+  return way.level >= 0 && (!way.path || way.path.flight !== undefined);
 }
 
 function addLinesAcross(streets: IStreets, links: ILink[], square: ISquare): void {
   const walkway = walkwayFrom(square.tags, "openSpace", null);
-  const entrances = [...entrancesOf(square)].slice(0, MOST_ENTRANCES);
-  if (entrances.length < 2 || hasStairsInside(streets, square, walkway.level)) return;
-  entrances.forEach(([node, from], i) => {
-    const visible = entrances
+  const stations = stationsOf(square);
+  if (stations.length === 0 || hasStairsInside(streets, square, walkway.level)) return;
+  stations.forEach((from, i) => {
+    const { node } = from;
+    const visible = stations
       .slice(i + 1)
-      .filter(([other]) => distance(node, other) > 1 && node.arms.every(({ to }) => to !== other))
-      .sort(([p], [q]) => distance(node, p) - distance(node, q))
-      .slice(0, 2 * LINES_PER_ENTRANCE)
-      .filter(
-        ([other, to]) => isClear(streets, square, node, other) && !cutsRoad(streets, from, to),
-      )
-      .slice(0, LINES_PER_ENTRANCE);
-    for (const [, to] of visible) links.push({ from, to, walkway });
+      .filter((to) => distance(node, to.node) > 1 && node.arms.every((arm) => arm.to !== to.node))
+      .filter((to) => canLeave(from, to.node) && canLeave(to, node))
+      .sort((p, q) => distance(node, p.node) - distance(node, q.node))
+      .slice(0, 2 * LINES_PER_STATION)
+      .filter((to) => isClear(streets, square, from, to))
+      .slice(0, LINES_PER_STATION);
+    for (const to of visible) links.push({ from: from.footing, to: to.footing, walkway });
   });
-}
-
-function cutsRoad(streets: IStreets, from: IPoint, to: IPoint): boolean {
-  return (
-    firstCut(streets, from, to, ({ way }) => way.level >= 0 && !!way.carriageway) !== undefined
-  );
 }
 
 /** A square's outline is a path already; this adds the straight lines between its entrances. */

@@ -54,7 +54,7 @@ export function summarise(network: IStoredNetwork, closedWayCount: number): stri
     `Walkways: ${all}, of which ${assumed} are pavements that the map does not confirm, ` +
       `${bare} have no pavement and ${stepped} are not step-free.`,
     describeCrossings(network),
-    `Left out: ${closedWayCount} ways closed to walkers. Cut off from the rest: ${isolated}.`,
+    `Ways left out as closed to walkers: ${closedWayCount}. Walkways cut off from the rest: ${isolated}.`,
     `ATMs that the streets do not reach: ${countUnreachable(network, ordinary)} of ${atms.length} ` +
       `on foot, ${countUnreachable(network, stepFree)} step-free.`,
   ];
