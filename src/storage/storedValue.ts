@@ -12,7 +12,7 @@ const SHELVES = {
 } as const;
 
 /** Nothing here rejects: a full or damaged store must not stop a trip. */
-export interface IStoredValue<TValue> {
+interface IStoredValue<TValue> {
   /** Null when it is missing, damaged or of another version. */
   read(): Promise<TValue | null>;
   write(value: TValue): Promise<void>;

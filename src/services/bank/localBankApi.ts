@@ -12,7 +12,7 @@ import { byWalkingDistance, LOCAL_CARDS, LOCAL_PLACES, localRoute } from "./loca
 type TCallName = Exclude<keyof BankApi, "setToken">;
 export type TLocalOutcome = "cash" | "wrongPin" | "cardKept";
 
-export interface ILocalFault {
+interface ILocalFault {
   delayMs?: number;
   /** A RefusedError, or any other error for a call that gets no answer. */
   error?: Error;

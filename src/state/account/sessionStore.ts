@@ -3,7 +3,7 @@ import type { User } from "@domain/user";
 import type { IPhrase } from "@voice/phrase";
 import { create } from "zustand";
 
-export interface ISessionState {
+interface ISessionState {
   status: "signedOut" | "signingIn" | "signedIn";
   user: User | null;
   /** Whose data is on this phone. It outlasts a refused token, so that their trip can go on. */

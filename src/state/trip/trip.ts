@@ -6,7 +6,7 @@ import type { IFix, IGuide } from "@guidance/guideTypes";
 import { newMachineSession, type TMachineSession } from "./rules/machineSession";
 import type { IMachineView, IOffer, ISummary } from "./tripStore";
 
-export type TStage = "reserved" | "guiding" | "atAtm";
+type TStage = "reserved" | "guiding" | "atAtm";
 
 /** Why another ATM is on offer: this one's status, or the user's word that they cannot use it. */
 export type TOfferReason = Exclude<AtmStatus, "available"> | "asked";
