@@ -7,6 +7,13 @@ import { WrittenRows } from "../db/writtenRows";
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
+/** Most changes only set the next check, so the other columns are left alone. */
+function differences(before: TReservationRow, after: TReservationRow): Partial<TReservationRow> {
+  const isChanged = ([field, value]: [string, unknown]): boolean =>
+    before[field as keyof TReservationRow] !== value;
+  return Object.fromEntries(Object.entries(after).filter(isChanged));
+}
+
 export class ReservationStore {
   private readonly drizzle;
   private readonly written;
@@ -49,7 +56,7 @@ export class ReservationStore {
       .values(draft)
       .onConflictDoNothing()
       .returning();
-    return this.remember(rows.at(0));
+    return rows.length > 0 ? this.remember(rows[0]) : undefined;
   }
 
   /** Saves `decide(row)`. If the row has changed meanwhile, it decides again on the newer one. */
@@ -57,14 +64,14 @@ export class ReservationStore {
     row: TReservationRow,
     decide: (current: TReservationRow) => TReservationRow,
   ): Promise<TReservationRow> {
-    const { id, ordinal, revision, ...fields } = decide(row);
-    const rows = await this.drizzle
+    const { id, revision } = row;
+    const next = { ...decide(row), revision: revision + 1 };
+    const saved = await this.drizzle
       .update(reservations)
-      .set({ ...fields, revision: revision + 1 })
+      .set(differences(row, next))
       .where(and(eq(reservations.id, id), eq(reservations.revision, revision)))
-      .returning();
-    const saved = this.remember(rows.at(0));
-    if (saved) return saved;
+      .returning({ id: reservations.id });
+    if (saved.length > 0) return this.remember(next);
     const [current] = await this.selectById.execute({ id });
     return this.change(current, decide);
   }
@@ -94,8 +101,8 @@ export class ReservationStore {
       .limit(limit);
   }
 
-  private remember(row: TReservationRow | undefined): TReservationRow | undefined {
-    if (row) this.written.keep(row.id, row);
+  private remember(row: TReservationRow): TReservationRow {
+    this.written.keep(row.id, row);
     return row;
   }
 }
