@@ -1,5 +1,3 @@
-import FlatQueue from "flatqueue";
-
 import { metresAfter, partOf, walkwayOf, type IGraph, type IProfile, type ISpot } from "./graph";
 import { turnCost } from "./weights";
 
@@ -53,11 +51,11 @@ class TableSearch {
   readonly table: INearestTable;
   private readonly exactM: Float32Array;
   private readonly exactS: Float32Array;
-  private readonly queue = new FlatQueue<number>();
-  /** A waiting offer is an arc to walk and the row to go on from; its slot is reused once taken. */
-  private readonly offerArc: number[] = [];
-  private readonly offerRow: number[] = [];
-  private readonly freeSlots: number[] = [];
+  /**
+   * Waiting offers by whole unit of cost, which is order enough and far quicker than a heap.
+   * An offer is three numbers: an arc to walk, the row to go on from, and the cost.
+   */
+  private readonly offers = Array.from({ length: HIGHEST_TABLE_COST + 1 }, (): number[] => []);
   private readonly isCrossing: Uint8Array;
 
   constructor(
@@ -83,7 +81,7 @@ class TableSearch {
   }
 
   run(): void {
-    const { graph, profile, queue } = this;
+    const { graph, profile } = this;
     this.spots.forEach((spot, atm) => {
       if (!spot) return;
       for (const arc of [2 * spot.edge, 2 * spot.edge + 1]) {
@@ -91,21 +89,16 @@ class TableSearch {
         this.offer(arc, ~atm, partOf(graph, spot.edge, profile.arcCost[arc], metres));
       }
     });
-    while (queue.length > 0) {
-      const cost = queue.peekValue() ?? 0;
-      const slot = queue.pop() ?? 0;
-      this.freeSlots.push(slot);
-      this.accept(this.offerArc[slot], this.offerRow[slot], cost);
+    for (const bucket of this.offers) {
+      for (let i = 0; i < bucket.length; i += 3)
+        this.accept(bucket[i], bucket[i + 1], bucket[i + 2]);
+      bucket.length = 0;
     }
   }
 
   /** A negative `row` is the complement of an ATM that stands on the arc itself. */
   private offer(arc: number, row: number, cost: number): void {
-    if (cost > HIGHEST_TABLE_COST) return;
-    const slot = this.freeSlots.pop() ?? this.offerArc.length;
-    this.offerArc[slot] = arc;
-    this.offerRow[slot] = row;
-    this.queue.push(slot, cost);
+    if (cost <= HIGHEST_TABLE_COST) this.offers[Math.floor(cost)].push(arc, row, cost);
   }
 
   private wants(vertex: number, atm: number): boolean {

@@ -21,13 +21,14 @@ function numberWalkways(links: ILink[]): { walkways: IWalkway[]; ofLink: Uint32A
   const byText = new Map<string, number>();
   const ofLink = new Uint32Array(links.length);
   links.forEach(({ walkway }, i) => {
-    if (walkway === links[i - 1]?.walkway) {
+    if (i > 0 && walkway === links[i - 1].walkway) {
       ofLink[i] = ofLink[i - 1];
       return;
     }
     const text = JSON.stringify(walkway);
-    if (!byText.has(text)) byText.set(text, walkways.push(walkway) - 1);
-    ofLink[i] = byText.get(text) ?? 0;
+    const known = byText.get(text);
+    ofLink[i] = known ?? walkways.push(walkway) - 1;
+    if (known === undefined) byText.set(text, ofLink[i]);
   });
   return { walkways, ofLink };
 }
@@ -116,7 +117,8 @@ export function joinLinks(links: ILink[], origin: Position): IGraph {
   const footingCount = numberFootings(links);
   const edges = chainLinks(links, ofLink, footingCount);
   const [vertices, arcEnd] = numberVertices(edges, footingCount);
-  const points = edges.flatMap((edge) => edge.points);
+  const points: IFooting[] = [];
+  for (const edge of edges) for (const point of edge.points) points.push(point);
   const firstPoint = new Uint32Array(edges.length + 1);
   edges.forEach((edge, i) => (firstPoint[i + 1] = firstPoint[i] + edge.points.length));
   const edgeLengthM = new Float32Array(edges.map(lengthOf));
