@@ -25,7 +25,7 @@ const machineSchema = z.object({
 });
 const clockSchema = z.object({ now: z.iso.datetime({ offset: true }) });
 
-export interface ISandboxControls {
+interface ISandboxControls {
   ledger: Ledger;
   sendWebhook: TSendWebhook;
   /** Resolves when what has fallen due is dealt with. */

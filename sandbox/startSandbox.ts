@@ -22,7 +22,7 @@ import { addControlRoutes } from "./controlRoutes";
 import { sandboxBankSettings, sandboxSettingsSchema, type ISandboxPlace } from "./sandboxSettings";
 import { addSignInRoutes } from "./signIn/signInRoutes";
 
-export interface ISandboxOptions extends ISandboxPlace {
+interface ISandboxOptions extends ISandboxPlace {
   /** Adds routes of the caller's own, such as the demo page. */
   extend?(app: FastifyInstance, region: IRegion): void | Promise<void>;
 }

@@ -4,7 +4,7 @@ import { isIPv6, type AddressInfo } from "node:net";
 
 import { InputError } from "@domain/inputError";
 
-export interface IListener {
+interface IListener {
   url: string;
   serve(handler: RequestListener): void;
   /** Stops taking requests, and resolves when those under way are answered. Safe to repeat. */

@@ -28,6 +28,14 @@ describe("settings", () => {
     expect(settings).toMatchObject({ HOST: "127.0.0.1", PORT: 8080 });
   });
 
+  it("takes only addresses and ranges as trusted proxies", () => {
+    const read = (TRUSTED_PROXIES: string) => () =>
+      readSettings(productionSettingsSchema, { ...complete, TRUSTED_PROXIES });
+    expect(read("10.0.0.0/8, ::1")).not.toThrow();
+    for (const list of ["proxy", "0.0.0.0/0"])
+      expect(read(list)).toThrow("TRUSTED_PROXIES must be");
+  });
+
   it("names every fault at once, without its value", () => {
     const faults = { PORT: "x", BANK_API_URL: "http://bank.example", BANK_API_KEY: "hunter2" };
     const read = () =>

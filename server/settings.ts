@@ -10,6 +10,17 @@ const bankUrl = text.refine(
   "must be an https address",
 );
 
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+// A range of every address would let any caller choose the address that it is counted under.
+const proxyList = text.refine(
+  (list) =>
+    list
+      .split(",")
+      .map((entry) => entry.trim())
+      .every((entry) => addressOrRange.safeParse(entry).success && !entry.endsWith("/0")),
+  "must be IP addresses or CIDR ranges narrower than /0, separated by commas",
+);
+
 function wholeNumber(min: number, max: number): z.ZodType<number> {
   const rule = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number(rule).int(rule).min(min, rule).max(max, rule);
@@ -21,7 +32,7 @@ export const commonSettingsSchema = z.object({
   PORT: wholeNumber(0, 65_535).default(8080),
   DATABASE_URL: text.regex(/^postgres(ql)?:\/\//, "must start with postgres://").optional(),
   RATE_LIMIT_PER_MINUTE: wholeNumber(1, 1_000_000_000).default(300),
-  TRUSTED_PROXIES: text.optional(),
+  TRUSTED_PROXIES: proxyList.optional(),
   LOG_LEVEL: z.enum(["info", "error", "silent"], "must be info, error or silent").default("info"),
 });
 export type TCommonSettings = z.infer<typeof commonSettingsSchema>;

@@ -22,7 +22,7 @@ export const MACHINE_ACTIONS = [
 export type TMachineAction = (typeof MACHINE_ACTIONS)[number];
 
 export const VISIT_OUTCOMES = ["cash", "wrongPin", "cardKept"] as const;
-export type TVisitOutcome = (typeof VISIT_OUTCOMES)[number];
+type TVisitOutcome = (typeof VISIT_OUTCOMES)[number];
 
 export interface IMachineView {
   screen: string;

@@ -12,7 +12,7 @@ export interface IHold extends THoldReport {
 }
 
 export type TPlacedHold = IHold & { terms: THoldRequest; atmId: string };
-export type TNewEvent = Omit<TBankEvent, "seq" | "at" | "step"> & { step?: AtmStep };
+type TNewEvent = Omit<TBankEvent, "seq" | "at" | "step"> & { step?: AtmStep };
 
 export function isPlaced(hold: IHold | undefined): hold is TPlacedHold {
   return hold?.terms !== undefined;

@@ -20,7 +20,7 @@ const DEFAULT_AVAILABLE_CENTS = 30_000;
 const CREDIT_DAILY_LIMIT_CENTS = 60_000;
 const SHORTCUT_CODE_LIFETIME_MS = 5 * 60_000;
 
-export interface INewCustomer {
+interface INewCustomer {
   name?: string;
   availableTodayCents?: number;
 }

@@ -2,7 +2,7 @@ import type { TClock } from "@server/clock";
 
 import { Records } from "./records";
 
-export interface IMovableClock {
+interface IMovableClock {
   now: TClock;
   /** The clock keeps running from there, also after a restart. */
   moveTo(time: Date): void;

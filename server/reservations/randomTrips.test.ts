@@ -6,7 +6,7 @@ import fc from "fast-check";
 import { expect, it } from "vitest";
 
 import type { TWebhook } from "../bank/protocol";
-import { reservations } from "../db/schema";
+import { reservations, type TReservationRow } from "../db/schema";
 
 const HOUR = 3_600_000;
 const RUNS = Number(process.env.MODEL_RUNS ?? 25);
@@ -51,6 +51,7 @@ class World {
   readonly toldCancelled = new Set<string>();
   readonly toldReserved = new Set<string>();
   readonly askedToCancel = new Set<string>();
+  readonly lastSeen = new Map<string, TReservationRow>();
   readonly latest: (string | undefined)[] = [];
 
   constructor(
@@ -122,8 +123,14 @@ class World {
     for (const { reservationId } of this.rig.openHolds()) {
       expect(rows.find(({ id }) => id === reservationId)?.nextCheckAt).toBeInstanceOf(Date);
     }
-    for (const { id, state } of rows) {
+    for (const row of rows) {
+      const { id, state } = row;
+      const before = this.lastSeen.get(id) ?? row;
+      this.lastSeen.set(id, row);
+      expect(row.holdVersion).toBeGreaterThanOrEqual(before.holdVersion);
+      if (!isActive(before.state)) expect([before.state, "completed"]).toContain(state);
       if (state === "completed") expect(ledger.hold(id).state).toBe("dispensed");
+      if (state === "cancelled") expect(ledger.hold(id).state).toBe("released");
       if (state === "cancelled") expect(this.askedToCancel).toContain(id);
     }
     for (const id of this.toldCancelled) expect(ledger.hold(id).state).toBe("released");

@@ -199,6 +199,30 @@ describe("at the machine", () => {
     ]);
   });
 
+  it("keeps a completion that overtakes the bank's slow answer to a routine check", async () => {
+    const { id, read, events } = await rig.reserved();
+    await rig.work(id, "insertCard");
+    rig.link = async (_call, pass) => {
+      const answer = await pass();
+      await rig.work(id, "enterPin", "takeCard", "takeCash");
+      return answer;
+    };
+    await rig.wait(3000);
+    expect((await read()).state).toBe("completed");
+    expect(await events()).toHaveLength(5);
+  });
+
+  it("keeps the newer ATM when the bank's slow answer to a check names the old one", async () => {
+    const { read, act } = await rig.reserved();
+    rig.link = only("GET /bank/api/holds", async (_call, pass) => {
+      const answer = await pass();
+      await act("move", { atmId: "b" });
+      return answer;
+    });
+    await rig.wait(30_000);
+    expect((await read()).atmId).toBe("b");
+  });
+
   it("refuses a cancellation when cash left and the webhook was lost", async () => {
     const { id, read, act } = await rig.reserved();
     playVisit(rig.ledger, id, "cash");

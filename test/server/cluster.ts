@@ -20,7 +20,7 @@ export interface IServerProcess {
   stop(signal: NodeJS.Signals): Promise<number | null>;
 }
 
-export interface ITestCustomer {
+interface ITestCustomer {
   token: string;
   cardId: string;
 }
