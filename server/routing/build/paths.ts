@@ -15,7 +15,7 @@ function roadBeside(streets: IStreets, path: ISegment): ISegment | undefined {
   const middle = pointBetween(path.a, path.b, 0.5);
   let nearest: ISegment | undefined;
   let nearestM = reachM;
-  for (const road of streets.near(middle, middle, reachM + WIDEST_HALF_ROAD_M)) {
+  for (const road of streets.grid.near(middle, middle, reachM + WIDEST_HALF_ROAD_M)) {
     if (!isRoadOn(path.way.level, road) || !isParallel(path, road)) continue;
     const gapM = distanceToLine(road.a, road.b, middle) - (road.way.carriageway?.halfWidthM ?? 0);
     if (gapM < nearestM) [nearest, nearestM] = [road, gapM];

@@ -42,8 +42,9 @@ function hasStairsInside(streets: IStreets, square: ISquare, level: number): boo
       square.outline[0][1],
     ),
   );
-  return streets
-    .near(low, high, 0)
+  const centre = pointBetween(low, high, 0.5);
+  return streets.grid
+    .near(centre, centre, Math.max(high.x - centre.x, high.y - centre.y))
     .some(
       ({ way, a, b }) =>
         way.path?.flight && way.level === level && isInside(square, pointBetween(a, b, 0.5)),

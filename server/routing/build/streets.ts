@@ -1,10 +1,9 @@
-import Flatbush from "flatbush";
-
 import type { IPlane, IPoint } from "@domain/geometry";
 import type { IMapArea, IMapWay, IStreetMap, TTags } from "@server/region/osm/streetMap";
 
 import { cutShare, distance } from "../plane";
 import type { TSide } from "../walkway";
+import { LineGrid } from "./lineGrid";
 import { has, isClosedToWalkers, isRoad, isSquare, readWay, type IWayFacts } from "./wayTags";
 
 export interface INode extends IPoint {
@@ -48,8 +47,8 @@ export interface IStreets {
   segments: ISegment[];
   squares: ISquare[];
   closedWayCount: number;
-  /** Segments, walls included, whose bounds come within `marginM` of the line's bounds. */
-  near(p: IPoint, q: IPoint, marginM: number): ISegment[];
+  /** The segments, and walls and fences too. */
+  grid: LineGrid<ISegment>;
 }
 
 export interface ICut {
@@ -87,24 +86,6 @@ function squaresOf(map: IStreetMap): IMapArea[] {
     .filter(({ tags, nodes }) => tags.area === "yes" && nodes[0] === nodes.at(-1))
     .map((way) => ({ outerWays: [way], innerWays: [], tags: way.tags }));
   return [...closedWays, ...map.areas].filter(({ tags }) => isSquare(tags));
-}
-
-function indexSegments(segments: ISegment[]): IStreets["near"] {
-  if (segments.length === 0) return () => [];
-  const index = new Flatbush(segments.length, 8);
-  for (const { a, b } of segments) {
-    index.add(Math.min(a.x, b.x), Math.min(a.y, b.y), Math.max(a.x, b.x), Math.max(a.y, b.y));
-  }
-  index.finish();
-  return (p, q, marginM) =>
-    index
-      .search(
-        Math.min(p.x, q.x) - marginM,
-        Math.min(p.y, q.y) - marginM,
-        Math.max(p.x, q.x) + marginM,
-        Math.max(p.y, q.y) + marginM,
-      )
-      .map((found) => segments[found]);
 }
 
 function joinWays(ways: { pairs: [INode, INode][]; facts: IWayFacts }[]): ISegment[] {
@@ -167,7 +148,7 @@ export function readStreets(map: IStreetMap, plane: IPlane): IStreets {
     segments,
     squares,
     closedWayCount: map.ways.filter(({ tags }) => tags.highway && isClosedToWalkers(tags)).length,
-    near: indexSegments([...segments, ...walls]),
+    grid: new LineGrid([...segments, ...walls]),
   };
 }
 
@@ -179,7 +160,7 @@ export function allCuts(
   counts: (segment: ISegment) => boolean,
 ): ICut[] {
   const cuts: ICut[] = [];
-  for (const segment of streets.near(p, q, 0)) {
+  for (const segment of streets.grid.near(p, q, 0)) {
     const share = cutShare(p, q, segment.a, segment.b);
     if (share !== Infinity && counts(segment)) cuts.push({ segment, share });
   }
