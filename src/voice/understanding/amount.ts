@@ -17,7 +17,7 @@ const SOUNDS_LIKE_DIGIT = /^(?:to|for)$/;
  * amount is worse than none, so any doubt is asked again.
  */
 export function findAmount(language: Language, all: readonly TSegment[]): TUnderstanding | null {
-  const said = all.filter((part) => part.kind !== "pause");
+  const said: TSegment[] = all.filter((part) => part.kind !== "pause");
   const isBesideEuro = (part: TSegment): boolean =>
     [-1, 1].some((side) => said[said.indexOf(part) + side]?.kind === "euro");
   const numbers = said.filter(

@@ -96,7 +96,7 @@ export const es: ILexicon = {
       millón|millones|miles|pico|tantos|algo|docena|par|billetes|otros|excepto|salvo|pero|sino|digo,
       por ciento|cien, porciento, en vez|lugar de`,
     doubt: `un segundo|segundito|momento|momentito|minuto, no lo? sé, ni idea, quizá|quizás, tal vez,
-      no hay problema, no pasa nada, por qué no, cómo no, no estoy seguro|segura`,
+      no hay problema, no pasa nada, por qué no, cómo no, no estoy seguro|segura, los|las dos`,
     without: "sin|evitar|evita",
     negation: "no|ni|nunca|jamás|tampoco|nada|ninguno|ninguna|ningún",
   },

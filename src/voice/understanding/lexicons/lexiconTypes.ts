@@ -8,7 +8,7 @@ export const ROLES = [
   "euro",
   /** Makes a number something other than a plain sum of euros: cents, dollars, "at least". */
   "qualifier",
-  /** Neither a yes nor a no, whatever its words: "one second", "no idea". */
+  /** No answer, number or row, whatever its words: "one second", "no idea", "los dos". */
   "doubt",
   "without",
   "negation",
