@@ -1,6 +1,6 @@
 import { planeAround } from "@domain/geometry";
 import type { Route } from "@domain/route";
-import { phrase, sentences, type IPhrase, type TPhraseKey } from "@voice/phrase";
+import { phrase, sentences, verbatim, type IPhrase, type TPhraseKey } from "@voice/phrase";
 
 import type {
   ICue,
@@ -60,6 +60,8 @@ class Guide implements IGuide {
       hasArrived: () => this.hasArrived,
       arrive: () => this.arrive(),
       replanFromHere: (headingDeg) => this.replanFromHere(headingDeg),
+      isReplanning: () => this.replanner.isBusy,
+      cancelReplan: () => this.replanner.forgetOffRoute(),
       moveOn: (nowMs) => this.changeStage(this.journey.moveOn(), nowMs),
     };
     this.journey = new Journey(route, this.context, !!setup.isByHand, progress?.alongM ?? 0);
@@ -70,6 +72,7 @@ class Guide implements IGuide {
     this.context.signal.expectFixes(nowMs);
     if (this.isPaused) this.notify("paused", () => this.say("guide.paused"));
     else this.journey.stage.begin(nowMs);
+    this.replanner.send(nowMs, this.whereByFixes());
   }
 
   fix(fix: IFix, nowMs: number): void {
@@ -108,12 +111,11 @@ class Guide implements IGuide {
       case "blocked":
         return this.replanOnRequest(control);
       case "atMachine":
-        this.isAtMachine = true;
-        this.context.speaker.retract();
-        return this.arrive();
+        return this.reachMachine();
       case "boarded":
       case "alighted":
         if (this.moveByHand(1)) return;
+        this.context.speaker.retract();
         return this.changeStage(control === "boarded" ? journey.board() : journey.alight(), nowMs);
       case "nextLeg":
       case "previousLeg":
@@ -176,6 +178,7 @@ class Guide implements IGuide {
   }
 
   private repeat(): void {
+    if (this.isAtMachine) return this.reachMachine();
     if (this.isPaused) this.notify("paused", () => this.say("guide.paused"));
     this.journey.stage.repeat(this.nowMs);
   }
@@ -186,9 +189,18 @@ class Guide implements IGuide {
     this.setup.onArrival();
   }
 
+  private reachMachine(): void {
+    const { description } = this.context;
+    this.isAtMachine = true;
+    this.context.speaker.retract();
+    this.notify("atMachine", () =>
+      sentences(!!description && verbatim(description), this.say("guide.machine.insertCard")),
+    );
+    this.arrive();
+  }
+
   private changeStage(hasChanged: boolean, nowMs: number): void {
     if (!hasChanged) return this.repeat();
-    this.context.signal.expectFixes(nowMs);
     this.journey.stage.begin(nowMs);
   }
 
@@ -233,8 +245,7 @@ class Guide implements IGuide {
   /** An answer or a change of state, which is spoken in every mode. */
   private notify(kind: string, words: (atMs: number) => IPhrase): void {
     const compose = (atMs: number): ICue => ({ kind, phrase: sentences(words(atMs)) });
-    const message = { topic: kind, priority: "instruction", isAlwaysSpoken: true } as const;
-    this.context.speaker.say({ ...message, compose }, this.nowMs);
+    this.context.speaker.say(kind, this.nowMs, compose);
   }
 
   private say(key: TPhraseKey): IPhrase {

@@ -1,5 +1,6 @@
 import type { IAnnouncementOutput, THapticPattern } from "@voice/announcement";
 import { createAnnouncementQueue } from "@voice/queue/announcementQueue";
+import { REST_BETWEEN_PATTERNS_MS, vibrationMs } from "@voice/queue/pulses";
 
 import { createGuide } from "./guide";
 import type { ICue, IFix, IGuide, IGuideSetup } from "./guideTypes";
@@ -18,7 +19,7 @@ export interface IPlayedCue {
 }
 
 const MS_PER_CHARACTER = 1000 / 15;
-const PATTERN_MS = 1500;
+
 const TICK_MS = 1000;
 const PULSES: Partial<Record<THapticPattern, number>> = { straight: 1, left: 2, right: 3 };
 /** After this long with no fix, a tick has nothing more to add. */
@@ -26,8 +27,11 @@ const MAX_TICKED_MS = 3_600_000;
 /** Long enough for the last fix to count as having stayed the latest. */
 const AFTER_LAST_FIX_MS = 4000;
 
-function durationMs({ phrase }: ICue): number {
-  return phrase ? Math.ceil(phrase.speech.length * MS_PER_CHARACTER) : PATTERN_MS;
+function durationMs({ phrase, pattern }: Pick<ICue, "phrase" | "pattern">): number {
+  const feltMs = pattern
+    ? vibrationMs(pattern, "medium").reduce((total, ms) => total + ms, REST_BETWEEN_PATTERNS_MS)
+    : 0;
+  return Math.max(feltMs, Math.ceil((phrase?.speech.length ?? 0) * MS_PER_CHARACTER));
 }
 
 /** The app's guide and announcement queue on a simulated clock, with a recorder for a voice. */
@@ -38,7 +42,7 @@ export class Playback {
   private readonly queue = createAnnouncementQueue<ICue>(this.recorder());
 
   constructor(
-    setup: Omit<IGuideSetup, "announce">,
+    private readonly setup: Omit<IGuideSetup, "announce">,
     public nowMs: number,
   ) {
     const announce: IGuideSetup["announce"] = (announcement, atMs) =>
@@ -86,11 +90,13 @@ export class Playback {
   private recorder(): IAnnouncementOutput<ICue> {
     return {
       start: (id, content, _announcement, atMs) => {
-        const { kind, legs, steps, phrase, pattern } = content;
+        const { kind, legs, steps, phrase } = content;
+        const isFelt = this.setup.settings().interactionMode !== "voice";
+        const pattern = isFelt ? content.pattern : undefined;
         const pulses = pattern && PULSES[pattern];
         const cue = { atMs, kind, legs, steps, speech: phrase?.speech, pulses, pattern };
         this.cues.push(cue);
-        this.playing = { id, cue, untilMs: atMs + durationMs(content) };
+        this.playing = { id, cue, untilMs: atMs + durationMs({ phrase, pattern }) };
       },
       stop: (_id, nowMs) => void this.cutShort(nowMs),
       deadlineMs: (content) => 2 * durationMs(content),

@@ -2,33 +2,41 @@ import type { TPriority } from "@voice/announcement";
 
 import type { ICue, IGuideSetup } from "./guideTypes";
 
-export interface IMessage {
-  topic: string;
-  priority: TPriority;
-  /** Something that no pulse can carry, so it is spoken in haptic mode too. */
-  isAlwaysSpoken?: boolean;
-  /** `isAgain` when it was cut short and is being said once more. */
-  compose(nowMs: number, isAgain: boolean): ICue | null;
-}
+/** In haptic mode these are felt only. The rest is spoken, because no pulse can carry it. */
+const DIRECTIONS = new Set([
+  "start",
+  "begin",
+  "reassure",
+  "ahead",
+  "turn",
+  "crossing",
+  "offRoute",
+  "wrongWay",
+  "missedTurn",
+  "wayBack",
+]);
 
-/** Hands messages to the announcement queue, in the channels that the user's mode has. */
+/** Called when its turn comes, and again if it is cut short. Null drops it. */
+export type TCompose = (nowMs: number) => ICue | null;
+
+/** Hands cues to the announcement queue, without the words that the user's mode leaves out. */
 export class Speaker {
   private era = 0;
 
   constructor(private readonly setup: Pick<IGuideSetup, "announce" | "settings">) {}
 
-  say(message: IMessage, nowMs: number): void {
+  say(topic: string, nowMs: number, compose: TCompose, priority: TPriority = "instruction"): void {
     const { era } = this;
-    let hasStarted = false;
-    const compose = (atMs: number): ICue | null => {
-      const cue = era === this.era ? message.compose(atMs, hasStarted) : null;
-      hasStarted = true;
-      return cue && this.inMode(cue, message.isAlwaysSpoken);
-    };
-    const { priority } = message;
-    const repeatsIfCut = priority !== "ambient";
-    const topic = `guide.${message.topic}`;
-    this.setup.announce({ topic, priority, channel: "trip", repeatsIfCut, compose }, nowMs);
+    this.setup.announce(
+      {
+        topic: `guide.${topic}`,
+        priority,
+        channel: "trip",
+        repeatsIfCut: priority !== "ambient",
+        compose: (atMs) => (era === this.era ? this.inMode(compose(atMs)) : null),
+      },
+      nowMs,
+    );
   }
 
   /** Whatever is still waiting was meant for a situation that is over. */
@@ -36,15 +44,11 @@ export class Speaker {
     this.era++;
   }
 
-  private inMode(cue: ICue, isAlwaysSpoken = false): ICue | null {
+  /** Voice mode keeps its patterns, which the phone plays when it cannot speak. */
+  private inMode(cue: ICue | null): ICue | null {
+    if (!cue) return null;
     const mode = this.setup.settings().interactionMode;
-    const kept = { ...cue };
-    if (mode === "voice") delete kept.pattern;
-    if (mode === "haptic" && !isAlwaysSpoken) {
-      delete kept.phrase;
-      delete kept.steps;
-      delete kept.sound;
-    }
-    return kept.phrase || kept.pattern ? kept : null;
+    if (mode !== "haptic" || !DIRECTIONS.has(cue.kind)) return cue;
+    return cue.pattern ? { kind: cue.kind, pattern: cue.pattern, legs: cue.legs } : null;
   }
 }

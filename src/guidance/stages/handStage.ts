@@ -1,14 +1,23 @@
 import type { Leg } from "@domain/route";
-import { phrase, sentences, verbatim, type IPhrase } from "@voice/phrase";
+import { phrase, sentences, type IPhrase } from "@voice/phrase";
 
 import type { ICue, IGuideView } from "../guideTypes";
 import { announceArrival } from "../walking/approach";
 import type { IMoment } from "../walking/callPlanner";
+import { pointToMachine } from "../walking/pointing";
 import { Walk } from "../walking/walk";
 import { howToFace } from "../wording/bearings";
-import { placeName } from "../wording/counts";
+import { capitalised, placeName } from "../wording/counts";
 import { describeHazard } from "../wording/hazards";
-import { clockPosition, crossingFacts, patternOf, trafficSide } from "../wording/manoeuvres";
+import {
+  clockPosition,
+  crossingFacts,
+  kerbAction,
+  patternOf,
+  setBack,
+  sidestep,
+  trafficSide,
+} from "../wording/manoeuvres";
 import { nameStop, serviceDetails, stopsToGo, whatToTake } from "../wording/transit";
 import type { IFooting, ISection, IStage, IStageContext } from "./stage";
 
@@ -32,9 +41,7 @@ export class HandStage implements IStage {
   begin(nowMs: number, opening?: () => IPhrase): void {
     this.tell(nowMs, (atMs) => {
       const { language } = this.context.settings();
-      const { line, waypoints } = this.walk;
-      const { alongM } = this.moment();
-      const routeDeg = line.bearingOver(alongM, Math.min(alongM + 10, waypoints[this.index].atM));
+      const routeDeg = this.walk.onward(this.moment().alongM, this.index);
       const facing = howToFace(language, this.context.signal.facingDeg(atMs), routeDeg);
       return sentences(opening?.() ?? phrase(language, "guide.hand.intro"), facing.phrase);
     });
@@ -49,9 +56,8 @@ export class HandStage implements IStage {
   }
 
   step(by: 1 | -1, nowMs: number): void {
-    const isPastEnd = this.index + by === this.walk.waypoints.length;
-    if (isPastEnd && !this.context.hasArrived()) return announceArrival(this.context, nowMs);
-    if (!isPastEnd) this.index = Math.max(0, this.index + by);
+    if (this.index + by === this.walk.waypoints.length) return this.arrive(nowMs);
+    this.index = Math.max(0, this.index + by);
     this.tell(nowMs);
   }
 
@@ -84,6 +90,16 @@ export class HandStage implements IStage {
     return this.leg().instruction === "alight" ? null : this.walk.footing(this.moment().alongM);
   }
 
+  private arrive(nowMs: number): void {
+    const { context } = this;
+    const { line, end } = this.walk;
+    const facingDeg = line.bearingOver(Math.max(0, line.lengthM - 5), line.lengthM);
+    const stance = { point: line.pointAt(line.lengthM), facingDeg };
+    const machine = context.plane.toPoint(end.leg);
+    if (!context.hasArrived()) announceArrival(context, nowMs);
+    context.speaker.say("machine", nowMs, () => pointToMachine(context, stance, machine, true));
+  }
+
   private leg(): Leg {
     return this.walk.waypoints[this.index].leg;
   }
@@ -97,7 +113,7 @@ export class HandStage implements IStage {
   private words(): IPhrase {
     const settings = this.context.settings();
     const { language } = settings;
-    const { description } = this.context;
+
     const { waypoints } = this.walk;
     const leg = this.leg();
     const { instruction, detail } = this.view();
@@ -112,10 +128,11 @@ export class HandStage implements IStage {
       instruction,
       clockPosition(language, leg),
       detail,
-      leg.crossing && phrase(language, "guide.crossing.stop"),
+      setBack(settings, leg),
+      leg.crossing && capitalised(kerbAction(language, leg)),
       leg.crossing && crossingFacts(settings, leg.crossing, true),
+      sidestep(settings, waypoints[this.index].sidestepM),
       boards && sentences(whatToTake(settings, boards), serviceDetails(settings, boards)),
-      leg.instruction === "arrive" && !!description && verbatim(description),
     );
   }
 
@@ -133,7 +150,6 @@ export class HandStage implements IStage {
         steps: figure?.unit === "steps" ? figure.count : undefined,
       };
     };
-    const message = { topic: "byHand", priority: "instruction", isAlwaysSpoken: true } as const;
-    this.context.speaker.say({ ...message, compose }, nowMs);
+    this.context.speaker.say("byHand", nowMs, compose);
   }
 }

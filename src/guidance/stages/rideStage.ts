@@ -1,5 +1,6 @@
 import type { IPoint } from "@domain/geometry";
 import type { TransitCall } from "@domain/route";
+import type { THapticPattern } from "@voice/announcement";
 import { phrase, sentences, type IPhrase } from "@voice/phrase";
 
 import type { ICue, IGuideView } from "../guideTypes";
@@ -11,8 +12,15 @@ import { VEHICLE_MPS } from "./stopStage";
 
 type TNews = "riding" | "stopNext" | "byTimetable" | "reaching" | "passed";
 
+const PATTERNS: Partial<Record<TNews, THapticPattern>> = {
+  stopNext: "kerb",
+  byTimetable: "kerb",
+  reaching: "arrival",
+  passed: "offRoute",
+};
+
 /** A stop counts as left only this far beyond it: "the next stop" must never mean this one. */
-const LEFT_STOP_M = 30;
+const LEFT_STOP_M = 40;
 const REACHING_M = 60;
 const PASSED_M = 200;
 /** The path may be drawn straight from stop to stop, so the road can lie well off it. */
@@ -21,8 +29,9 @@ const TOP_SPEED_MPS = 35;
 const MAX_ACCURACY_M = 60;
 const UNDERGROUND_MS = 30_000;
 const TIMETABLE_WARNING_MS = 120_000;
-/** Slow for this long beside the stop is on foot: no vehicle waits there so long. */
-const ON_FOOT_MS = 60_000;
+/** Slow for this long after being at the stop is on foot: few vehicles wait so long. */
+const ON_FOOT_MS = 25_000;
+const AT_STOP_M = 25;
 
 /** On a vehicle: stops are counted instead of steps, and nobody is off route. */
 export class RideStage implements IStage {
@@ -53,8 +62,8 @@ export class RideStage implements IStage {
     const rideMs = Date.parse(this.calls.alight.at) - Date.parse(this.calls.board.at);
     this.dueAtMs = nowMs + rideMs * (1 - this.alongM / Math.max(1, this.line.lengthM));
     this.seenAtMs = nowMs;
-    if (this.stopsLeft() === 1) this.told.add("stopNext");
-    this.tell("riding", nowMs);
+    this.told.add("riding");
+    this.repeat(nowMs);
   }
 
   read(reading: IReading): void {
@@ -64,11 +73,12 @@ export class RideStage implements IStage {
     const untilM = reading.isSettled ? this.line.lengthM : this.alongM + reachM;
     const nearest = this.line.nearest(point, this.alongM, untilM);
     // A jump past a stop would call the next one while the doors are open at this one.
-    const isSteady = reading.isBelieved || !this.seen?.isBelieved;
+    const isSteady = reading.isBelieved || (reading.speedMps === null && !this.seen?.isBelieved);
     if (nearest.offsetM <= ON_PATH_M && isSteady) this.alongM = nearest.alongM;
-    const isFast = (reading.speedMps ?? 0) >= VEHICLE_MPS;
-    const isSlowNearStop = !isFast && metresApart(point, this.stop) <= REACHING_M;
-    this.slowSince = isSlowNearStop ? (this.slowSince ?? reading) : null;
+    const isFast =
+      reading.speedMps === null ? this.hasSpedTo(reading) : reading.speedMps >= VEHICLE_MPS;
+    if (isFast) this.slowSince = null;
+    else if (metresApart(point, this.stop) <= AT_STOP_M) this.slowSince ??= reading;
     [this.seen, this.seenAtMs] = [reading, atMs];
   }
 
@@ -113,14 +123,22 @@ export class RideStage implements IStage {
   }
 
   private stopsLeft(): number {
-    return 1 + this.stopsM.filter((stopM) => this.alongM < stopM + LEFT_STOP_M).length;
+    const isAhead = (stopM: number): boolean =>
+      this.alongM < Math.min(stopM + LEFT_STOP_M, (stopM + this.line.lengthM) / 2);
+    return 1 + this.stopsM.filter(isAhead).length;
   }
 
   private isUnderground(nowMs: number): boolean {
     return nowMs - this.seenAtMs > UNDERGROUND_MS;
   }
 
-  /** Slow and beside the stop for longer than a vehicle waits. */
+  private hasSpedTo({ point, atMs, accuracyM }: IReading): boolean {
+    const { slowSince } = this;
+    if (!slowSince) return false;
+    const walkableM = (VEHICLE_MPS * (atMs - slowSince.atMs)) / 1000 + accuracyM;
+    return metresApart(slowSince.point, point) > walkableM;
+  }
+
   private isOnFoot(): boolean {
     const { slowSince, seen } = this;
     if (!slowSince || !seen || !this.told.has("reaching")) return false;
@@ -150,16 +168,12 @@ export class RideStage implements IStage {
     this.told.add(news);
     const compose = (atMs: number): ICue => {
       const { instruction, detail } = this.view(atMs);
-      const isWarning = news === "stopNext" || news === "byTimetable" || news === "riding";
+
       const confirm = phrase(this.context.settings().language, "guide.transit.confirmOff");
       const isLeaving = news !== "riding" && news !== "stopNext";
       const words = sentences(instruction, news !== "passed" && detail, isLeaving && confirm);
-      const isQuiet = news === "riding" && this.stopsLeft() > 1;
-      const alarm = news === "passed" ? "offRoute" : "arrival";
-      const pattern = isQuiet ? undefined : isWarning ? "kerb" : alarm;
-      return { kind: news, phrase: words, pattern, legs: [this.legIndex()] };
+      return { kind: news, phrase: words, pattern: PATTERNS[news], legs: [this.legIndex()] };
     };
-    const message = { topic: "transit", priority: "instruction", isAlwaysSpoken: true } as const;
-    this.context.speaker.say({ ...message, compose }, nowMs);
+    this.context.speaker.say("transit", nowMs, compose);
   }
 }

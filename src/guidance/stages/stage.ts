@@ -26,6 +26,9 @@ export interface IStageContext {
   arrive(): void;
   /** Asks for a route from here, if the user has moved since the last; true if one is coming. */
   replanFromHere(headingDeg: number | null): boolean;
+  isReplanning(): boolean;
+  /** The user is back, so a route that has not been asked for yet is not needed. */
+  cancelReplan(): void;
   /** The user reached the end of this stage. */
   moveOn(nowMs: number): void;
 }

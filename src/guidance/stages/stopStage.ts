@@ -89,7 +89,6 @@ export class StopStage implements IStage {
       const pattern = isFirstTime ? "arrival" : undefined;
       return { kind: "atStop", phrase: words, pattern, legs: [this.legIndex] };
     };
-    const message = { topic: "transit", priority: "instruction", isAlwaysSpoken: true } as const;
-    this.context.speaker.say({ ...message, compose }, nowMs);
+    this.context.speaker.say("transit", nowMs, compose);
   }
 }

@@ -1,5 +1,5 @@
 import type { TPriority } from "@voice/announcement";
-import { phrase, sentences, type IPhrase } from "@voice/phrase";
+import { phrase, sentences, type IPhrase, type TPhraseKey } from "@voice/phrase";
 
 import type { ICue, IGuideView } from "../guideTypes";
 import { deviationOf } from "../tracking/errorModel";
@@ -15,7 +15,9 @@ import type { IFooting, ISection, IStage, IStageContext } from "./stage";
 
 /** With more error than this, no count is given. */
 const UNSURE_M = 16;
-const AT_STOP_M = 5;
+const AT_END_M = 4;
+/** An older fix no longer says where a new stage begins. */
+const FRESH_MS = 10_000;
 /** A last call still waiting this near its place cuts short whatever else is being said. */
 const OVERDUE_M = 4.5;
 /** At the start, and on rejoining, a manoeuvre this near is faced instead of approached. */
@@ -32,6 +34,7 @@ export class WalkStage implements IStage {
   private readonly approach: Approach | null;
   private isOrienting = false;
   private isWeak = false;
+  private isAwaitingFix = false;
   private lastCall: { type: TCall["type"]; alongM: number } | null = null;
 
   constructor(
@@ -49,12 +52,23 @@ export class WalkStage implements IStage {
   }
 
   begin(nowMs: number, opening?: () => IPhrase): void {
+    const { signal, speaker } = this.context;
+    const here =
+      signal.believed && nowMs - signal.believed.atMs <= FRESH_MS ? signal.believed : null;
+    this.isWeak = signal.isWeak(nowMs);
+    // A restored trip may have been walked on since, so nothing is called until a fix places it.
+    this.isAwaitingFix = !here && this.tracker.alongAt(nowMs) > 0;
+    if (this.isAwaitingFix) {
+      const words = (): IPhrase => this.say("guide.signal.finding");
+      return speaker.say("start", nowMs, () => ({ kind: "finding", phrase: words() }));
+    }
+    if (here) this.read(here);
+    if (here && this.deviation.startsOff(here)) return this.detour.begin("nowhere", nowMs);
     const moment = this.moment(nowMs);
-    this.isWeak = this.context.signal.isWeak(nowMs);
-    const isAtStop = !this.approach && this.isAtStop(moment);
-    if (isAtStop) this.context.moveOn(nowMs);
-    else if (this.approach?.isAtEnd(moment)) this.approach.update(moment, nowMs);
-    else this.orient(FACED_WITHIN_M.start, nowMs, opening);
+    if (!this.walk.isAtEnd(moment.alongM, AT_END_M))
+      this.orient(FACED_WITHIN_M.start, nowMs, opening);
+    else if (this.approach) this.approach.update(moment, nowMs);
+    else this.context.moveOn(nowMs);
   }
 
   read(reading: IReading): void {
@@ -63,15 +77,14 @@ export class WalkStage implements IStage {
   }
 
   update(nowMs: number): void {
-    const before = this.deviation.course;
-    const course = this.deviation.judge(nowMs);
-    if (course !== "onRoute" && this.approach && this.context.hasArrived()) {
+    if (this.isAwaitingFix && this.context.signal.believed) return this.begin(nowMs);
+    if (this.followCourse(nowMs)) return;
+    this.watchSignal(nowMs);
+    if (this.deviation.course !== "onRoute") {
+      if (!this.approach || !this.context.hasArrived()) return this.detour.update(nowMs);
       return this.approach.updateAstray(this.moment(nowMs), nowMs);
     }
-    if (course !== before) return this.changeCourse(before, nowMs);
-    this.watchSignal(nowMs);
-    if (course !== "onRoute") return this.detour.update(nowMs);
-    if (this.deviation.isInDoubt) return;
+    if (this.deviation.isInDoubt || this.isAwaitingFix) return;
 
     const moment = this.moment(nowMs);
     if (this.lastCall && moment.alongM < this.lastCall.alongM - RETRACED_M) {
@@ -80,19 +93,24 @@ export class WalkStage implements IStage {
     }
     this.offerCall(nowMs);
     if (this.approach) this.approach.update(moment, nowMs);
-    else if (this.isAtStop(moment)) this.context.moveOn(nowMs);
+    else if (this.walk.isAtEnd(moment.alongM, AT_END_M)) this.context.moveOn(nowMs);
   }
 
   repeat(nowMs: number): void {
+    if (this.followCourse(nowMs)) return;
     if (this.isPointing(nowMs)) return this.approach?.point((at) => this.moment(at), true, nowMs);
     if (this.deviation.course !== "onRoute") return this.detour.repeat(nowMs);
     const compose = (atMs: number): ICue => {
       const moment = this.moment(atMs);
       const cue = this.walk.tellCurrent(moment, true);
-      const warning = moment.isUnsure && this.say("guide.signal.weak");
-      return { ...cue, phrase: sentences(warning, cue.phrase) };
+      if (!moment.isUnsure) return cue;
+      return {
+        ...cue,
+        kind: "weakSignal",
+        phrase: sentences(this.say("guide.signal.weak"), cue.phrase),
+      };
     };
-    this.context.speaker.say({ topic: "repeat", priority: "instruction", compose }, nowMs);
+    this.context.speaker.say("repeat", nowMs, compose);
   }
 
   view(nowMs: number): IGuideView {
@@ -128,7 +146,11 @@ export class WalkStage implements IStage {
       alongM: tracker.alongAt(nowMs),
       errorM,
       speedMps,
-      isUnsure: errorM > UNSURE_M || this.deviation.isInDoubt || context.signal.isWeak(nowMs),
+      isUnsure:
+        errorM > UNSURE_M ||
+        this.isAwaitingFix ||
+        this.deviation.isInDoubt ||
+        context.signal.isWeak(nowMs),
       isByPulses: context.settings().interactionMode === "haptic",
     };
   }
@@ -138,18 +160,22 @@ export class WalkStage implements IStage {
     return this.deviation.course !== "onRoute" || this.approach.isAtEnd(this.moment(nowMs));
   }
 
-  private isAtStop({ alongM }: IMoment): boolean {
-    const { line, waypoints } = this.walk;
-    const lastManoeuvreM = waypoints[waypoints.length - 2]?.clearM ?? -Infinity;
-    return alongM >= Math.max(line.lengthM - AT_STOP_M, lastManoeuvreM - 1.5);
+  /** True when the course changed, and the user is being told. */
+  private followCourse(nowMs: number): boolean {
+    const before = this.deviation.course;
+    if (this.deviation.judge(nowMs) === before) return false;
+    // After arriving there are no alarms: the user is pointed at the machine instead.
+    if (this.approach && this.context.hasArrived()) return false;
+    this.changeCourse(before, nowMs);
+    return true;
   }
 
   private changeCourse(before: TCourse, nowMs: number): void {
     const { context, tracker } = this;
     context.speaker.retract();
     this.isOrienting = false;
-    if (this.deviation.course !== "onRoute")
-      return this.detour.begin(before === "missedTurn", nowMs);
+    if (this.deviation.course !== "onRoute") return this.detour.begin(before, nowMs);
+    context.cancelReplan();
     const { believed } = context.signal;
     if (before !== "wrongWay" && believed)
       tracker.relocate(tracker.nearest.alongM, deviationOf(believed));
@@ -169,7 +195,7 @@ export class WalkStage implements IStage {
       return { ...cue, pattern, phrase: sentences(opening?.(), cue.phrase) };
     };
     this.isOrienting = true;
-    this.context.speaker.say({ topic: "start", priority: "instruction", compose }, nowMs);
+    this.context.speaker.say("start", nowMs, compose);
   }
 
   private watchSignal(nowMs: number): void {
@@ -182,8 +208,7 @@ export class WalkStage implements IStage {
       isWeak
         ? { kind: "weakSignal", phrase: this.say("guide.signal.weak") }
         : { kind: "signalBack", phrase: this.say("guide.signal.back") };
-    const message = { topic: "signal", priority: "instruction", isAlwaysSpoken: true } as const;
-    this.context.speaker.say({ ...message, compose }, nowMs);
+    this.context.speaker.say("signal", nowMs, compose);
     if (!isWeak && this.deviation.course === "onRoute") this.repeat(nowMs);
   }
 
@@ -202,7 +227,7 @@ export class WalkStage implements IStage {
       return cue;
     };
     const priority = this.priorityOf(due, this.moment(nowMs));
-    this.context.speaker.say({ topic: `call.${due.index}.${due.type}`, priority, compose }, nowMs);
+    this.context.speaker.say(`call.${due.index}.${due.type}`, nowMs, compose, priority);
   }
 
   /** A call that was cut short is made again, unless a later one has taken its place. */
@@ -223,7 +248,7 @@ export class WalkStage implements IStage {
     return isPressing && mayCut && atM - alongM < OVERDUE_M ? "urgent" : "instruction";
   }
 
-  private say(key: "guide.signal.weak" | "guide.signal.back" | "guide.astray.rejoined"): IPhrase {
+  private say(key: TPhraseKey): IPhrase {
     return phrase(this.context.settings().language, key);
   }
 }

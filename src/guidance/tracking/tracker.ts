@@ -27,6 +27,8 @@ export class Tracker {
   private previous: IReading | null = null;
   private paceMps = USUAL_PACE_MPS;
   private speedScale = 1;
+  /** The share of recent strides that went along the route. */
+  private headway = 1;
   private misfitSinceMs: number | null = null;
   private distrustsSpeedUntilMs = -Infinity;
 
@@ -92,7 +94,7 @@ export class Tracker {
     const stride = this.strideBetween(previous, reading, seconds);
     if (seconds > GAP_S || stride.distanceM > MAX_STRIDE_M) return this.bridgeGap(reading, seconds);
     const before = this.estimate;
-    this.estimate = this.filter.advance(stride);
+    this.estimate = this.withoutStall(before, this.filter.advance(stride), stride);
     const { alongM, gait } = this.estimate;
     if (gait === "forward" && before.gait === "forward") {
       this.learnPace(stride, alongM - before.alongM - stride.distanceM, seconds);
@@ -101,6 +103,14 @@ export class Tracker {
       const { line } = this;
       this.errors.learnBias(reading, line.pointAt(alongM), line.bearingAt(alongM), seconds);
     }
+  }
+
+  /** Walking on past a corner fits "forward" at the corner itself, yet gets nowhere on the route. */
+  private withoutStall(before: IEstimate, after: IEstimate, { distanceM }: IStride): IEstimate {
+    const isOnTheMove = after.gait === "forward" || after.gait === "astray";
+    const share = isOnTheMove && distanceM > 0 ? (after.alongM - before.alongM) / distanceM : 1;
+    this.headway += 0.3 * (clamp(share, 0, 1.5) - this.headway);
+    return after.gait === "forward" && this.headway < 0.4 ? { ...after, gait: "astray" } : after;
   }
 
   private strideBetween(previous: IReading, reading: IReading, seconds: number): IStride {
@@ -125,7 +135,7 @@ export class Tracker {
       this.paceMps = Math.max(STANDING_MPS, this.paceMps + (0.04 * surpriseM) / seconds);
       return;
     }
-    this.speedScale = clamp(this.speedScale + 0.006 * surpriseM, 0.7, 1.4);
+    this.speedScale = clamp(this.speedScale + 0.01 * surpriseM, 0.7, 1.4);
     this.paceMps += 0.2 * (speedMps * this.speedScale - this.paceMps);
   }
 
@@ -141,7 +151,8 @@ export class Tracker {
   private locate(reading: IReading): INearest {
     const { alongM } = this.estimate;
     const nearby = this.line.nearest(reading.point, alongM - NEARBY_M, alongM + NEARBY_M);
-    if (nearby.offsetM <= misfitLimitM(reading)) return nearby;
+    const isAtEdge = Math.abs(nearby.alongM - alongM) > NEARBY_M - 1;
+    if (nearby.offsetM <= misfitLimitM(reading) && !isAtEdge) return nearby;
     const anywhere = this.line.nearest(reading.point);
     return anywhere.offsetM < nearby.offsetM ? anywhere : nearby;
   }

@@ -13,6 +13,8 @@ const ARRIVAL_M = 15;
 const POINTING_M = 4;
 /** Somebody who stops this near the end is told where the machine is. */
 const STOPPED_NEAR_M = 8;
+/** The direction is given from where the user will be once they have heard it. */
+const HEARING_S = 3;
 const STRAYED_M = 15;
 const REMIND_MS = 15_000;
 
@@ -28,12 +30,8 @@ export class Approach {
     this.machine = context.plane.toPoint(walk.end.leg);
   }
 
-  /** Nothing is left to call but the machine itself. */
   isAtEnd({ alongM, speedMps }: IMoment): boolean {
-    const { line, waypoints } = this.walk;
-    const lastManoeuvreM = waypoints[waypoints.length - 2]?.clearM ?? -Infinity;
-    const withinM = speedMps > 0 ? POINTING_M : STOPPED_NEAR_M;
-    return alongM >= Math.max(line.lengthM - withinM, lastManoeuvreM - 1.5);
+    return this.walk.isAtEnd(alongM, speedMps > 0 ? POINTING_M : STOPPED_NEAR_M);
   }
 
   update(moment: IMoment, nowMs: number): void {
@@ -57,8 +55,7 @@ export class Approach {
   point(momentAt: (atMs: number) => IMoment, isDescribed: boolean, nowMs: number): void {
     this.pointed = { atMs: nowMs, walkedM: this.context.signal.walkedM };
     const compose = (atMs: number): ICue => this.cue(momentAt(atMs), isDescribed, atMs);
-    const message = { topic: "machine", priority: "instruction", isAlwaysSpoken: true } as const;
-    this.context.speaker.say({ ...message, compose }, nowMs);
+    this.context.speaker.say("machine", nowMs, compose);
   }
 
   cue(moment: IMoment, isDescribed: boolean, nowMs: number): ICue {
@@ -67,10 +64,10 @@ export class Approach {
   }
 
   /** Near the route, the place along it is far better known than the fix. */
-  private stance({ alongM }: IMoment, nowMs: number): IStance {
+  private stance({ alongM, speedMps }: IMoment, nowMs: number): IStance {
     const { line } = this.walk;
     const { believed } = this.context.signal;
-    const onRoute = line.pointAt(Math.min(alongM, line.lengthM));
+    const onRoute = line.pointAt(Math.min(alongM + HEARING_S * speedMps, line.lengthM));
     if (believed && metresApart(believed.point, onRoute) > Math.max(12, 2 * believed.accuracyM)) {
       return { point: believed.point, facingDeg: this.context.signal.facingDeg(nowMs) };
     }
@@ -94,13 +91,13 @@ export class Approach {
 
 /** Said before the app is told, so that it comes ahead of whatever the app says next. */
 export function announceArrival(context: IStageContext, nowMs: number): void {
-  const compose = (_atMs: number, isAgain: boolean): ICue | null => {
+  let isSaid = false;
+  const compose = (): ICue | null => {
+    if (isSaid) return null;
+    isSaid = true;
     const words = phrase(context.settings().language, "guide.machine.arrived");
-    return isAgain
-      ? null
-      : { kind: "arrived", phrase: words, pattern: "arrival", sound: "success" };
+    return { kind: "arrived", phrase: words, pattern: "arrival", sound: "success" };
   };
-  const message = { topic: "arrived", priority: "instruction", isAlwaysSpoken: true } as const;
-  context.speaker.say({ ...message, compose }, nowMs);
+  context.speaker.say("arrived", nowMs, compose);
   context.arrive();
 }

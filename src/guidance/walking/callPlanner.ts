@@ -1,7 +1,8 @@
 import type { Hazard } from "@domain/route";
 
-import { clamp, firstIndexWhere } from "../tracking/routeLine";
-import { crossingAt, isEndOfWalk, isObstacle, type IWaypoint } from "./waypoints";
+import { clamp } from "../tracking/routeLine";
+import { crossingSide } from "../wording/manoeuvres";
+import { crossingAt, currentIndex, isEndOfWalk, isObstacle, type IWaypoint } from "./waypoints";
 
 /** Where the user is on the walk at one instant. */
 export interface IMoment {
@@ -26,11 +27,13 @@ const AHEAD_M = 28.5;
 const REASSURE_M = 36;
 /** No call starts this close before a more important one, which it would delay. */
 const BREATH_M = 8;
-/** A call that was missed is still worth making this far past its place. */
-const LATE_M = 4;
+
 /** Manoeuvres under about 13 s apart share a sentence. */
 const CHAIN_M = 14;
-/** The last call comes no later than this, even if the one before is not over. */
+/**
+ * The last call comes no later than this, even in the last metres of a crossing: a turn said after
+ * the user has made it would be made twice.
+ */
 const LATEST_M = 3;
 
 /** Decides which call is due along a walk, and remembers what has been told. */
@@ -106,7 +109,7 @@ export class CallPlanner {
   }
 
   private nextIndex(alongM: number): number {
-    let index = firstIndexWhere(this.waypoints, ({ atM }) => atM + LATE_M > alongM);
+    let index = currentIndex(this.waypoints, alongM);
     while (this.told[index] === CALLED && index < this.waypoints.length - 1) index++;
     return index;
   }
@@ -115,12 +118,12 @@ export class CallPlanner {
     const { atM, leg } = this.waypoints[index];
     if (isEndOfWalk(leg)) return Infinity;
     const before = this.waypoints[index - 1];
-    const usualM = atM - leadM(moment);
-    if (!before) return usualM;
-    // A turn at the far kerb was said before the crossing, so the roadway can stay quiet.
-    const isKnown = !moment.isByPulses && !leg.crossing && before.leg.crossing;
-    const canWait = isKnown && this.chainedTo(index - 1) && atM - before.atM < 35;
-    return Math.max(usualM, Math.min(before.clearM - 0.5, canWait ? atM : atM - LATEST_M));
+    // Pulses carry no count, and nothing underfoot marks a crossing at the side.
+    const isUnmarked = moment.isByPulses && leg.crossing && crossingSide(leg);
+    // Going straight on, the road comes before a crossing that is set back.
+    const setBackM = Math.abs(leg.crossing?.asideM ?? 0);
+    const usualM = atM - setBackM - (isUnmarked ? 0.7 : 1) * leadM(moment);
+    return before ? Math.max(usualM, Math.min(before.clearM - 0.5, atM - LATEST_M)) : usualM;
   }
 
   private dueOnStretch(index: number, untilLastM: number, moment: IMoment): TCall | null {

@@ -8,8 +8,12 @@ import {
   actionOf,
   clockPosition,
   crossingFacts,
+  crossingKind,
   crossingSide,
   inDistance,
+  kerbAction,
+  setBack,
+  sidestep,
   landmarkName,
   patternOf,
   stretchTo,
@@ -19,9 +23,8 @@ import type { CallPlanner, IMoment, TCall } from "./callPlanner";
 import { isEndOfWalk, isObstacle, type IWaypoint } from "./waypoints";
 
 /** Any nearer, and a count would be smaller than its own error. */
-export const MIN_COUNTED_M = 2.5;
-/** A "straight on" pulse nearer than this to a turn could be taken for the turn's own. */
-const PULSE_CLEARANCE_M = 15;
+const MIN_COUNTED_M = 2.5;
+const NEAR_M = 15;
 /** A manoeuvre within this of the far kerb happens on reaching the pavement. */
 const AT_FAR_KERB_M = 4;
 const TRAFFIC_WORTH_SAYING_M = 25;
@@ -29,6 +32,7 @@ const TRAFFIC_WORTH_SAYING_M = 25;
 /** Puts calls into words and pulses. It leaves out the names and sides that it has just said. */
 export class CallWriter {
   private lastName = "";
+  private lastCrossing: Leg["crossing"];
   private lastRoadSide: Leg["roadSide"] = null;
 
   constructor(
@@ -56,7 +60,7 @@ export class CallWriter {
   }
 
   forget(): void {
-    [this.lastName, this.lastRoadSide] = ["", null];
+    [this.lastName, this.lastRoadSide, this.lastCrossing] = ["", null, undefined];
   }
 
   countTo({ atM }: Pick<IWaypoint, "atM">, { alongM, isUnsure }: IMoment): ICount | null {
@@ -69,7 +73,7 @@ export class CallWriter {
     const action = actionOf(language, waypoint.leg);
     const count = this.countTo(waypoint, moment);
     if (count) return inDistance(language, count.phrase, action);
-    const isNear = waypoint.atM - moment.alongM < PULSE_CLEARANCE_M;
+    const isNear = waypoint.atM - moment.alongM < NEAR_M;
     if (moment.isUnsure) {
       return phrase(language, isNear ? "guide.call.nearHere" : "guide.call.furtherOn", { action });
     }
@@ -79,8 +83,9 @@ export class CallWriter {
 
   private stretch(kind: string, waypoint: IWaypoint, moment: IMoment): ICue {
     const settings = this.settings();
-    if (moment.isUnsure)
-      return { kind, phrase: phrase(settings.language, "guide.stretch.uncounted") };
+    if (moment.isUnsure) {
+      return { kind: "weakSignal", phrase: phrase(settings.language, "guide.stretch.uncounted") };
+    }
     const count = countOf(settings, waypoint.atM - moment.alongM, "rough");
     const distance = stretchTo(settings.language, waypoint.leg, count.phrase);
     const words = sentences(distance, this.traffic(waypoint, moment));
@@ -88,10 +93,10 @@ export class CallWriter {
   }
 
   private ahead(waypoint: IWaypoint, moment: IMoment, isInFull: boolean): ICue {
-    const settings = this.settings();
-    const { language } = settings;
+    const { language } = this.settings();
     const { leg } = waypoint;
     const count = this.countTo(waypoint, moment);
+    this.lastName = "";
     const name = this.name(leg);
     const needsLandmark = count && !name && !leg.crossing && !isEndOfWalk(leg);
     const values = { distance: count?.phrase ?? "", action: actionOf(language, leg) };
@@ -100,7 +105,7 @@ export class CallWriter {
         ? capitalised(phrase(language, "guide.call.inAtCorner", values))
         : this.headline(waypoint, moment),
       name,
-      isInFull && leg.crossing && crossingFacts(settings, leg.crossing, true),
+      this.facts(leg, isInFull),
       this.traffic(waypoint, moment),
     );
     // Pulses are taken at once, so a turn's own come only with its last call.
@@ -123,7 +128,10 @@ export class CallWriter {
       : { words: this.atTurn(index, moment), count: null };
     return {
       kind: leg.instruction === "cross" ? "crossing" : "turn",
-      phrase: sentences(words, chained && this.followedBy(waypoint, chained)),
+      phrase: sentences(
+        words,
+        chained ? this.followedBy(index, chained) : sidestep(this.settings(), waypoint.sidestepM),
+      ),
       pattern: patternOf(leg),
       legs: chained ? [waypoint.legIndex, chained.legIndex] : [waypoint.legIndex],
       steps: stepsIn(count),
@@ -151,32 +159,44 @@ export class CallWriter {
     const { language } = settings;
     const waypoint = this.waypoints[index];
     const { leg } = waypoint;
-    const action = actionOf(language, leg);
+    const action = kerbAction(language, leg);
     // A kerb ahead is found by the cane. One at the side needs a count.
-    const isCounted = crossingSide(leg) !== null && !this.followsCrossing(index);
-    const count = isCounted ? this.countTo(waypoint, moment) : null;
-    const isInRoad = moment.alongM < (this.waypoints[index - 1]?.clearM ?? -Infinity);
-    let opening = capitalised(action);
-    if (count || moment.isUnsure) opening = this.headline(waypoint, moment);
-    else if (isInRoad && this.followsCrossing(index)) {
-      opening = phrase(language, "guide.call.afterCrossing", { action });
+    const isAtFarKerb = this.followsCrossing(index);
+    const count = crossingSide(leg) && !isAtFarKerb ? this.countTo(waypoint, moment) : null;
+    let order = capitalised(action);
+    if (count) order = inDistance(language, count.phrase, action);
+    else if (moment.isUnsure) order = phrase(language, "guide.call.nearHere", { action });
+    else if (isAtFarKerb && moment.alongM < this.waypoints[index - 1].clearM) {
+      order = phrase(language, "guide.call.afterCrossing", { action });
     }
+    const facts = this.facts(leg, isInFull);
+    // A cane finds no edge at a flush kerb, so that is said every time.
+    const flush = leg.crossing?.kerb === "flush" && phrase(language, "guide.crossing.flush");
     const words = sentences(
-      opening,
-      phrase(language, "guide.crossing.stop"),
-      leg.crossing && crossingFacts(settings, leg.crossing, isInFull),
+      setBack(settings, leg),
+      order,
+      capitalised(crossingKind(language, leg)),
       this.name(leg),
+      facts ?? flush,
     );
-    return { words, count: moment.isUnsure ? null : count };
+    return { words, count };
   }
 
-  private followedBy({ leg }: IWaypoint, next: IWaypoint): IPhrase | null {
+  private facts({ crossing }: Leg, isInFull: boolean): IPhrase | null {
+    if (!crossing || crossing === this.lastCrossing) return null;
+    this.lastCrossing = crossing;
+    return crossingFacts(this.settings(), crossing, isInFull);
+  }
+
+  private followedBy(index: number, next: IWaypoint): IPhrase {
+    const { leg } = this.waypoints[index];
     const { language } = this.settings();
     if (leg.crossing && next.leg.crossing) {
       const action = phrase(language, "guide.crossing.another");
       return phrase(language, "guide.call.then", { action });
     }
-    const key = leg.crossing ? "guide.call.afterCrossing" : "guide.call.then";
+    const after = this.followsCrossing(index) ? "afterSecondCrossing" : "afterCrossing";
+    const key = `guide.call.${leg.crossing ? after : "then"}` as const;
     return phrase(language, key, { action: actionOf(language, next.leg) });
   }
 

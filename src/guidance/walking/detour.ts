@@ -5,7 +5,7 @@ import type { IStageContext } from "../stages/stage";
 import { metresApart, type RouteLine } from "../tracking/routeLine";
 import type { Tracker } from "../tracking/tracker";
 import { countOf } from "../wording/counts";
-import type { Deviation } from "./deviation";
+import type { Deviation, TCourse } from "./deviation";
 import { pointBackToRoute } from "./pointing";
 
 /** The way back is said again after this much walking, and never to somebody standing still. */
@@ -16,6 +16,9 @@ const REMIND_MS = 12_000;
 export class Detour {
   private told = { atMs: 0, point: { x: 0, y: 0 }, walkedM: 0 };
   private hasOvershot = false;
+  /** The user has not been on this route at all: they started indoors, or in a park. */
+  private isLeadIn = false;
+  private closestM = Infinity;
   private isWaitingForRoute = false;
 
   constructor(
@@ -26,17 +29,20 @@ export class Detour {
   ) {}
 
   /** The course has just changed, and is not `onRoute`. */
-  begin(wasOvershooting: boolean, nowMs: number): void {
+  begin(before: TCourse | "nowhere", nowMs: number): void {
     const { course } = this.deviation;
-    this.hasOvershot = wasOvershooting;
+    this.hasOvershot = before === "missedTurn";
+    this.isLeadIn = before === "nowhere";
+    this.closestM = Infinity;
     this.isWaitingForRoute = course === "offRoute" && this.replan(nowMs);
-    this.say("urgent", nowMs, (atMs) => {
+    this.say(this.isLeadIn ? "instruction" : "urgent", nowMs, (atMs) => {
       if (course !== "offRoute") return this.wayBack(atMs);
       const { language } = this.context.settings();
       const next = this.isWaitingForRoute
         ? phrase(language, "guide.replan.searching")
-        : this.wayBack(atMs).phrase;
-      const words = sentences(phrase(language, "guide.astray.offRoute"), next);
+        : this.wayBackWithWarning(atMs).phrase;
+      const words = sentences(this.headline(), next);
+      if (this.isLeadIn) return { kind: "offTheStart", phrase: words };
       return { kind: "offRoute", phrase: words, pattern: "offRoute", sound: "alert" };
     });
   }
@@ -44,9 +50,13 @@ export class Detour {
   update(nowMs: number): void {
     const { believed, walkedM } = this.context.signal;
     const { told } = this;
-    // Retries are silent: the user hears the new route, or the way back once more.
-    const isRouteComing = this.deviation.course === "offRoute" && this.replan(nowMs);
-    if (!believed || (isRouteComing && this.isWaitingForRoute)) return;
+
+    const { offsetM } = this.tracker.nearest;
+    this.closestM = Math.min(this.closestM, offsetM);
+    if (!believed || (this.isWaitingForRoute && this.context.isReplanning())) return;
+    const isGettingFurther = offsetM > this.closestM + REMIND_M / 2;
+    // Retries are silent, and are not made for somebody who is finding the way back.
+    if (this.deviation.course === "offRoute" && isGettingFurther) this.replan(nowMs);
     const hasMoved =
       metresApart(told.point, believed.point) >= Math.max(REMIND_M, 2 * believed.accuracyM) &&
       walkedM - told.walkedM >= REMIND_M / 2;
@@ -56,24 +66,29 @@ export class Detour {
   repeat(nowMs: number): void {
     const hasFailed = this.isWaitingForRoute;
     this.isWaitingForRoute = false;
-    this.say("instruction", nowMs, (atMs) => {
-      const cue = this.wayBack(atMs);
-      const retrace = phrase(this.context.settings().language, "guide.astray.retrace");
-      return { ...cue, phrase: sentences(cue.phrase, hasFailed && retrace) };
-    });
+    this.say("instruction", nowMs, (atMs) =>
+      hasFailed ? this.wayBackWithWarning(atMs) : this.wayBack(atMs),
+    );
   }
 
   view(nowMs: number): Pick<IGuideView, "status" | "symbol" | "figure" | "instruction" | "detail"> {
-    const wayBack = this.wayBackWords(nowMs);
+    const wayBack = sentences(this.wayBack(nowMs).phrase);
     const look = { status: "offRoute", symbol: "turnBack", figure: null } as const;
     if (this.deviation.course !== "offRoute")
       return { ...look, instruction: wayBack, detail: null };
-    const instruction = phrase(this.context.settings().language, "guide.astray.offRoute");
-    return { ...look, instruction, detail: wayBack };
+    return { ...look, instruction: this.headline(), detail: wayBack };
   }
 
-  private wayBackWords(nowMs: number): IPhrase {
-    return sentences(this.wayBack(nowMs).phrase);
+  private headline(): IPhrase {
+    const key = this.isLeadIn ? "guide.astray.notYet" : "guide.astray.offRoute";
+    return phrase(this.context.settings().language, key);
+  }
+
+  /** The way back is as the crow flies, and nothing is known of what lies on it. */
+  private wayBackWithWarning(nowMs: number): ICue {
+    const cue = this.wayBack(nowMs);
+    const warning = phrase(this.context.settings().language, "guide.astray.unknownWay");
+    return { ...cue, phrase: sentences(cue.phrase, warning) };
   }
 
   /** After a missed turn the new route gets no heading, so that it may simply lead back. */
@@ -107,6 +122,6 @@ export class Detour {
   ): void {
     const { believed, walkedM } = this.context.signal;
     this.told = { atMs: nowMs, point: believed?.point ?? this.told.point, walkedM };
-    this.context.speaker.say({ topic: `detour.${priority}`, priority, compose }, nowMs);
+    this.context.speaker.say(`detour.${priority}`, nowMs, compose, priority);
   }
 }

@@ -1,6 +1,6 @@
 import { bearingDeg, turnBetween } from "@domain/geometry";
 
-import { firstIndexWhere, type RouteLine } from "../tracking/routeLine";
+import { firstIndexWhere, metresApart, type RouteLine } from "../tracking/routeLine";
 import { ACCURATE_M, type IReading, type Signal } from "../tracking/signal";
 import type { Tracker } from "../tracking/tracker";
 import { crossingAt, type IWaypoint } from "./waypoints";
@@ -19,6 +19,10 @@ const ALONGSIDE_M = 12;
 const ALONGSIDE_MS = 8000;
 /** Fixes can wander off by themselves. A person has to walk. */
 const MIN_WALKED_M = 10;
+
+function offRouteLimitM(accuracyM: number): number {
+  return Math.max(OFF_ROUTE_M, 2.2 * accuracyM);
+}
 
 /** How long something has been true without a break. */
 class Spell {
@@ -61,9 +65,15 @@ export class Deviation {
     const walkedM = this.signal.walkedM - (this.walkedWhenNearM ?? -Infinity);
     const canTell = accuracyM <= ACCURATE_M || walkedM >= MIN_WALKED_M;
     this.far.note(offsetM > OFF_ROUTE_M, atMs);
-    this.off.note(canTell && offsetM > Math.max(OFF_ROUTE_M, 2.2 * accuracyM), atMs);
+    this.off.note(canTell && offsetM > offRouteLimitM(accuracyM), atMs);
     this.overshooting.note(this.isOvershooting(reading), atMs);
     this.alongside.note(offsetM <= ALONGSIDE_M, atMs);
+  }
+
+  /** Somebody who is far from a route as it begins has not strayed, and is told so at once. */
+  startsOff({ accuracyM }: IReading): boolean {
+    if (this.tracker.nearest.offsetM > offRouteLimitM(accuracyM)) this.course = "offRoute";
+    return this.course === "offRoute";
   }
 
   judge(nowMs: number): TCourse {
@@ -91,7 +101,7 @@ export class Deviation {
     return this.courseAlongRoute(reading);
   }
 
-  private courseAlongRoute({ atMs, accuracyM, headingDeg }: IReading): TCourse {
+  private courseAlongRoute({ atMs, accuracyM, headingDeg, point }: IReading): TCourse {
     const { tracker } = this;
     const alongM = tracker.alongAt(atMs);
     if (this.course === "wrongWay") {
@@ -102,7 +112,11 @@ export class Deviation {
     this.relocations = tracker.relocations;
     this.extremeM = hasJumped ? alongM : Math.max(this.extremeM, alongM);
     const neededM = Math.max(WRONG_WAY_M, headingDeg === null ? 2.5 * accuracyM : 0);
-    const isGoingBack = tracker.gait === "backward" && this.extremeM - alongM >= neededM;
+    const fromFixM = (placeM: number): number => metresApart(point, this.line.pointAt(placeM));
+    const isGoingBack =
+      tracker.gait === "backward" &&
+      this.extremeM - alongM >= neededM &&
+      fromFixM(alongM) < fromFixM(this.extremeM);
     // Nobody is told to turn round in the middle of the road.
     return isGoingBack && !crossingAt(this.waypoints, alongM) ? "wrongWay" : "onRoute";
   }

@@ -47,6 +47,10 @@ export function pointToMachine(
     stance && metresApart(stance.point, machine) >= WITHIN_REACH_M
       ? pointAt(settings(), "guide.machine.at", stance, machine)
       : { phrase: phrase(settings().language, "guide.machine.close") };
-  const words = sentences(pointing.phrase, isDescribed && !!description && verbatim(description));
+  const words = sentences(
+    pointing.phrase,
+    isDescribed && !!description && verbatim(description),
+    isDescribed && phrase(settings().language, "guide.machine.card"),
+  );
   return { kind: "machine", ...pointing, phrase: words };
 }

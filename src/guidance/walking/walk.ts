@@ -1,9 +1,8 @@
-import type { IPhrase } from "@voice/phrase";
-import { phrase, sentences } from "@voice/phrase";
+import { phrase, sentences, type IPhrase } from "@voice/phrase";
 
 import type { ICue, IGuideView } from "../guideTypes";
 import type { IFooting, ISection, IStageContext } from "../stages/stage";
-import { clamp, RouteLine } from "../tracking/routeLine";
+import { clamp, firstIndexWhere, RouteLine } from "../tracking/routeLine";
 import { howToFace } from "../wording/bearings";
 import { placeName } from "../wording/counts";
 import { crossingSide, landmarkName, symbolOf } from "../wording/manoeuvres";
@@ -27,7 +26,7 @@ export class Walk {
     private readonly context: Pick<IStageContext, "plane" | "settings">,
   ) {
     this.line = new RouteLine(section.paths);
-    this.waypoints = placeWaypoints(section.legs, section.firstLegIndex, this.line.endsM);
+    this.waypoints = placeWaypoints(section.legs, section.firstLegIndex, this.line);
     this.planner = new CallPlanner(this.waypoints);
     this.writer = new CallWriter(this.waypoints, this.planner, context.settings);
   }
@@ -36,13 +35,19 @@ export class Walk {
     return this.waypoints[this.waypoints.length - 1];
   }
 
+  /** This near the end, with no manoeuvre left before it. */
+  isAtEnd(alongM: number, withinM: number): boolean {
+    const lastManoeuvreM = this.waypoints[this.waypoints.length - 2]?.clearM ?? -Infinity;
+    return alongM >= Math.max(this.line.lengthM - withinM, lastManoeuvreM - 1.5);
+  }
+
   /** Words a call, and notes that it has been made. */
   tell(call: TCall, moment: IMoment, isInFull = false): ICue {
     const { leg } = this.waypoints[call.index];
-    const hasPulses = this.context.settings().interactionMode !== "voice";
+
     this.planner.markTold(call, moment);
     // The last thing felt before a road is always "stop".
-    if (call.type === "last" && leg.instruction === "cross" && crossingSide(leg) && hasPulses) {
+    if (call.type === "last" && leg.instruction === "cross" && crossingSide(leg)) {
       this.planner.oweStop(call.index);
     }
     return this.writer.write(call, moment, isInFull);
@@ -54,40 +59,17 @@ export class Walk {
     return this.tell(this.planner.current(moment, index), moment, isInFull);
   }
 
-  /**
-   * Which way to face, then the first call. A manoeuvre within `withinM` is not approached along
-   * the route, so its left and right would be wrong: the user is faced along it instead.
-   */
+  /** Which way to face, then the first call. */
   orient(moment: IMoment, facingDeg: number | null, withinM: number): ICue {
-    const { line, waypoints, planner } = this;
-    waypoints.forEach((waypoint, i) => (waypoint.leg = this.section.legs[i]));
-    let index = waypoints.findIndex(({ atM }) => atM >= moment.alongM - withinM);
-    if (index < 0) index = waypoints.length - 1;
-    const here = waypoints[index];
-    const isAtIt = here.atM <= moment.alongM + withinM && !isEndOfWalk(here.leg);
-    const fromM = isAtIt ? here.atM : Math.max(0, moment.alongM);
-    const untilM = Math.min(fromM + FACING_M, waypoints[isAtIt ? index + 1 : index]?.atM ?? fromM);
-    const { language } = this.context.settings();
-    const facing = howToFace(language, facingDeg, line.bearingOver(fromM, untilM));
-    planner.restart(Math.min(here.atM, moment.alongM));
-    this.writer.forget();
-    const faced = isAtIt && !here.leg.crossing ? [here.legIndex] : [];
-    if (faced.length > 0) planner.markCalled(index++);
-    else if (isAtIt) here.leg = { ...here.leg, turnDeg: 0 };
-
-    const call =
-      isAtIt && !faced.length ? { type: "last" as const, index } : planner.current(moment, index);
-    const isFacingFirst = facing.pattern !== undefined && facing.pattern !== "straight";
+    const { call, routeDeg } = this.startAt(moment, withinM);
+    const facing = howToFace(this.context.settings().language, facingDeg, routeDeg);
+    const mustTurn = facing.pattern !== undefined && facing.pattern !== "straight";
     // One cue has one pattern, so by pulses the call waits its own turn.
-    if (isFacingFirst && moment.isByPulses) return { kind: "start", ...facing };
+    if (mustTurn && moment.isByPulses) return { kind: "start", ...facing };
     const cue = this.tell(call, moment);
-    if (isFacingFirst && cue.kind === "crossing") planner.oweStop(index);
-    return {
-      ...cue,
-      kind: "start",
-      phrase: sentences(facing.phrase, cue.phrase),
-      pattern: isFacingFirst ? facing.pattern : (cue.pattern ?? facing.pattern),
-    };
+    if (mustTurn && cue.kind === "crossing") this.planner.oweStop(call.index);
+    const pattern = mustTurn ? facing.pattern : (cue.pattern ?? facing.pattern);
+    return { ...cue, kind: "start", phrase: sentences(facing.phrase, cue.phrase), pattern };
   }
 
   view(moment: IMoment, index = currentIndex(this.waypoints, moment.alongM)): IGuideView {
@@ -125,6 +107,12 @@ export class Walk {
     return phrase(settings.language, key, { street });
   }
 
+  /** The direction of the route from a place on the way to a waypoint. */
+  onward(alongM: number, index: number): number {
+    const fromM = Math.max(0, alongM);
+    return this.line.bearingOver(fromM, Math.min(fromM + FACING_M, this.waypoints[index].atM));
+  }
+
   footing(alongM: number): IFooting {
     const { line } = this;
     const { plane } = this.context;
@@ -135,5 +123,30 @@ export class Walk {
       ahead: plane.toPosition(line.pointAt(Math.min(line.lengthM, hereM + BLOCKAGE_AHEAD_M))),
       isBesideRoad: this.waypoints[currentIndex(this.waypoints, hereM)].leg.roadSide !== null,
     };
+  }
+
+  /**
+   * A manoeuvre within `withinM` is not approached along the route, so its left and right would be
+   * wrong. The user is faced along what follows it instead.
+   */
+  private startAt(moment: IMoment, withinM: number): { call: TCall; routeDeg: number } {
+    const { waypoints, planner } = this;
+    const { alongM } = moment;
+    waypoints.forEach((waypoint, i) => (waypoint.leg = this.section.legs[i]));
+    const index = firstIndexWhere(waypoints, ({ atM }) => atM >= alongM - withinM);
+    const here = waypoints[index];
+    planner.restart(Math.min(here.atM, alongM));
+    this.writer.forget();
+    if (here.atM > alongM + withinM || isEndOfWalk(here.leg)) {
+      return { call: planner.current(moment, index), routeDeg: this.onward(alongM, index) };
+    }
+    const routeDeg = this.onward(here.atM, index + 1);
+    const { crossing } = here.leg;
+    if (crossing) {
+      here.leg = { ...here.leg, turnDeg: 0, crossing: { ...crossing, asideM: undefined } };
+      return { call: { type: "last", index }, routeDeg };
+    }
+    planner.markCalled(index);
+    return { call: planner.current(moment, index + 1), routeDeg };
   }
 }

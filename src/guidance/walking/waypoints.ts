@@ -1,6 +1,7 @@
+import { RADIANS_PER_DEGREE, turnBetween } from "@domain/geometry";
 import type { Hazard, HazardKind, Leg } from "@domain/route";
 
-import { firstIndexWhere } from "../tracking/routeLine";
+import { firstIndexWhere, type RouteLine } from "../tracking/routeLine";
 
 /** The end of a leg, placed on its walk. */
 export interface IWaypoint {
@@ -10,6 +11,8 @@ export interface IWaypoint {
   atM: number;
   /** Where the manoeuvre is over: the far kerb of a crossing. */
   clearM: number;
+  /** After a crossing: how far to the right the way carries on, when it does so with no turn. */
+  sidestepM: number;
   /** Those on the way to it, with `atM` from the start of the walk. */
   hazards: Hazard[];
 }
@@ -22,6 +25,7 @@ export type TObstacle = (typeof OBSTACLES)[number];
 const SAME_STRETCH_M = 25;
 /** A waypoint stays the current one until the user is this far past it. */
 const PASSED_M = 1.5;
+const SIDESTEP_M = { min: 3, max: 20 };
 
 export function isObstacle(kind: HazardKind): kind is TObstacle {
   return (OBSTACLES as readonly HazardKind[]).includes(kind);
@@ -34,8 +38,9 @@ export function isEndOfWalk({ instruction }: Leg): boolean {
 export function placeWaypoints(
   legs: readonly Leg[],
   firstLegIndex: number,
-  endsM: readonly number[],
+  line: RouteLine,
 ): IWaypoint[] {
+  const { endsM } = line;
   const stretches = new Map<string, Hazard>();
   const isNew = (hazard: Hazard): boolean => {
     const key = `${hazard.kind} ${hazard.direction}`;
@@ -55,11 +60,26 @@ export function placeWaypoints(
     legIndex: firstLegIndex + i,
     atM: endsM[i],
     clearM: Math.min(endsM[i] + (leg.crossing?.lengthM ?? 0), endsM[i + 1] ?? endsM[i]),
+    sidestepM: leg.crossing?.asideM ? sidestepAfter(line, i, leg.crossing.lengthM) : 0,
     hazards: leg.hazards
       .map((hazard) => ({ ...hazard, atM: (endsM[i - 1] ?? 0) + hazard.atM }))
       .sort((a, b) => a.atM - b.atM)
       .filter(isNew),
   }));
+}
+
+/** A crossing set back from its corner leaves the user to one side of the pavement they follow. */
+function sidestepAfter(line: RouteLine, index: number, crossingM: number): number {
+  const [kerbM, nextM] = [line.endsM[index], line.endsM[index + 1]];
+  const settledM = Math.min(kerbM + crossingM + SIDESTEP_M.max, nextM - 4);
+  if (!(settledM >= kerbM + crossingM + SIDESTEP_M.min)) return 0;
+  const onwardDeg = line.bearingOver(settledM, settledM + 4);
+  if (Math.abs(turnBetween(line.bearingOver(kerbM, kerbM + crossingM), onwardDeg)) > 40) return 0;
+  const [farKerb, settled] = [line.pointAt(kerbM + crossingM), line.pointAt(settledM)];
+  const angle = onwardDeg * RADIANS_PER_DEGREE;
+  const asideM =
+    (settled.x - farKerb.x) * Math.cos(angle) - (settled.y - farKerb.y) * Math.sin(angle);
+  return Math.abs(asideM) >= SIDESTEP_M.min ? asideM : 0;
 }
 
 export function currentIndex(waypoints: readonly IWaypoint[], alongM: number): number {

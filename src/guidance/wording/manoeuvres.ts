@@ -38,12 +38,16 @@ export function patternOf(leg: Leg): THapticPattern {
     : "arrival";
 }
 
+export function crossingKind(language: Language, { crossing }: Leg): IPhrase {
+  return phrase(language, `guide.crossing.${crossing?.control ?? "unknown"}`);
+}
+
 /** A crossing is named and never ordered: when to cross is the user's decision alone. */
 export function actionOf(language: Language, leg: Leg): IPhrase {
   const symbol = symbolOf(leg);
   if (symbol === "alight") return phrase(language, "guide.move.board");
   if (symbol !== "cross") return phrase(language, `guide.move.${symbol}`);
-  const crossing = phrase(language, `guide.crossing.${leg.crossing?.control ?? "unknown"}`);
+  const crossing = crossingKind(language, leg);
   const side = crossingSide(leg);
   if (!side) return crossing;
   const key = side === "left" ? "guide.crossing.onLeft" : "guide.crossing.onRight";
@@ -67,26 +71,49 @@ export function clockPosition(language: Language, leg: Leg): IPhrase | null {
   }
 }
 
-/** What the map says of a crossing. Unasked, only what changes how this user takes it. */
+/** What the map says of a crossing. Unasked, what it does not know is said only where it matters. */
 export function crossingFacts(
   settings: TGuideSettings,
   { over, kerb, tactile, toIsland, control, lengthM }: Crossing,
   isInFull: boolean,
 ): IPhrase {
   const { language, stepFree } = settings;
-  const hasLights = control === "sound" || control === "signals";
-  const tellsRoad = over !== "mainRoad" || isInFull || !hasLights;
-  // A cane finds no edge at a flush kerb, and a wheelchair needs to know every kerb.
-  const tellsKerb = isInFull || stepFree || kerb === "flush";
+  const tellsKerb = isInFull || stepFree || kerb !== "unknown";
   const distance = countOf(settings, lengthM).phrase;
   return sentences(
-    over !== "street" && tellsRoad && phrase(language, `guide.crossing.${over}`),
+    over !== "street" && phrase(language, `guide.crossing.${over}`),
     isInFull && control === "signals" && phrase(language, "guide.crossing.noSoundMapped"),
     tellsKerb && phrase(language, `guide.crossing.${kerb === "unknown" ? "kerbUnknown" : kerb}`),
-    isInFull && tactile === "yes" && phrase(language, "guide.crossing.tactile"),
-    isInFull && capitalised(phrase(language, "guide.crossing.width", { distance })),
+    tactile === "yes" && phrase(language, "guide.crossing.tactile"),
+    capitalised(phrase(language, "guide.crossing.width", { distance })),
     toIsland && phrase(language, "guide.crossing.island"),
   );
+}
+
+/** "turn left and stop at the kerb" */
+export function kerbAction(language: Language, leg: Leg): IPhrase {
+  const side = crossingSide(leg);
+  if (!side) return phrase(language, "guide.crossing.stop");
+  return phrase(language, `guide.crossing.${side === "left" ? "turnLeft" : "turnRight"}AndStop`);
+}
+
+/** Nothing for a crossing that lies to the side that the user is told to turn to anyway. */
+export function setBack(settings: TGuideSettings, leg: Leg): IPhrase | null {
+  const asideM = leg.crossing?.asideM;
+  if (!asideM || crossingSide(leg) === (asideM < 0 ? "left" : "right")) return null;
+  const distance = countOf(settings, Math.abs(asideM)).phrase;
+  const key = asideM < 0 ? "guide.crossing.asideLeft" : "guide.crossing.asideRight";
+  return phrase(settings.language, key, { distance });
+}
+
+export function sidestep(settings: TGuideSettings, sidestepM: number): IPhrase | null {
+  if (sidestepM === 0) return null;
+  const { language } = settings;
+  const distance = countOf(settings, Math.abs(sidestepM)).phrase;
+  const key = sidestepM < 0 ? "guide.move.sidestepLeft" : "guide.move.sidestepRight";
+  return phrase(language, "guide.call.afterCrossing", {
+    action: phrase(language, key, { distance }),
+  });
 }
 
 export function trafficSide(language: Language, { roadSide }: Leg): IPhrase | null {
