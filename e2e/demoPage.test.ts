@@ -82,7 +82,7 @@ test("the panel rides the bus", async () => {
   const page = await demo.openDemoPage({ clockSpeed: 8 });
   const app = await signedInApp(page);
   await openNearby(app);
-  await reserve(app, /estacion/);
+  await reserve(app, "atm.fleming");
   await tap(app, "transit");
 
   await operate(page, "Walk fast");

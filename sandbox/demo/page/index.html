@@ -85,7 +85,13 @@
         </div>
         <form id="say">
           <label for="utterance">Type what the user says</label>
-          <input id="utterance" placeholder="help" autocomplete="off" maxlength="200" required />
+          <input
+            id="utterance"
+            placeholder="For example: help"
+            autocomplete="off"
+            maxlength="200"
+            required
+          />
           <button class="main">Say it</button>
         </form>
       </section>

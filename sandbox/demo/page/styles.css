@@ -26,6 +26,10 @@ header,
   gap: 4px 16px;
 }
 
+header > :first-child {
+  flex: 1 1 380px;
+}
+
 header p,
 .heading p {
   color: var(--quiet);
