@@ -86,9 +86,9 @@ export class ProgressFilter {
     ];
     const reach = Math.max(...moves.map((move) => -move.firstCell));
     const count = this.chances[0].length + 2 * reach;
-    const points = Array.from({ length: count }, (_, i) =>
-      this.line.pointAt((this.firstCell - reach + i) * CELL_M),
-    );
+    const points: IPoint[] = [];
+    for (let i = 0; i < count; i++)
+      points.push(this.line.pointAt((this.firstCell - reach + i) * CELL_M));
     this.chances = moves.map((move, gait) => this.spread(gait, move, stride, points, reach));
     this.firstCell -= reach;
     return this.normalise();
@@ -107,6 +107,7 @@ export class ProgressFilter {
     const variance = (sighting?.variance ?? 1) + (gait === ASTRAY ? wander.variance : 0);
     for (let cell = 0; cell < this.chances[0].length; cell++) {
       const chance = this.chanceOfTaking(gait, cell);
+      if (chance < NEGLIGIBLE / 100) continue;
       const from = cell + reach;
       for (let i = 0; i < move.weights.length; i++) {
         const to = from + move.firstCell + i;
@@ -121,9 +122,12 @@ export class ProgressFilter {
         next[to] += chance * move.weights[i] * fit;
       }
     }
-    return next.map(
-      (chance, i) => chance * this.motionFit(gait, this.firstCell - reach + i, stride),
-    );
+    const paceFit = speedFit(stride.speedMps, gait === STILL);
+    for (let i = 0; i < next.length; i++) {
+      if (next[i] > 0)
+        next[i] *= paceFit * this.courseFit(gait, this.firstCell - reach + i, stride);
+    }
+    return next;
   }
 
   private chanceOfTaking(gait: number, cell: number): number {
@@ -136,13 +140,9 @@ export class ProgressFilter {
     return chance;
   }
 
-  private motionFit(
-    gait: number,
-    cell: number,
-    { speedMps, headingDeg, distanceM }: IStride,
-  ): number {
+  private courseFit(gait: number, cell: number, { headingDeg, distanceM }: IStride): number {
     const isOffLine = cell < FIRST_CELL || cell > this.lastCell;
-    const fit = speedFit(speedMps, gait === STILL) * (isOffLine ? NEGLIGIBLE : 1);
+    const fit = isOffLine ? NEGLIGIBLE : 1;
     if (headingDeg === null || gait >= STILL) return fit;
     const sign = gait === BACKWARD ? -1 : 1;
     const bearing = this.line.bearingAt(cell * CELL_M - (sign * distanceM) / 2);
@@ -186,10 +186,10 @@ function sum(values: number[]): number {
 function bellAround(meanM: number, deviationM: number): IBell {
   const [mean, deviation] = [meanM / CELL_M, Math.max(0.55, deviationM / CELL_M)];
   const firstCell = Math.ceil(mean - 3.2 * deviation);
-  const length = Math.floor(mean + 3.2 * deviation) - firstCell + 1;
-  const weights = Array.from({ length }, (_, i) =>
-    Math.exp(-0.5 * ((firstCell + i - mean) / deviation) ** 2),
-  );
+  const weights: number[] = [];
+  for (let cell = firstCell; cell <= mean + 3.2 * deviation; cell++) {
+    weights.push(Math.exp(-0.5 * ((cell - mean) / deviation) ** 2));
+  }
   const total = sum(weights);
   return { firstCell, weights: weights.map((weight) => weight / total) };
 }
