@@ -2,6 +2,8 @@ import { playVisit, workMachine } from "@sandbox/bank/cashMachine";
 import { createRig, LINKS, only, withDatabase, type TRig } from "@test/server/rig";
 import { beforeEach, describe, expect, it } from "vitest";
 
+import { advance } from "./reservationActions";
+
 const MINUTE = 60_000;
 const database = withDatabase();
 let rig: TRig;
@@ -221,6 +223,15 @@ describe("at the machine", () => {
     });
     await rig.wait(30_000);
     expect((await read()).atmId).toBe("b");
+  });
+
+  it("does not let a request that read the reservation earlier undo its completion", async () => {
+    const { id, read } = await rig.reserved();
+    const { services } = rig.server;
+    const earlier = await services.reservations.find(id);
+    await rig.work(id, "insertCard", "enterPin", "takeCard", "takeCash");
+    await expect(advance(services, earlier!, "start")).rejects.toThrow("has ended");
+    expect((await read()).state).toBe("completed");
   });
 
   it("refuses a cancellation when cash left and the webhook was lost", async () => {
