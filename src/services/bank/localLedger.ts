@@ -57,14 +57,15 @@ export class LocalLedger {
     const fault = findAmountFault(request.amountCents, maxAmountCents(card));
     if (fault) throw new RefusedError(fault, "The amount is refused", maxAmountCents(card));
 
+    const nowMs = Date.now();
     const reservation: IEntry["reservation"] = {
       ...request,
       id: `reservation_${this.entries.length + 1}`,
       userId,
       currency: "EUR",
       state: "reserved",
-      createdAt: new Date(Date.now()).toISOString(),
-      expiresAt: new Date(Date.now() + RESERVATION_LIFETIME_MS).toISOString(),
+      createdAt: new Date(nowMs).toISOString(),
+      expiresAt: new Date(nowMs + RESERVATION_LIFETIME_MS).toISOString(),
       failureReason: null,
       cardType: card.type,
       cardLast4: card.last4,
