@@ -22,6 +22,7 @@ import { useSession } from "@state/account/session";
 import { localize } from "@state/localize";
 import { queryClient } from "@state/queryClient";
 import { useSettings } from "@state/settings";
+import { useTrip } from "@state/trip/tripStore";
 import { navigationTheme, useScheme } from "@styles/themes";
 import { useEffect, useLayoutEffect, useRef, type ReactElement } from "react";
 
@@ -40,8 +41,8 @@ function useCalledForScreens(): TScreenName[] {
   const hasWaitingShortcut = useSession(({ waitingShortcut }) => waitingShortcut !== null);
   const isSetUp = useSettings((settings) => settings.isSetUp);
   const tripScreen = useTripScreen();
-  if (!isSignedIn) return ["SignIn"];
   if (hasWaitingShortcut) return ["SwitchAccount"];
+  if (!isSignedIn) return ["SignIn"];
   if (!isSetUp) return ["Setup"];
   return tripScreen ? ["Home", tripScreen] : ["Home"];
 }
@@ -51,17 +52,26 @@ export default function RootNavigator(): ReactElement {
   const scheme = useScheme();
   const screenOptions = useStackOptions();
   const userId = useSession(({ user }) => user?.id);
+  const shortcutCount = useSession((session) => session.shortcutCount);
   const routes = useCalledForScreens().map((name) => ({ name }));
-  const calledFor = JSON.stringify([userId, routes]);
+  const calledFor = JSON.stringify([userId, shortcutCount, routes]);
   const shown = useRef(calledFor);
 
   // One customer's cards and history must never show to the next.
   useLayoutEffect(() => () => queryClient.clear(), [userId]);
 
+  // A reservation that begins or ends changes the history and what the cards have left.
+  const reservationState = useTrip(({ reservation }) => reservation?.state);
+  useEffect(() => {
+    for (const key of ["cards", "history"]) void queryClient.invalidateQueries({ queryKey: [key] });
+  }, [reservationState]);
+
   useEffect(() => {
     // "Reserve again" has opened the list by the time that the ended trip is put away.
     const isReservingAgain =
-      routes.at(-1)?.name === "Home" && navigation.getCurrentRoute()?.name === "Nearby";
+      shown.current.includes("Summary") &&
+      routes.at(-1)?.name === "Home" &&
+      navigation.getCurrentRoute()?.name === "Nearby";
     if (shown.current !== calledFor && !isReservingAgain) navigation.reset({ routes });
     shown.current = calledFor;
   });

@@ -16,7 +16,7 @@ import { useInfiniteQuery } from "@tanstack/react-query";
 import { atmAddress } from "@voice/describe/atm";
 import { calendarDate, euros } from "@voice/measures";
 import { sentences } from "@voice/phrase";
-import { useRef, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 
 function toRow({ id, amountCents, state, createdAt, atm }: Reservation): IAction {
   const { language } = useSettings.getState();
@@ -42,13 +42,13 @@ export default function History({ navigation }: TSettingsProps<"History">): Reac
   const history = useInfiniteQuery(historyQuery);
   const { data: reservations = [], isPending, error, hasNextPage, fetchNextPage } = history;
   // Amounts are read only on request, so no row is current until the user asks for one.
-  const heardIndex = useRef(-1);
+  const [heardIndex, setHeardIndex] = useState(-1);
   const loadMore = (): void => void (hasNextPage && fetchNextPage({ cancelRefetch: false }));
 
   function step(by: 1 | -1): void {
-    const reservation = reservations[heardIndex.current + by];
+    const reservation = reservations[heardIndex + by];
     if (!reservation) return sayMessage(() => say(by > 0 ? "page.endOfList" : "page.startOfList"));
-    heardIndex.current += by;
+    setHeardIndex(heardIndex + by);
     toRow(reservation).run();
     if (reservation === reservations.at(-1)) loadMore();
   }
