@@ -5,7 +5,7 @@ import { Column } from "@styles/primitives";
 import { usePalette } from "@styles/themes";
 import { MAX_PAGE_WIDTH, SPACE } from "@styles/tokens";
 import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import Dock from "./Dock";
@@ -47,6 +47,8 @@ export default function PageFrame({
 
   const standing = standingActions(script);
   const others = offered(script.others);
+  // A keyboard can scroll only what it can focus.
+  const needsOwnFocus = Platform.OS === "web" && !script.onBack && others.length === 0;
   const body = (
     <Column flexGrow={1} gap="$medium" padding="$medium">
       <TopBar
@@ -70,6 +72,7 @@ export default function PageFrame({
         >
           <ScrollView
             ref={scroller}
+            tabIndex={needsOwnFocus ? 0 : undefined}
             scrollEnabled={!hasOwnScrolling}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={hasOwnScrolling ? styles.fill : styles.grow}

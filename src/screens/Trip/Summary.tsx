@@ -55,7 +55,7 @@ export default function Summary({ navigation }: TScreenProps<"Summary">): ReactE
         onBack: dismissSummary,
       }}
     >
-      <Statement {...LOOKS[outcome]} isHeadline={outcome === "completed"} message={message()} />
+      <Statement {...LOOKS[outcome]} message={message()} />
     </Page>
   );
 }

@@ -56,9 +56,11 @@ export default function Instruction({ view }: IInstructionProps): ReactElement {
         {instruction.text}
       </Prose>
       {detail && <Prose isCentred>{detail.text}</Prose>}
-      <Prose variant="detail" color="inkSoft" isCentred>
-        {say("guidance.remaining", { distance: walkingDistance(language, remainingM) }).text}
-      </Prose>
+      {view.status !== "arrived" && (
+        <Prose variant="detail" color="inkSoft" isCentred>
+          {say("guidance.remaining", { distance: walkingDistance(language, remainingM) }).text}
+        </Prose>
+      )}
     </Panel>
   );
 }
