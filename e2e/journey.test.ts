@@ -57,7 +57,8 @@ describe("the demo town", () => {
     await phone.screenshot("9-route");
 
     await tap(phone, "walk");
-    await phone.hears(/\d+ steps/);
+    const [firstLeg] = (await phone.route()).legs;
+    await phone.hears(`${Math.round(firstLeg.distanceM / 0.7)} steps`);
     await phone.screenshot("a-guidance");
     await phone.walk();
     await phone.feels(3);

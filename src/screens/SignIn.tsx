@@ -16,7 +16,8 @@ export default function SignIn(): ReactElement {
   const demoNotice = useDemoNotice();
   const notice = composeNotice?.();
   const purpose = say("signIn.purpose");
-  const isSigningIn = status === "signingIn";
+  // It stays true once signed in, or the welcome would be said again on the way to Home.
+  const isSigningIn = status !== "signedOut";
   return (
     <Page
       script={{
