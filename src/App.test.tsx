@@ -2,6 +2,7 @@ import "@state/trip/backgroundTask";
 
 import { LANGUAGES } from "@domain/user";
 import { createLocalBankApi } from "@services/bank/localBankApi";
+import { LOCAL_ATMS } from "@services/bank/localTown";
 import { connectBank } from "@state/account/bank";
 import { signOut } from "@state/account/session";
 import { localize } from "@state/localize";
@@ -68,3 +69,29 @@ test.each(LANGUAGES)(
     expect([faults, listenings]).toEqual([[], []]);
   },
 );
+
+test("a refresh keeps the rows in place, and speaks only of the row that the user is on", async () => {
+  const bank = createLocalBankApi();
+  connectBank(bank);
+  voiceDevice.setScreenReader(true);
+  render(<App />);
+  await pass(1000);
+  act(() => changeSettings({ language: "en", isSetUp: true }));
+  await press(words("signIn.action"));
+  await press(words("home.withdraw"));
+  const rows = () => screen.getAllByRole("button", { name: /^\d+ metres\. / });
+  const rowIds = () => rows().map(({ props }) => props.testID);
+  expect(rowIds()).toEqual(["atm.atm_1", "atm.atm_2", "atm.atm_3"]);
+
+  voiceDevice.readerSaid.length = 0;
+  platformDevice.position = LOCAL_ATMS[2];
+  bank.setAtmStatus("atm_2", "noCash");
+  await pass(60_000);
+  expect(screen.getByRole("button", { name: /Toledo 12\. No cash/ })).toBeTruthy();
+  expect(rowIds()).toEqual(["atm.atm_1", "atm.atm_2", "atm.atm_3"]);
+  expect(voiceDevice.readerSaid).toEqual([]);
+
+  bank.setAtmStatus("atm_1", "outOfService");
+  await pass(60_000);
+  expect(voiceDevice.readerSaid).toEqual([words("nearby.statusChanged.outOfService")]);
+});
