@@ -114,6 +114,17 @@ test("a control that cannot be used yet says what to do first", async () => {
   expect(await page.locator("#notice").textContent()).toBe("Reserve some cash in the app first.");
 });
 
+test("the panel keeps the keyboard while the app changes screens", async () => {
+  const page = await demo.openDemoPage();
+  await signedInApp(page);
+  const field = page.getByLabel("Type what the user says");
+  await field.fill("withdraw cash");
+  await field.press("Enter");
+  await page.frameLocator("iframe").getByTestId("choose").waitFor();
+  await page.keyboard.type("next");
+  expect(await field.inputValue()).toBe("next");
+});
+
 test.for([
   { colorScheme: "light", width: 1440 },
   { colorScheme: "dark", width: 1024 },

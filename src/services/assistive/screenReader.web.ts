@@ -7,6 +7,8 @@ export function onReaderFinished(_listener: (text: string) => void): void {}
 
 export function moveReaderFocus(element: object): void {
   if (!(element instanceof HTMLElement)) return;
+  // In a frame, the keyboard stays with whoever is using the page around it.
+  if (window.parent !== window && !document.hasFocus()) return;
   // A heading takes focus only with a tab index. A negative one keeps it out of the tab order.
   if (element.tabIndex < 0) element.tabIndex = -1;
   element.focus();
