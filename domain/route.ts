@@ -52,6 +52,8 @@ export const transitCallSchema = z.object({
   /** The scheduled instant, and the same as `HH:MM` in the operator's time zone. */
   at: z.string(),
   clockTime: z.string(),
+  /** The operator publishes no exact time: the line has only a frequency, or the stop is untimed. */
+  isEstimate: z.boolean().optional(),
   vehicle: z.enum(["bus", "tram", "metro", "train", "other"]),
   /** Wheelchair access to both the stop and the vehicle. */
   access: z.enum(["yes", "no", "unknown"]),
