@@ -7,7 +7,7 @@ import { OsmDrawing } from "@sandbox/town/osmDrawing";
 import { readStreetMap } from "@server/region/osm/readStreetMap";
 import { afterAll } from "vitest";
 
-export const PLANE = planeAround({ lat: 40, lon: -3 });
+const PLANE = planeAround({ lat: 40, lon: -3 });
 
 /** A position, from metres east and north. */
 export const at = (x: number, y: number) => PLANE.toPosition({ x, y });

@@ -3,7 +3,7 @@ import type { TCsvRow } from "@sandbox/town/csv";
 
 import { at } from "./regionFixtures";
 
-export type TTables = Record<string, TCsvRow[]>;
+type TTables = Record<string, TCsvRow[]>;
 
 export function stop(id: string, x: number, more: TCsvRow = {}): TCsvRow {
   const { lat, lon } = at(x, -6);

@@ -16,7 +16,7 @@ const UNFINISHED_PREFIX = ".unfinished-region-";
 const MANIFEST_BYTES = 1024;
 const PART_NAMES = ["atms", "walk", "timetable", "addresses", "tiles"] as const;
 
-export type TRegionParts = Record<(typeof PART_NAMES)[number], Uint8Array>;
+type TRegionParts = Record<(typeof PART_NAMES)[number], Uint8Array>;
 
 interface IManifest {
   formatVersion: number;

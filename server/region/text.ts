@@ -12,8 +12,12 @@ export function fold(text: string): string {
   return text.normalize("NFKD").replace(/\p{M}/gu, "").toLowerCase();
 }
 
+/** Words of printable Latin-1, which nearly every name is. */
+const ALREADY_TIDY = /^[!-~À-ÿ]+(?: [!-~À-ÿ]+)*$/;
+
 /** One line with single spaces, and nothing invisible that could upset a voice or a terminal. */
 export function tidy(text: string): string {
+  if (ALREADY_TIDY.test(text)) return text;
   return text
     .normalize("NFC")
     .replace(/\p{Cf}/gu, "")

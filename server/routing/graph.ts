@@ -1,6 +1,6 @@
 import type { IPoint, Position } from "@domain/geometry";
 
-import type { IWalkway } from "./walkway";
+import type { IWalkwayFacts } from "./walkway";
 
 /**
  * The pavement graph. An edge is a line of points between two vertices. It has two arcs:
@@ -8,7 +8,8 @@ import type { IWalkway } from "./walkway";
  */
 export interface IGraph {
   origin: Position;
-  walkways: IWalkway[];
+  walkways: IWalkwayFacts[];
+  names: string[];
   vertexX: Float32Array;
   vertexY: Float32Array;
   /** The arcs that leave a vertex are `arcsOut[firstArcOut[vertex]]` up to the next vertex's. */
@@ -18,6 +19,7 @@ export interface IGraph {
   /** The compass direction in which an arc sets off; NaN if it is too short to have one. */
   arcBearingDeg: Float32Array;
   edgeWalkway: Uint32Array;
+  edgeName: Uint32Array;
   edgeLengthM: Float32Array;
   edgeSeconds: Float32Array;
   firstPoint: Uint32Array;
@@ -48,8 +50,13 @@ export function pointAt(graph: IGraph, point: number): IPoint {
   return { x: graph.pointX[point], y: graph.pointY[point] };
 }
 
-export function walkwayOf(graph: IGraph, edge: number): IWalkway {
+export function walkwayOf(graph: IGraph, edge: number): IWalkwayFacts {
   return graph.walkways[graph.edgeWalkway[edge]];
+}
+
+/** On a crossing, the road crossed. */
+export function nameOfEdge(graph: IGraph, edge: number): string {
+  return graph.names[graph.edgeName[edge]];
 }
 
 export function componentOf(graph: IGraph, profile: IProfile, edge: number): number {

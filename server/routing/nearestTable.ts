@@ -1,4 +1,5 @@
 import { metresAfter, partOf, walkwayOf, type IGraph, type IProfile, type ISpot } from "./graph";
+import { OfferQueue, type IOffer } from "./offerQueue";
 import { turnCost } from "./weights";
 
 /** Routes are chosen by cost and listed by length, so the table holds a few more than are listed. */
@@ -7,7 +8,7 @@ export const ATMS_PER_VERTEX = 12;
 export const HIGHEST_TABLE_COST = 12_000;
 export const MOST_ATMS = 0xffff;
 export const UNITS_PER_METRE = 4;
-const MOST_CROSSINGS = 0xff;
+const LARGEST_BYTE = 0xff;
 
 /**
  * For every vertex, the best routes to its cheapest ATMs, cheapest first.
@@ -16,13 +17,13 @@ const MOST_CROSSINGS = 0xff;
 export interface INearestTable {
   rowCount: Uint8Array;
   atm: Uint16Array;
-  cost: Float32Array;
-  /** In `UNITS_PER_METRE`. */
+  /** Both in `UNITS_PER_METRE`. */
+  cost: Uint16Array;
   length: Uint16Array;
   seconds: Uint16Array;
   crossings: Uint8Array;
   /** Which of the arcs that leave the vertex the route takes. */
-  exit: Uint16Array;
+  exit: Uint8Array;
 }
 
 /** The row of an ATM at a vertex, or -1. */
@@ -32,6 +33,10 @@ export function rowOf(table: INearestTable, vertex: number, atm: number): number
     if (table.atm[row] === atm) return row;
   }
   return -1;
+}
+
+export function costAt(table: INearestTable, row: number): number {
+  return table.cost[row] / UNITS_PER_METRE;
 }
 
 export function nextArcOf(
@@ -49,98 +54,76 @@ export function nextArcOf(
  */
 class TableSearch {
   readonly table: INearestTable;
-  private readonly exactM: Float32Array;
-  private readonly exactS: Float32Array;
-  /**
-   * Waiting offers by whole unit of cost, which is order enough and far quicker than a heap.
-   * An offer is three numbers: an arc to walk, the row to go on from, and the cost.
-   */
-  private readonly offers = Array.from({ length: HIGHEST_TABLE_COST + 1 }, (): number[] => []);
+  private readonly offers = new OfferQueue(HIGHEST_TABLE_COST);
   private readonly isCrossing: Uint8Array;
 
   constructor(
     private readonly graph: IGraph,
     private readonly profile: IProfile,
-    private readonly spots: readonly (ISpot | undefined)[],
   ) {
     const rows = graph.vertexX.length * ATMS_PER_VERTEX;
     this.table = {
       rowCount: new Uint8Array(graph.vertexX.length),
       atm: new Uint16Array(rows),
-      cost: new Float32Array(rows),
+      cost: new Uint16Array(rows),
       length: new Uint16Array(rows),
       seconds: new Uint16Array(rows),
       crossings: new Uint8Array(rows),
-      exit: new Uint16Array(rows),
+      exit: new Uint8Array(rows),
     };
-    this.exactM = new Float32Array(rows);
-    this.exactS = new Float32Array(rows);
     this.isCrossing = new Uint8Array(graph.edgeWalkway.length).map((_, edge) =>
       walkwayOf(graph, edge).crossing ? 1 : 0,
     );
   }
 
-  run(): void {
-    const { graph, profile } = this;
-    this.spots.forEach((spot, atm) => {
+  run(spots: readonly (ISpot | undefined)[]): void {
+    const { graph, profile, offers } = this;
+    spots.forEach((spot, atm) => {
       if (!spot) return;
       for (const arc of [2 * spot.edge, 2 * spot.edge + 1]) {
         const metres = metresAfter(graph, spot, arc ^ 1);
-        this.offer(arc, ~atm, partOf(graph, spot.edge, profile.arcCost[arc], metres));
+        const cost = partOf(graph, spot.edge, profile.arcCost[arc], metres);
+        const seconds = partOf(graph, spot.edge, graph.edgeSeconds[spot.edge], metres);
+        offers.push({ arc, atm, cost, metres, seconds, crossings: 0 });
       }
     });
-    for (const bucket of this.offers) {
-      for (let i = 0; i < bucket.length; i += 3)
-        this.accept(bucket[i], bucket[i + 1], bucket[i + 2]);
-      bucket.length = 0;
-    }
-  }
-
-  /** A negative `row` is the complement of an ATM that stands on the arc itself. */
-  private offer(arc: number, row: number, cost: number): void {
-    if (cost <= HIGHEST_TABLE_COST) this.offers[Math.floor(cost)].push(arc, row, cost);
+    offers.drain((offer) => this.accept(offer));
   }
 
   private wants(vertex: number, atm: number): boolean {
     return this.table.rowCount[vertex] < ATMS_PER_VERTEX && rowOf(this.table, vertex, atm) < 0;
   }
 
-  private accept(arc: number, onward: number, cost: number): void {
-    const { graph, table, exactM, exactS } = this;
-    const vertex = graph.arcEnd[arc ^ 1];
-    const atm = onward < 0 ? ~onward : table.atm[onward];
-    if (!this.wants(vertex, atm)) return;
-    const edge = arc >> 1;
+  private accept(offer: IOffer): void {
+    const { graph, table } = this;
+    const vertex = graph.arcEnd[offer.arc ^ 1];
+    if (!this.wants(vertex, offer.atm)) return;
+    let exit = 0;
+    while (graph.arcsOut[graph.firstArcOut[vertex] + exit] !== offer.arc) exit++;
+    if (exit > LARGEST_BYTE) return;
     const row = vertex * ATMS_PER_VERTEX + table.rowCount[vertex]++;
-    const spot = onward < 0 ? this.spots[atm] : undefined;
-    if (spot) {
-      exactM[row] = metresAfter(graph, spot, arc ^ 1);
-      exactS[row] = partOf(graph, edge, graph.edgeSeconds[edge], exactM[row]);
-    } else {
-      exactM[row] = exactM[onward] + graph.edgeLengthM[edge];
-      exactS[row] = exactS[onward] + graph.edgeSeconds[edge];
-      table.crossings[row] = Math.min(
-        MOST_CROSSINGS,
-        table.crossings[onward] + this.isCrossing[edge],
-      );
-    }
-    table.atm[row] = atm;
-    table.cost[row] = cost;
-    table.length[row] = Math.round(exactM[row] * UNITS_PER_METRE);
-    table.seconds[row] = Math.round(exactS[row]);
-    this.spread(vertex, row, arc, cost);
+    table.atm[row] = offer.atm;
+    table.cost[row] = Math.floor(offer.cost * UNITS_PER_METRE);
+    table.length[row] = Math.round(offer.metres * UNITS_PER_METRE);
+    table.seconds[row] = Math.round(offer.seconds);
+    table.crossings[row] = Math.min(LARGEST_BYTE, offer.crossings);
+    table.exit[row] = exit;
+    this.spread(vertex, offer);
   }
 
-  private spread(vertex: number, row: number, exitArc: number, cost: number): void {
-    const { graph, table } = this;
-    const firstSlot = graph.firstArcOut[vertex];
-    for (let slot = firstSlot; slot < graph.firstArcOut[vertex + 1]; slot++) {
-      const out = graph.arcsOut[slot];
-      if (out === exitArc) table.exit[row] = slot - firstSlot;
-      else if (this.wants(graph.arcEnd[out], table.atm[row])) {
-        const into = out ^ 1;
-        this.offer(into, row, cost + this.profile.arcCost[into] + turnCost(graph, into, exitArc));
-      }
+  private spread(vertex: number, onward: IOffer): void {
+    const { graph } = this;
+    for (let slot = graph.firstArcOut[vertex]; slot < graph.firstArcOut[vertex + 1]; slot++) {
+      const arc = graph.arcsOut[slot] ^ 1;
+      if ((arc ^ 1) === onward.arc || !this.wants(graph.arcEnd[arc ^ 1], onward.atm)) continue;
+      this.offers.push({
+        arc,
+        atm: onward.atm,
+        cost: onward.cost + this.profile.arcCost[arc] + turnCost(graph, arc, onward.arc),
+        metres: onward.metres + graph.edgeLengthM[arc >> 1],
+        seconds: onward.seconds + graph.edgeSeconds[arc >> 1],
+        crossings: onward.crossings + this.isCrossing[arc >> 1],
+      });
     }
   }
 }
@@ -150,7 +133,7 @@ export function buildNearestTable(
   profile: IProfile,
   atmSpots: readonly (ISpot | undefined)[],
 ): INearestTable {
-  const search = new TableSearch(graph, profile, atmSpots);
-  search.run();
+  const search = new TableSearch(graph, profile);
+  search.run(atmSpots);
   return search.table;
 }

@@ -6,7 +6,7 @@ import { InputError } from "@domain/inputError";
 
 import type { IGraph, IProfile, ISpot } from "./graph";
 import type { INearestTable } from "./nearestTable";
-import type { IPieceIndex } from "./query/snap";
+import type { IPieceIndex } from "./pieceIndex";
 
 export interface IStoredProfile extends IProfile {
   /** By ATM; undefined where this walker cannot get near it. */
@@ -24,7 +24,7 @@ export interface IStoredNetwork {
 
 const MAGIC = "WALK";
 /** Raise it whenever the stored shapes or their meaning change. */
-const FORMAT_VERSION = 3;
+const FORMAT_VERSION = 4;
 const VERSION_AT = 4;
 const CHECKSUM_AT = 8;
 const OBJECTS_START_AT = 12;

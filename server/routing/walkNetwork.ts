@@ -8,8 +8,9 @@ import { summarise } from "./build/summary";
 import type { IProfile } from "./graph";
 import { buildNearestTable, MOST_ATMS } from "./nearestTable";
 import { packNetwork, unpackNetwork, type IStoredProfile } from "./networkFile";
+import { indexPieces } from "./pieceIndex";
 import { Router } from "./query/router";
-import { indexPieces, Snapper } from "./query/snap";
+import { Snapper } from "./query/snap";
 import type { IWalkNetwork } from "./walkNetworkTypes";
 
 /** `summary` is lines for the operator on what was read and left out. */

@@ -34,10 +34,8 @@ export interface ICrossingFacts extends Pick<Crossing, "control" | "kerb" | "tac
 }
 
 /** What a stretch is like. Sides and directions are those of walking it from its first point. */
-export interface IWalkway {
+export interface IWalkwayFacts {
   kind: TWalkwayKind;
-  /** On a crossing, the road crossed. */
-  name: string;
   roadSide: TSide | null;
   /** Zero on the ground, negative below it. */
   level: number;
@@ -48,6 +46,39 @@ export interface IWalkway {
   flight?: { id: number; lengthM: number; stairCount?: number };
   onlyDirection?: "forward" | "backward";
   crossing?: ICrossingFacts;
+}
+
+export interface IWalkway extends IWalkwayFacts {
+  /** On a crossing, the road crossed. */
+  name: string;
+}
+
+function isSameCrossing(a?: ICrossingFacts, b?: ICrossingFacts): boolean {
+  if (!a || !b) return a === b;
+  return (
+    a.place === b.place &&
+    a.control === b.control &&
+    a.over === b.over &&
+    a.traffic === b.traffic &&
+    a.kerb === b.kerb &&
+    a.tactile === b.tactile
+  );
+}
+
+/** Compares every field of `IWalkwayFacts`; a general deep comparison would slow the import. */
+export function hasSameFacts(a: IWalkwayFacts, b: IWalkwayFacts): boolean {
+  return (
+    a.kind === b.kind &&
+    a.roadSide === b.roadSide &&
+    a.level === b.level &&
+    a.isStepFree === b.isStepFree &&
+    a.rise === b.rise &&
+    a.flight === b.flight &&
+    a.onlyDirection === b.onlyDirection &&
+    isSameCrossing(a.crossing, b.crossing) &&
+    a.hazards.length === b.hazards.length &&
+    a.hazards.every((hazard) => b.hazards.includes(hazard))
+  );
 }
 
 export function oppositeSide(side: TSide): TSide {

@@ -1,7 +1,7 @@
 import type { Crossing, CrossingControl, HazardKind } from "@domain/route";
 
 import type { IGraph } from "./graph";
-import type { ICrossingFacts, IWalkway, TCrossingPlace, TWalkwayKind } from "./walkway";
+import type { ICrossingFacts, IWalkwayFacts, TCrossingPlace, TWalkwayKind } from "./walkway";
 
 // Every cost is in metres of good pavement: a cost of 100 is worth a detour of 100 m to avoid.
 
@@ -111,7 +111,7 @@ function crossingCost(crossing: ICrossingFacts, stepFree: boolean): number {
   return COST_TO_CROSS[over][control] * factor + kerbCost;
 }
 
-export function costOf(walkway: IWalkway, lengthM: number, stepFree: boolean): number {
+export function costOf(walkway: IWalkwayFacts, lengthM: number, stepFree: boolean): number {
   if (stepFree && !walkway.isStepFree) return Infinity;
   let perMetre = COST_PER_METRE[walkway.kind];
   for (const hazard of walkway.hazards) perMetre += EXTRA_PER_METRE[hazard] ?? 0;
@@ -128,7 +128,7 @@ export function turnCost({ arcBearingDeg }: IGraph, fromArc: number, toArc: numb
   return share > 0 ? TURN.cost * Math.min(1, share) : 0;
 }
 
-export function secondsFor(walkway: IWalkway, lengthM: number): number {
+export function secondsFor(walkway: IWalkwayFacts, lengthM: number): number {
   if (walkway.kind === "stairs") return lengthM / STAIRS_MPS;
   if (walkway.kind === "lift") return lengthM / WALKING_MPS + LIFT_WAIT_S;
   return lengthM / WALKING_MPS + (walkway.crossing ? KERB_WAIT_S[walkway.crossing.control] : 0);

@@ -4,7 +4,7 @@ import { indexPositions, type TNearestSearch } from "@server/region/positionInde
 
 import type { IEntrance, IPattern, IStop, ITimetable } from "./timetable";
 
-export interface IStopCall {
+interface IStopCall {
   pattern: IPattern;
   call: number;
 }

@@ -38,8 +38,9 @@ const NOT_A_STREET = /^(motorway|motorway_link|proposed|construction|raceway|pla
 const LOCALITY = { kinds: /^(city|town|village|suburb|quarter|neighbourhood|hamlet)$/, maxM: 2000 };
 const TOWN = { kinds: /^(city|town|village)$/, maxM: 10_000 };
 
-const distinct = (names: (string | undefined)[]): string[] =>
-  [...new Set(names.filter((name) => name !== undefined))].map(tidy).filter(Boolean);
+function distinct(names: (string | undefined)[]): string[] {
+  return [...new Set(names.filter((name) => name !== undefined))].map(tidy).filter(Boolean);
+}
 
 function createPlaceLookup(
   map: IStreetMap,
@@ -98,7 +99,7 @@ function doorsOf(parts: IPart[]): TDoor[] {
   const doors = new Map<string, TDoor>();
   for (const part of parts.filter(({ isDoor }) => isDoor)) {
     const { lat, lon } = roundPosition(part);
-    for (const number of distinct(part.tags["addr:housenumber"]?.split(/[;,]/) ?? [])) {
+    for (const number of part.tags["addr:housenumber"]?.split(/[;,]/).map(tidy) ?? []) {
       if (/^\d/.test(number) && !doors.has(number)) doors.set(number, [number, lat, lon]);
     }
   }
@@ -117,9 +118,13 @@ export function buildGazetteer(map: IStreetMap): IGazetteerEntry[] {
     const towns = distinct([...parts.map(({ tags }) => tags["addr:city"]), townNear(middle)]);
     const localities = distinct([localityNear(middle), ...towns]);
     const tagSets = [...new Set(named.map(({ tags }) => tags))];
-    const otherNames = tagSets.flatMap((tags) => ALIAS_KEYS.map((key) => tags[key]));
+    const otherNames = tagSets.flatMap((tags) =>
+      ALIAS_KEYS.filter((key) => tags[key]).map((key) => tags[key]),
+    );
+    const { lat, lon } = roundPosition(middle);
     return {
-      ...roundPosition(middle),
+      lat,
+      lon,
       name,
       locality: localities.find((locality) => locality !== name) ?? "",
       isStreet,

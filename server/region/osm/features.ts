@@ -11,6 +11,10 @@ export function positionOf(map: IStreetMap, node: number): Position {
   return { lat: map.lat[node], lon: map.lon[node] };
 }
 
+function meanAt(values: Float64Array, nodes: number[]): number {
+  return nodes.reduce((sum, node) => sum + values[node], 0) / nodes.length;
+}
+
 export function findFeatures(map: IStreetMap, matches: (tags: TTags) => boolean): IFeature[] {
   const features: IFeature[] = [];
   for (const [node, tags] of map.nodeTags) {
@@ -19,9 +23,7 @@ export function findFeatures(map: IStreetMap, matches: (tags: TTags) => boolean)
   for (const { nodes, tags } of map.ways) {
     if (!matches(tags)) continue;
     const corners = nodes[0] === nodes.at(-1) ? nodes.slice(1) : nodes;
-    const mean = (values: Float64Array): number =>
-      corners.reduce((sum, node) => sum + values[node], 0) / corners.length;
-    features.push({ lat: mean(map.lat), lon: mean(map.lon), tags });
+    features.push({ lat: meanAt(map.lat, corners), lon: meanAt(map.lon, corners), tags });
   }
   return features;
 }

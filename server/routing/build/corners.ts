@@ -66,7 +66,7 @@ function keepClear(streets: IStreets, node: INode, wanted: IPoint): IFooting {
   return footingAt(cut ? pointBetween(node, wanted, cut.share) : wanted);
 }
 
-function standOn(arms: IArm[], footing: IFooting): void {
+function standOn(arms: readonly IArm[], footing: IFooting): void {
   for (const arm of arms) arm.left = arm.right = footing;
 }
 

@@ -2,9 +2,9 @@ import type { Crossing, CrossingControl } from "@domain/route";
 import type { TTags } from "@server/region/osm/streetMap";
 
 import type { TCrossingPlace } from "../walkway";
-import { crossingOf, type ILink, type TPlaceFacts } from "./links";
+import { crossingOf, unmappedPlace, type ILink, type TPlaceFacts } from "./links";
 import { controlOf, kerbOf, tactileOf } from "./nodeTags";
-import type { IArm, IFooting, INode, IStreets } from "./streets";
+import { NO_TAGS, type IArm, type IFooting, type INode, type IStreets } from "./streets";
 import { isCrossingWay, isRoad } from "./wayTags";
 
 /** Within this distance of a mapped crossing, that crossing is the only one. */
@@ -31,6 +31,13 @@ function nodesAhead(from: INode, first: IArm, reachM: number): INode[] {
   return nodes;
 }
 
+/** Along one arm of a junction, and otherwise both ways. */
+function nodesAlongRoad(node: INode, arm: IArm, reachM: number): INode[] {
+  if (node.dividers.length > 2) return nodesAhead(node, arm, reachM);
+  const [first, second] = node.dividers;
+  return nodesAhead(node, first, reachM).concat(nodesAhead(node, second, reachM));
+}
+
 function pathsFrom(node: INode, footing: IFooting): IArm[] {
   return node.arms.filter((arm) => arm.segment.way.path && arm.left === footing);
 }
@@ -41,12 +48,12 @@ function drawnCrossings(node: INode): IArm[] {
 
 function mappedControl(node: INode): CrossingControl | undefined {
   const drawn = drawnCrossings(node);
+  if (drawn.length === 0) return controlOf(node.tags);
   const controls = [node.tags, ...drawn.map((arm) => arm.segment.way.tags)].map(controlOf);
   const [own, ...others] = controls;
   // A bare `highway=crossing` leaves the kind to the way that is drawn through it.
   const isBare = own === "marked" && node.tags.crossing === undefined;
-  const control = isBare ? (others.find(Boolean) ?? own) : controls.find(Boolean);
-  return control ?? (drawn.length > 0 ? "unknown" : undefined);
+  return isBare ? (others.find(Boolean) ?? own) : (controls.find(Boolean) ?? "unknown");
 }
 
 /** The tags that describe one end of a crossing, the most particular first. */
@@ -69,6 +76,8 @@ function worseEnd<T extends string>(ends: TTags[][], read: (tags: TTags) => T, o
 }
 
 function factsOf(node: INode, arm: IArm, place: TCrossingPlace): TPlaceFacts {
+  const isUndescribed = node.tags === NO_TAGS && node.arms.length === node.dividers.length;
+  if (isUndescribed) return unmappedPlace(place);
   const ends = [arm.left, arm.right].map((footing) => tagsOfKerb(node, footing));
   return {
     control: mappedControl(node) ?? "unknown",
@@ -90,19 +99,20 @@ function joinsFootways(node: INode, arm: IArm): boolean {
 
 /** What sort of place this is to cross a road; undefined if it is none. */
 function placeToCross(node: INode, arm: IArm, isDue: boolean): TCrossingPlace | undefined {
-  if (node.tags.crossing === "no") return undefined;
+  const isPlainBend = node.arms.length === 2 && node.tags === NO_TAGS;
+  if ((isPlainBend && !isDue) || node.tags.crossing === "no") return undefined;
   if (mappedControl(node)) return "mapped";
   if (arm.segment.way.carriageway?.isFenced) return undefined;
   const isJunction = node.dividers.length > 2;
   if (!isJunction && !isDue && node.arms.length === 2 && !hasTrafficLights(node)) return undefined;
 
-  const within = (reachM: number): INode[] =>
-    (isJunction ? [arm] : node.dividers).flatMap((road) => nodesAhead(node, road, reachM));
-  const nearby = within(MAPPED_CROSSING_REACH_M).filter(({ dividers }) => dividers.length === 2);
+  const nearby = nodesAlongRoad(node, arm, MAPPED_CROSSING_REACH_M).filter(
+    ({ dividers }) => dividers.length === 2,
+  );
   if (nearby.some(mappedControl)) return undefined;
   if (isJunction && nearby.some(({ tags }) => tags.crossing === "no")) return undefined;
   // Lights for the traffic say nothing of lights for walkers: they are preferred, not announced.
-  if (hasTrafficLights(node) || within(SIGNALS_REACH_M).some(hasTrafficLights))
+  if (hasTrafficLights(node) || nodesAlongRoad(node, arm, SIGNALS_REACH_M).some(hasTrafficLights))
     return "nearSignals";
   return isJunction || joinsFootways(node, arm) ? "corner" : "midBlock";
 }
@@ -138,10 +148,15 @@ export function addCrossings(streets: IStreets, links: ILink[]): void {
   }
 }
 
-function busierOf([first, second]: IArm[]): IArm {
-  const [p, q] = [first, second].map(({ segment: { way } }) => {
-    const { isFenced = false, over = "street" } = way.carriageway ?? {};
-    return 4 * Number(isFenced) + 2 * Number(over === "mainRoad") + Number(way.name !== "");
-  });
-  return q > p ? second : first;
+function busynessOf({ segment: { way } }: IArm): number {
+  const isFenced = way.carriageway?.isFenced === true;
+  return (
+    4 * Number(isFenced) +
+    2 * Number(way.carriageway?.over === "mainRoad") +
+    Number(way.name !== "")
+  );
+}
+
+function busierOf(dividers: readonly IArm[]): IArm {
+  return dividers[busynessOf(dividers[1]) > busynessOf(dividers[0]) ? 1 : 0];
 }

@@ -2,7 +2,7 @@ import { bearingDeg, type Position } from "@domain/geometry";
 
 import type { IGraph } from "../graph";
 import { distance } from "../plane";
-import type { IWalkway } from "../walkway";
+import { hasSameFacts, type IWalkway, type IWalkwayFacts } from "../walkway";
 import { secondsFor } from "../weights";
 import type { ILink } from "./links";
 import type { IFooting } from "./streets";
@@ -11,26 +11,33 @@ const BEARING_LOOK_M = 6;
 const SHORTEST_WITH_BEARING_M = 0.5;
 
 interface IEdge {
-  walkway: number;
+  walkway: IWalkway;
   points: IFooting[];
 }
 
-/** Stores each distinct walkway once. */
-function numberWalkways(links: ILink[]): { walkways: IWalkway[]; ofLink: Uint32Array } {
-  const walkways: IWalkway[] = [];
-  const byText = new Map<string, number>();
-  const ofLink = new Uint32Array(links.length);
-  links.forEach(({ walkway }, i) => {
-    if (i > 0 && walkway === links[i - 1].walkway) {
-      ofLink[i] = ofLink[i - 1];
-      return;
+/** Stores each distinct kind of walkway, and each name, once. */
+function numberWalkways(
+  edges: IEdge[],
+): Pick<IGraph, "walkways" | "names" | "edgeWalkway" | "edgeName"> {
+  const walkways: IWalkwayFacts[] = [];
+  const alike = new Map<string | number, number[]>();
+  const names = new Map<string, number>();
+  const edgeWalkway = new Uint32Array(edges.length);
+  const edgeName = new Uint32Array(edges.length);
+  edges.forEach(({ walkway }, edge) => {
+    const key = walkway.flight?.id ?? walkway.crossing?.place ?? walkway.kind;
+    const candidates = alike.get(key) ?? [];
+    let known = candidates.find((other) => hasSameFacts(walkways[other], walkway));
+    if (known === undefined) {
+      const { name: _, ...facts } = walkway;
+      known = walkways.push(facts) - 1;
+      alike.set(key, [...candidates, known]);
     }
-    const text = JSON.stringify(walkway);
-    const known = byText.get(text);
-    ofLink[i] = known ?? walkways.push(walkway) - 1;
-    if (known === undefined) byText.set(text, ofLink[i]);
+    edgeWalkway[edge] = known;
+    edgeName[edge] = names.get(walkway.name) ?? names.size;
+    if (edgeName[edge] === names.size) names.set(walkway.name, names.size);
   });
-  return { walkways, ofLink };
+  return { walkways, names: [...names.keys()], edgeWalkway, edgeName };
 }
 
 function numberFootings(links: ILink[]): number {
@@ -42,8 +49,12 @@ function numberFootings(links: ILink[]): number {
   return count;
 }
 
+function isOneWalkway(a: IWalkway, b: IWalkway): boolean {
+  return !a.crossing && (a === b || (a.name === b.name && hasSameFacts(a, b)));
+}
+
 /** Strings together like links that meet with no choice between them. */
-function chainLinks(links: ILink[], ofLink: Uint32Array, footingCount: number): IEdge[] {
+function chainLinks(links: ILink[], footingCount: number): IEdge[] {
   const degree = new Uint32Array(footingCount);
   const leaving = new Int32Array(footingCount).fill(-1);
   const arriving = new Int32Array(footingCount).fill(-1);
@@ -54,17 +65,18 @@ function chainLinks(links: ILink[], ofLink: Uint32Array, footingCount: number): 
   });
   const runsThrough = ({ id }: IFooting): boolean =>
     degree[id] === 2 &&
-    ofLink[leaving[id]] === (ofLink[arriving[id]] ?? -1) &&
-    !links[leaving[id]].walkway.crossing;
+    leaving[id] >= 0 &&
+    arriving[id] >= 0 &&
+    isOneWalkway(links[leaving[id]].walkway, links[arriving[id]].walkway);
 
   // A closed loop that nothing joins has no first link, and is rightly left out.
   const edges: IEdge[] = [];
-  links.forEach(({ from, to }, i) => {
-    if (runsThrough(from)) return;
+  for (const { from, to, walkway } of links) {
+    if (runsThrough(from)) continue;
     const points = [from, to];
     for (let end = to; runsThrough(end); points.push(end)) end = links[leaving[end.id]].to;
-    edges.push({ walkway: ofLink[i], points });
-  });
+    edges.push({ walkway, points });
+  }
   return edges;
 }
 
@@ -74,15 +86,30 @@ function lengthOf({ points }: IEdge): number {
   return metres;
 }
 
-function bearingsOfArcs(edges: IEdge[]): Float32Array {
-  return new Float32Array(2 * edges.length).map((_, arc) => {
-    const { points } = edges[arc >> 1];
-    const [first, last, step] = arc & 1 ? [points.length - 1, 0, -1] : [0, points.length - 1, 1];
-    let ahead = first + step;
-    while (ahead !== last && distance(points[first], points[ahead]) < BEARING_LOOK_M) ahead += step;
-    const isTooShort = distance(points[first], points[ahead]) < SHORTEST_WITH_BEARING_M;
-    return isTooShort ? NaN : bearingDeg(points[first], points[ahead]);
-  });
+function bearingOfArc(edges: IEdge[], arc: number): number {
+  const { points } = edges[arc >> 1];
+  const step = arc & 1 ? -1 : 1;
+  const first = arc & 1 ? points.length - 1 : 0;
+  let ahead = first + step;
+  const last = points.length - 1 - first;
+  while (ahead !== last && distance(points[first], points[ahead]) < BEARING_LOOK_M) ahead += step;
+  const isTooShort = distance(points[first], points[ahead]) < SHORTEST_WITH_BEARING_M;
+  return isTooShort ? NaN : bearingDeg(points[first], points[ahead]);
+}
+
+function packPoints(edges: IEdge[]): Pick<IGraph, "firstPoint" | "pointX" | "pointY"> {
+  const firstPoint = new Uint32Array(edges.length + 1);
+  edges.forEach((edge, i) => (firstPoint[i + 1] = firstPoint[i] + edge.points.length));
+  const pointX = new Float32Array(firstPoint[edges.length]);
+  const pointY = new Float32Array(pointX.length);
+  let point = 0;
+  for (const { points } of edges) {
+    for (const { x, y } of points) {
+      pointX[point] = x;
+      pointY[point++] = y;
+    }
+  }
+  return { firstPoint, pointX, pointY };
 }
 
 function numberVertices(edges: IEdge[], footingCount: number): [IFooting[], Uint32Array] {
@@ -113,28 +140,20 @@ function groupArcs(
 }
 
 export function joinLinks(links: ILink[], origin: Position): IGraph {
-  const { walkways, ofLink } = numberWalkways(links);
   const footingCount = numberFootings(links);
-  const edges = chainLinks(links, ofLink, footingCount);
+  const edges = chainLinks(links, footingCount);
   const [vertices, arcEnd] = numberVertices(edges, footingCount);
-  const points: IFooting[] = [];
-  for (const edge of edges) for (const point of edge.points) points.push(point);
-  const firstPoint = new Uint32Array(edges.length + 1);
-  edges.forEach((edge, i) => (firstPoint[i + 1] = firstPoint[i] + edge.points.length));
   const edgeLengthM = new Float32Array(edges.map(lengthOf));
   return {
     origin,
-    walkways,
+    ...numberWalkways(edges),
     vertexX: new Float32Array(vertices.map(({ x }) => x)),
     vertexY: new Float32Array(vertices.map(({ y }) => y)),
     ...groupArcs(arcEnd, vertices.length),
     arcEnd,
-    arcBearingDeg: bearingsOfArcs(edges),
-    edgeWalkway: new Uint32Array(edges.map((edge) => edge.walkway)),
+    arcBearingDeg: new Float32Array(arcEnd.length).map((_, arc) => bearingOfArc(edges, arc)),
     edgeLengthM,
-    edgeSeconds: edgeLengthM.map((metres, i) => secondsFor(walkways[edges[i].walkway], metres)),
-    firstPoint,
-    pointX: new Float32Array(points.map(({ x }) => x)),
-    pointY: new Float32Array(points.map(({ y }) => y)),
+    edgeSeconds: edgeLengthM.map((metres, edge) => secondsFor(edges[edge].walkway, metres)),
+    ...packPoints(edges),
   };
 }

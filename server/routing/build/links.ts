@@ -1,5 +1,5 @@
 import { distance, pointBetween } from "../plane";
-import type { ICrossingFacts, IWalkway } from "../walkway";
+import type { ICrossingFacts, IWalkway, TCrossingPlace } from "../walkway";
 import {
   allCuts,
   footingAt,
@@ -20,24 +20,22 @@ export interface ILink {
 /** What a place to cross adds to the facts of the road itself. */
 export type TPlaceFacts = Omit<ICrossingFacts, "over" | "traffic">;
 
-const UNMAPPED: TPlaceFacts = {
-  control: "unknown",
-  kerb: "unknown",
-  tactile: "unknown",
-  place: "midBlock",
-};
+export function unmappedPlace(place: TCrossingPlace): TPlaceFacts {
+  return { control: "unknown", kerb: "unknown", tactile: "unknown", place };
+}
 
 export function crossingOf(way: IWayFacts, facts: TPlaceFacts, isStepFree: boolean): IWalkway {
   const { over = "street", flow } = way.carriageway ?? {};
-  const crossing: ICrossingFacts = { ...facts, over, traffic: flow ? "oneWay" : "twoWay" };
+  const { control, kerb, tactile, place } = facts;
+  const traffic = flow ? "oneWay" : "twoWay";
   return {
     kind: "crossing",
     name: way.name,
     roadSide: null,
     level: way.level,
     hazards: [],
-    isStepFree: isStepFree && crossing.kerb !== "raised",
-    crossing,
+    isStepFree: isStepFree && kerb !== "raised",
+    crossing: { control, kerb, tactile, place, over, traffic },
   };
 }
 
@@ -68,7 +66,11 @@ export function addWalk(streets: IStreets, links: ILink[], link: ILink): void {
     const farKerb = footingAt(pointBetween(from, to, Math.min(latest, share + halfShare)));
     links.push(
       { from: reached, to: nearKerb, walkway },
-      { from: nearKerb, to: farKerb, walkway: crossingOf(way, UNMAPPED, walkway.isStepFree) },
+      {
+        from: nearKerb,
+        to: farKerb,
+        walkway: crossingOf(way, unmappedPlace("midBlock"), walkway.isStepFree),
+      },
     );
     reached = farKerb;
   });

@@ -2,11 +2,11 @@ import type { CrossingControl } from "@domain/route";
 
 import { componentOf, walkwayOf } from "../graph";
 import type { IStoredNetwork, IStoredProfile } from "../networkFile";
-import type { IWalkway } from "../walkway";
+import type { IWalkwayFacts } from "../walkway";
 
 function kilometres(
   { graph }: IStoredNetwork,
-  counts: (walkway: IWalkway, edge: number) => boolean,
+  counts: (walkway: IWalkwayFacts, edge: number) => boolean,
 ): string {
   const metres = graph.edgeLengthM.reduce(
     (sum, lengthM, edge) => sum + (counts(walkwayOf(graph, edge), edge) ? lengthM : 0),

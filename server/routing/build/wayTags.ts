@@ -161,22 +161,32 @@ function sideKind(tags: TTags, side: TSide, isMain: boolean): TWalkwayKind | und
   return "assumedPavement";
 }
 
+/** The tags of one side's pavement, such as `sidewalk:left:surface`, without their prefix. */
+function pavementTags(tags: TTags, side: TSide): TTags {
+  const own: Record<string, string | undefined> = {};
+  const keys = Object.keys(tags).filter((key) => key.startsWith("sidewalk:"));
+  if (keys.length === 0) return own;
+  for (const prefix of ["sidewalk:", "sidewalk:both:", `sidewalk:${side}:`]) {
+    for (const key of keys) if (key.startsWith(prefix)) own[key.slice(prefix.length)] = tags[key];
+  }
+  return own;
+}
+
 function sideOfRoad(tags: TTags, side: TSide, isMain: boolean): IWalkway | undefined {
   const kind = sideKind(tags, side, isMain);
   if (!kind) return undefined;
-  const own = (key: string): string | undefined =>
-    tags[`sidewalk:${side}:${key}`] ?? tags[`sidewalk:both:${key}`] ?? tags[`sidewalk:${key}`];
+  const own = pavementTags(tags, side);
   // The road's surface is not the pavement's.
   const hasOwnSurface = kind === "pavement" || kind === "doubledPavement";
   const sideTags: TTags = {
     ...tags,
     name: tags.name ?? tags.ref,
-    surface: own("surface") ?? (hasOwnSurface ? undefined : tags.surface),
-    smoothness: own("smoothness") ?? (hasOwnSurface ? undefined : tags.smoothness),
-    wheelchair: own("wheelchair") ?? tags.wheelchair,
+    surface: own.surface ?? (hasOwnSurface ? undefined : tags.surface),
+    smoothness: own.smoothness ?? (hasOwnSurface ? undefined : tags.smoothness),
+    wheelchair: own.wheelchair ?? tags.wheelchair,
   };
   const walkway = walkwayFrom(sideTags, kind, oppositeSide(side));
-  if (has(own("bicycle"), /^(yes|designated)$/)) walkway.hazards.push("sharedWithCycles");
+  if (has(own.bicycle, /^(yes|designated)$/)) walkway.hazards.push("sharedWithCycles");
   return walkway;
 }
 

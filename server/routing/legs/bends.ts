@@ -10,10 +10,10 @@ const KINK_MARGIN_M = 5;
 function staysOnOneWay({ points, stretches }: ITrail, point: number): boolean {
   const { atM } = points[point];
   const around = stretchesBetween(stretches, atM - LOOK_M, atM + LOOK_M);
-  const { name, roadSide } = around[0].walkway;
+  const { roadSide } = around[0].walkway;
   return around.every(
-    ({ walkway }) =>
-      walkway.name === name &&
+    ({ walkway, name }) =>
+      name === around[0].name &&
       !walkway.roadSide === !roadSide &&
       walkway.kind !== "crossing" &&
       walkway.kind !== "openSpace",

@@ -21,8 +21,8 @@ const LEAST_SHARE = 0.3;
 const LAST_DIRECTION_M = 6;
 const AT_THE_DESTINATION_M = 1;
 
-function nameOf({ walkway }: IStretch): string {
-  return walkway.name;
+function nameOf({ name }: IStretch): string {
+  return name;
 }
 
 /** The value that holds for most of the way between two distances, crossings aside. */

@@ -1,8 +1,8 @@
 import { bearingDeg, turnBetween, type IPoint } from "@domain/geometry";
 
-import { partOf, pointAt, walkwayOf, type IGraph, type ISpot } from "../graph";
+import { nameOfEdge, partOf, pointAt, walkwayOf, type IGraph, type ISpot } from "../graph";
 import { distance, pointBetween } from "../plane";
-import { oppositeSide, type IWalkway, type TSide } from "../walkway";
+import { oppositeSide, type IWalkwayFacts, type TSide } from "../walkway";
 
 export interface ITrailPoint extends IPoint {
   /** From the start of the walk. */
@@ -12,7 +12,8 @@ export interface ITrailPoint extends IPoint {
 /** The part of a walk that is on one arc. */
 export interface IStretch {
   arc: number;
-  walkway: IWalkway;
+  walkway: IWalkwayFacts;
+  name: string;
   /** Indices into the trail's points. */
   first: number;
   last: number;
@@ -71,7 +72,8 @@ export function traceTrail(graph: IGraph, arcs: number[], start: ISpot, end: ISp
     const [fromM, toM] = [points[first].atM, points[last].atM];
     const whole = graph.edgeSeconds[edge];
     seconds += isFirst || isLast ? partOf(graph, edge, whole, toM - fromM) : whole;
-    stretches.push({ arc, walkway: walkwayOf(graph, edge), first, last, fromM, toM });
+    const [walkway, name] = [walkwayOf(graph, edge), nameOfEdge(graph, edge)];
+    stretches.push({ arc, walkway, name, first, last, fromM, toM });
   });
   return { points, stretches, seconds };
 }

@@ -1,7 +1,7 @@
 import FlatQueue from "flatqueue";
 
 import { arcBetween, metresAfter, partOf, type IGraph, type ISpot } from "../graph";
-import { ATMS_PER_VERTEX, HIGHEST_TABLE_COST, rowOf } from "../nearestTable";
+import { ATMS_PER_VERTEX, costAt, HIGHEST_TABLE_COST, rowOf } from "../nearestTable";
 import type { IStoredProfile } from "../networkFile";
 import { TURN_BACK_COST, turnCost } from "../weights";
 
@@ -127,10 +127,10 @@ export class Search {
     const straightM = Math.sqrt(dx * dx + dy * dy);
     if (atm < 0) return straightM;
     const row = rowOf(nearest, vertex, atm);
-    if (row >= 0) return nearest.cost[row];
+    if (row >= 0) return costAt(nearest, row);
     const isFull = nearest.rowCount[vertex] === ATMS_PER_VERTEX;
     const lastRow = (vertex + 1) * ATMS_PER_VERTEX - 1;
-    return Math.max(straightM, isFull ? nearest.cost[lastRow] : HIGHEST_TABLE_COST);
+    return Math.max(straightM, isFull ? costAt(nearest, lastRow) : HIGHEST_TABLE_COST);
   }
 
   private arcsTo(last: number): number[] {

@@ -1,10 +1,17 @@
-import Flatbush from "flatbush";
-
 import type { IPoint } from "@domain/geometry";
 
-import { componentOf, pointAt, walkwayOf, type IGraph, type IProfile, type ISpot } from "../graph";
+import {
+  componentOf,
+  nameOfEdge,
+  pointAt,
+  walkwayOf,
+  type IGraph,
+  type IProfile,
+  type ISpot,
+} from "../graph";
+import { PieceFinder, type IPieceIndex } from "../pieceIndex";
 import { distance, leftness, nearestShare, pointBetween } from "../plane";
-import type { IWalkway } from "../walkway";
+import type { IWalkwayFacts } from "../walkway";
 import { SNAP_PENALTY_M } from "../weights";
 
 /** A position further than this from every walkway is outside the map. */
@@ -17,42 +24,14 @@ const NARROWEST_ROAD_M = 2;
 const WIDEST_ROAD_M = 50;
 const FURTHEST_STREET_M = 100;
 
-/** A spatial index of the straight pieces of all edges. */
-export interface IPieceIndex {
-  tree: Uint8Array;
-  edge: Uint32Array;
-  point: Uint32Array;
-}
-
 interface ICandidate {
   edge: number;
   point: number;
   at: IPoint;
   awayM: number;
-  walkway: IWalkway;
+  walkway: IWalkwayFacts;
   /** How far the position lies from the walkway towards its road; 0 away from roads. */
   towardsRoadM: number;
-}
-
-export function indexPieces(graph: IGraph): IPieceIndex {
-  const { firstPoint, pointX: x, pointY: y } = graph;
-  const count = x.length - graph.edgeLengthM.length;
-  const tree = new Flatbush(count, 16, Float32Array);
-  const [edge, point] = [new Uint32Array(count), new Uint32Array(count)];
-  for (let e = 0; e < graph.edgeLengthM.length; e++) {
-    for (let p = firstPoint[e], q = p + 1; q < firstPoint[e + 1]; p++, q++) {
-      const piece = tree.add(
-        Math.min(x[p], x[q]),
-        Math.min(y[p], y[q]),
-        Math.max(x[p], x[q]),
-        Math.max(y[p], y[q]),
-      );
-      edge[piece] = e;
-      point[piece] = p;
-    }
-  }
-  tree.finish();
-  return { tree: new Uint8Array(tree.data), edge, point };
 }
 
 function penaltyOf({ walkway, towardsRoadM }: ICandidate): number {
@@ -67,15 +46,14 @@ function penaltyOf({ walkway, towardsRoadM }: ICandidate): number {
 
 /** Finds the place on the graph that a position stands for. */
 export class Snapper {
-  private readonly tree: Flatbush;
+  private readonly pieces: PieceFinder;
 
   constructor(
     private readonly graph: IGraph,
-    private readonly pieces: IPieceIndex,
+    index: IPieceIndex,
     private readonly ordinary: IProfile,
   ) {
-    // Flatbush needs its bytes aligned, which a copy is.
-    this.tree = Flatbush.from(new Uint8Array(pieces.tree).buffer);
+    this.pieces = new PieceFinder(graph, index);
   }
 
   /**
@@ -115,9 +93,9 @@ export class Snapper {
 
   streetNear(position: IPoint): string {
     const named = this.best(position, FURTHEST_STREET_M, (c) =>
-      c.walkway.name ? c.awayM + penaltyOf(c) : Infinity,
+      nameOfEdge(this.graph, c.edge) ? c.awayM + penaltyOf(c) : Infinity,
     );
-    return named?.walkway.name ?? "";
+    return named ? nameOfEdge(this.graph, named.edge) : "";
   }
 
   private scoreFor(profile: IProfile, candidate: ICandidate): number {
@@ -150,11 +128,9 @@ export class Snapper {
   }
 
   private candidates(position: IPoint, radiusM: number): ICandidate[] {
-    const { x, y } = position;
-    return this.tree
-      .search(x - radiusM, y - radiusM, x + radiusM, y + radiusM)
-      .map((piece) => this.candidateAt(this.pieces.edge[piece], this.pieces.point[piece], position))
-      .filter(({ awayM }) => awayM <= radiusM);
+    return this.pieces
+      .near(position, radiusM)
+      .map(({ edge, point }) => this.candidateAt(edge, point, position));
   }
 
   private candidateAt(edge: number, point: number, position: IPoint): ICandidate {

@@ -1,5 +1,5 @@
 import { arcBetween, metresAfter, partOf, type IGraph, type ISpot } from "../graph";
-import { ATMS_PER_VERTEX, nextArcOf, rowOf, UNITS_PER_METRE } from "../nearestTable";
+import { ATMS_PER_VERTEX, costAt, nextArcOf, rowOf, UNITS_PER_METRE } from "../nearestTable";
 import type { IStoredProfile } from "../networkFile";
 import type { IAtmOnFoot } from "../walkNetworkTypes";
 import { TURN_BACK_COST, turnCost } from "../weights";
@@ -89,7 +89,7 @@ export class TableWalks {
       walk.walkingDistanceM += nearest.length[row] / UNITS_PER_METRE;
       walk.walkingTimeS += nearest.seconds[row];
       walk.crossings = nearest.crossings[row];
-      walk.cost += nearest.cost[row] + turnCost(graph, arc, nextArc);
+      walk.cost += costAt(nearest, row) + turnCost(graph, arc, nextArc);
       walks.push(walk);
     }
   }

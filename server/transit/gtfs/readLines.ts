@@ -7,7 +7,7 @@ import type { IPattern } from "../timetable";
 import { numberIn, positionIn } from "./cells";
 import { badCell, type FeedTables } from "./feedTables";
 
-export type TLine = Pick<IPattern, "line" | "vehicle">;
+type TLine = Pick<IPattern, "line" | "vehicle">;
 
 /** The basic route types, then the extended ones, which come in hundreds. */
 const VEHICLES: [IPattern["vehicle"], RegExp][] = [
