@@ -1,5 +1,6 @@
 import type { Position } from "@domain/geometry";
 import { buildWalkNetwork, openWalkNetwork } from "@server/routing/walkNetwork";
+import { moveStopsToDoorSide } from "@server/transit/doorSide";
 import { importTimetables } from "@server/transit/importTimetables";
 
 import { buildGazetteer } from "./addresses/gazetteer";
@@ -56,6 +57,7 @@ export async function importRegion(options: IImportOptions): Promise<void> {
 
   if (gtfsFiles.length > 0) report?.(`Reading ${gtfsFiles.join(", ")}`);
   const transit = await importTimetables(gtfsFiles, covers, new Date());
+  const movedStopCount = moveStopsToDoorSide(transit.timetable, map);
 
   report?.("Building pavements and crossings");
   const walk = buildWalkNetwork(map, inside);
@@ -89,6 +91,9 @@ export async function importRegion(options: IImportOptions): Promise<void> {
     `ATMs: ${inside.length.toLocaleString("en")} in the region; ${outside} outside it, left out.`,
     ...[addressed.summary, ...list.notes].map((line) => `  ${line}`),
     ...transit.summary,
+    ...(movedStopCount > 0
+      ? [`Moved ${counted(movedStopCount, "bus stop")} to the pavement that the doors open on.`]
+      : []),
     `Search: ${counted(gazetteer.length, "name")} and ${counted(doorCount, "house number")}.`,
     `Wrote ${outDir}: ${(size / 1e6).toFixed(1)} MB, with ${counted(Object.keys(tiles).length, "map tile")}.`,
   ];

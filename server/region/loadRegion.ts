@@ -1,4 +1,6 @@
 import { openWalkNetwork } from "@server/routing/walkNetwork";
+import { rehearse } from "@server/transit/rehearsal";
+import type { ITimetable } from "@server/transit/timetable";
 import { createTransitPlanner } from "@server/transit/transitPlanner";
 
 import { createAddressSearch } from "./addresses/addressSearch";
@@ -7,26 +9,35 @@ import type { IRegion, TRegionAtms } from "./region";
 import { fromJsonPart, readRegionFile } from "./regionFile";
 import { tileAt, type TTileSet } from "./tiles";
 
-function onFirstUse<T>(create: () => T): () => T {
-  let value: T | undefined;
-  return () => (value ??= create());
+/** Lets go of the part's bytes once it is open. */
+function openOnFirstUse<TPart, TOpen>(
+  bytes: Uint8Array,
+  open: (part: TPart) => TOpen,
+): () => TOpen {
+  let state: { bytes: Uint8Array } | { opened: TOpen } = { bytes };
+  return () => {
+    if ("bytes" in state) state = { opened: open(fromJsonPart<TPart>(state.bytes)) };
+    return state.opened;
+  };
 }
 
-/** ATMs and walks are ready at once. The parts that most trips never use open when first asked. */
+/** ATMs and routes are ready at once. The parts that most trips never use open when first asked. */
 export async function loadRegion(dir: string): Promise<IRegion> {
   const parts = await readRegionFile(dir);
   const regionAtms = fromJsonPart<TRegionAtms>(parts.atms);
   const walk = openWalkNetwork(parts.walk);
   const nearestAtms = indexPositions(regionAtms.atms);
-  const planner = onFirstUse(() => createTransitPlanner(fromJsonPart(parts.timetable), walk));
-  const search = onFirstUse(() => createAddressSearch(fromJsonPart(parts.addresses)));
-  const tiles = onFirstUse(() => fromJsonPart<TTileSet>(parts.tiles));
+  const timetable = fromJsonPart<ITimetable>(parts.timetable);
+  const planTransit = createTransitPlanner(timetable, walk);
+  rehearse(planTransit, timetable);
+  const search = openOnFirstUse(parts.addresses, createAddressSearch);
+  const tiles = openOnFirstUse(parts.tiles, (tileSet: TTileSet) => tileSet);
 
   return {
     ...regionAtms,
     walk,
     nearestAtmByAir: (from, maxM) => nearestAtms(from, maxM, 1).at(0),
-    planTransit: (from, to, leaveAt, options) => planner()(from, to, leaveAt, options),
+    planTransit,
     searchAddresses: (query) => search()(query),
     tile: (x, y) => tileAt(tiles(), x, y),
   };

@@ -8,7 +8,7 @@ import { InputError } from "@domain/inputError";
 import { isMissingFile, messageOf } from "./inputFile";
 
 /** Raise it whenever a part changes its layout or its meaning. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 /** A region is one file, so that one rename replaces all of it or none. */
 const REGION_FILE = "region.bin";
 const UNFINISHED_PREFIX = ".unfinished-region-";

@@ -2,7 +2,6 @@ import { metresBetween, type Position } from "@domain/geometry";
 import type { Leg, TransitCall } from "@domain/route";
 
 import type { IJourney, IRide } from "./journeySearch";
-import { ridePath } from "./ridePath";
 import { clockTime } from "./serviceDays";
 import type { IStop, TAccess } from "./timetable";
 import type { TWalkEnd, WalkLink } from "./walkLink";
@@ -39,38 +38,42 @@ function jointAccess(parts: { access?: TAccess }[]): TAccess {
 }
 
 function describeCall(
-  { pattern, boardCall }: IRide,
+  { pattern, run, boardCall }: IRide,
+  call: number,
   stop: IStop,
   wayIn: TWalkEnd,
-  atS: number,
 ): TransitCall {
+  const atS = run.startS + run.timing[call === boardCall ? "departuresS" : "arrivalsS"][call];
   return {
     line: pattern.line,
     headsign: pattern.calls[boardCall].headsign,
     stopName: stop.name,
     at: new Date(atS * 1000).toISOString(),
     clockTime: clockTime(atS, pattern.timeZone),
+    isEstimate: pattern.calls[call].isEstimate,
     vehicle: pattern.vehicle,
     access: jointAccess([pattern, stop, wayIn]),
   };
 }
 
+/** The points that a vehicle passes between two of its calls, without the two stops themselves. */
+function ridePath({ pattern, boardCall, alightCall }: IRide, stops: Position[]): Position[] {
+  const points = pattern.calls.slice(boardCall, alightCall + 1).map((call) => call.shapePoint);
+  return points.every((point) => point !== undefined)
+    ? pattern.shape.slice(points[0] + 1, points[points.length - 1] + 1).map(toPosition)
+    : stops.slice(boardCall + 1, alightCall);
+}
+
 /** The walk to a stop, whose last stretch ends in boarding, and then the ride. */
 function rideLegs(ride: IRide, nextWalk: WalkLink, allStops: IStop[]): Leg[] {
-  const { pattern, run, boardCall, alightCall } = ride;
+  const { pattern, boardCall, alightCall } = ride;
   const stops = pattern.calls.map(({ stop }) => allStops[stop]);
   const toStop = walkLegs(ride.walk);
   const lastStretch = toStop[toStop.length - 1];
   const [onward] = walkLegs(nextWalk);
   const boardsAt = toPosition(lastStretch.path[lastStretch.path.length - 1]);
-  const path = [
-    boardsAt,
-    ...ridePath(pattern.shape, stops, boardCall, alightCall),
-    toPosition(onward.path[0]),
-  ];
+  const path = [boardsAt, ...ridePath(ride, stops), toPosition(onward.path[0])];
 
-  const leavesS = run.startS + run.timing.departuresS[boardCall];
-  const arrivesS = run.startS + run.timing.arrivalsS[alightCall];
   const stopsBefore = stops
     .slice(boardCall + 1, alightCall)
     .map(({ name, lat, lon }) => ({ name, lat, lon }));
@@ -81,12 +84,12 @@ function rideLegs(ride: IRide, nextWalk: WalkLink, allStops: IStop[]): Leg[] {
       ...boardsAt,
       instruction: "board",
       turnDeg: 0,
-      transit: describeCall(ride, stops[boardCall], ride.walk.to, leavesS),
+      transit: describeCall(ride, boardCall, stops[boardCall], ride.walk.to),
     },
     {
       ...legAlong(path, "alight"),
       streetName: onward.alongName,
-      transit: { ...describeCall(ride, stops[alightCall], nextWalk.from, arrivesS), stopsBefore },
+      transit: { ...describeCall(ride, alightCall, stops[alightCall], nextWalk.from), stopsBefore },
     },
   ];
 }

@@ -30,6 +30,10 @@ export interface ICall {
   headsign: string;
   canBoard: boolean;
   canAlight: boolean;
+  /** The operator publishes no exact time for it. */
+  isEstimate: boolean;
+  /** The stop lies between this point of the shape and the next. Absent if the shape misses it. */
+  shapePoint?: number;
 }
 
 /** Seconds from the start of the trip, for each call. */

@@ -263,6 +263,33 @@ describe("calendars and clocks", () => {
     expect(says({ from: at(1000, -6) })).toBe("1 B 10:05, 1 E 10:22");
   });
 
+  it("marks as estimates the times that the operator does not publish", async () => {
+    const estimates = async (zip: Uint8Array, from = HOME) =>
+      calls((await plannerFor(zip)).route({ from })).map(({ isEstimate }) => isEstimate);
+    const repeated = (exact: number) => ({
+      frequencies: [
+        {
+          trip_id: 0,
+          start_time: "6:00:00",
+          end_time: "22:00:00",
+          headway_secs: 600,
+          exact_times: exact,
+        },
+      ],
+    });
+    const approximate = feedTables([DIRECT]);
+    approximate.stop_times.forEach((row, call) => (row.timepoint = call === 2 ? 0 : 1));
+
+    expect(await estimates(feed([DIRECT]))).toEqual([false, false]);
+    expect(await estimates(feed([DIRECT], repeated(1)))).toEqual([false, false]);
+    expect(await estimates(feed([DIRECT], repeated(0)))).toEqual([true, true]);
+    expect(await estimates(feed([DIRECT], approximate))).toEqual([false, true]);
+    expect(await estimates(feed([["1", "A 10:00, B, E 10:22"]]), at(1000, -6))).toEqual([
+      true,
+      false,
+    ]);
+  });
+
   it("says why when there is no timetable, or it has expired", async () => {
     expect((await plannerFor()).says()).toBe("noTimetable");
     expect((await plannerFor(feed([DIRECT]))).says({ when: "2026-01-14T09:50+01:00" })).toBe(

@@ -19,6 +19,7 @@ export interface IStopTime {
   headsign: string;
   canBoard: boolean;
   canAlight: boolean;
+  isEstimate: boolean;
 }
 
 export interface IFeedTrip {
@@ -30,20 +31,23 @@ export interface IFeedTrip {
   stopTimes: IStopTime[];
   /** From frequencies.txt; empty for a trip that runs once. */
   startsS: number[];
+  /** The operator promises only how often it runs. */
+  isByFrequency: boolean;
 }
 
 function toStopTime(row: TRow): IStopTime {
-  const [arrivalS, departureS] = ["arrival_time", "departure_time"].map((column) =>
-    row(column) ? timeIn(row, column) : undefined,
-  );
+  const [arrival, departure] = [row("arrival_time"), row("departure_time")];
+  const arrivalS = arrival ? timeIn(row, "arrival_time") : undefined;
+  const departureS = departure && departure !== arrival ? timeIn(row, "departure_time") : arrivalS;
   return {
     sequence: numberIn(row, "stop_sequence"),
     stopId: row("stop_id"),
     arrivalS: arrivalS ?? departureS,
-    departureS: departureS ?? arrivalS,
+    departureS,
     headsign: row("stop_headsign") && tidy(row("stop_headsign")),
     canBoard: !NO_SERVICE.has(row("pickup_type")),
     canAlight: !NO_SERVICE.has(row("drop_off_type")),
+    isEstimate: departureS === undefined || row("timepoint") === "0",
   };
 }
 
@@ -53,11 +57,13 @@ function addFrequencies(feed: FeedTables, trips: Map<string, IFeedTrip>): void {
     const headwayS = numberIn(row, "headway_secs");
     if (headwayS < MIN_HEADWAY_S) throw badCell(row, "headway_secs", `${MIN_HEADWAY_S} or more`);
     const endS = timeIn(row, "end_time");
+    const trip = trips.get(row("trip_id"));
+    if (trip && row("exact_times") !== "1") trip.isByFrequency = true;
     for (let startS = timeIn(row, "start_time"); startS < endS; startS += headwayS) {
       if (++count > MAX_REPEATED_TRIPS) {
         throw new InputError(`it repeats trips more than ${MAX_REPEATED_TRIPS} times.`);
       }
-      trips.get(row("trip_id"))?.startsS.push(startS);
+      trip?.startsS.push(startS);
     }
   });
 }
@@ -73,6 +79,7 @@ export function readTrips(feed: FeedTables): IFeedTrip[] {
       access: accessIn(row, "wheelchair_accessible"),
       stopTimes: [],
       startsS: [],
+      isByFrequency: false,
     });
   });
   feed.forEachRow("stop_times.txt", ["trip_id", "stop_id", "stop_sequence"], (row) => {

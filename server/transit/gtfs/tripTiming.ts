@@ -3,6 +3,11 @@ import { metresBetween, type Position } from "@domain/geometry";
 import type { ITiming } from "../timetable";
 import type { IStopTime } from "./readTrips";
 
+export interface ITimedTrip {
+  startS: number;
+  timing: ITiming;
+}
+
 /** Shares the time between two timed stops among those in between, by distance. */
 function fillGap(timing: ITiming, stops: Position[], from: number, to: number): void {
   const reachedM = [0];
@@ -19,10 +24,7 @@ function fillGap(timing: ITiming, stops: Position[], from: number, to: number): 
 }
 
 /** Undefined when the first or last stop has no time, or the times run backwards. */
-export function timeTrip(
-  stopTimes: IStopTime[],
-  stops: Position[],
-): { startS: number; timing: ITiming } | undefined {
+export function timeTrip(stopTimes: IStopTime[], stops: Position[]): ITimedTrip | undefined {
   const startS = stopTimes[0].departureS ?? NaN;
   const timing = {
     arrivalsS: stopTimes.map(({ arrivalS = NaN }) => arrivalS - startS),

@@ -1,16 +1,10 @@
-import { planeAround, type IPoint, type Position } from "@domain/geometry";
+import { planeAround, type IPoint } from "@domain/geometry";
+import { distanceToLine } from "@server/routing/plane";
 
-import type { IPattern } from "./timetable";
+import type { IPattern, IStop } from "../timetable";
 
 /** A shape that misses a stop by more than this belongs to some other variant of the line. */
 const MAX_STOP_TO_SHAPE_M = 100;
-
-function distanceToSegment(point: IPoint, a: IPoint, b: IPoint): number {
-  const [dx, dy] = [b.x - a.x, b.y - a.y];
-  const along = ((point.x - a.x) * dx + (point.y - a.y) * dy) / (dx * dx + dy * dy || 1);
-  const share = Math.min(1, Math.max(0, along));
-  return Math.sqrt((a.x + dx * share - point.x) ** 2 + (a.y + dy * share - point.y) ** 2);
-}
 
 /** Whether a point comes no earlier than another, travelling from `a` to `b`. */
 function isAheadOf(point: IPoint, other: IPoint, a: IPoint, b: IPoint): boolean {
@@ -30,10 +24,11 @@ function matchInOrder(stops: IPoint[], line: IPoint[]): number[] {
     totals = new Float64Array(segmentCount);
     let best = 0;
     for (let segment = 0; segment < segmentCount; segment++) {
-      const [a, b] = [line[segment], line[segment + 1]];
+      const a = line[segment];
+      const b = line[segment + 1];
       const isAhead = isAheadOf(stop, stops[call - 1] ?? stop, a, b);
       origins[segment] = isAhead && before[segment] < before[best] ? segment : best;
-      totals[segment] = before[origins[segment]] + distanceToSegment(stop, a, b);
+      totals[segment] = before[origins[segment]] + distanceToLine(a, b, stop);
       if (segment === 0 && !isAhead) totals[segment] = Infinity;
       if (before[segment] < before[best]) best = segment;
     }
@@ -45,25 +40,14 @@ function matchInOrder(stops: IPoint[], line: IPoint[]): number[] {
   return segments;
 }
 
-/** The points that a vehicle passes between two of its calls, without the two stops themselves. */
-export function ridePath(
-  shape: IPattern["shape"],
-  stops: Position[],
-  boardCall: number,
-  alightCall: number,
-): Position[] {
-  const stopToStop = stops.slice(boardCall + 1, alightCall);
-  if (shape.length < 2) return stopToStop;
-
-  const { toPoint } = planeAround(stops[boardCall]);
-  const positions = shape.map(([lon, lat]) => ({ lat, lon }));
-  const [points, line] = [stops.map(toPoint), positions.map(toPoint)];
-  const segments = matchInOrder(points, line);
-  const fits = segments.every(
-    (segment, call) =>
-      call < boardCall ||
-      call > alightCall ||
-      distanceToSegment(points[call], line[segment], line[segment + 1]) <= MAX_STOP_TO_SHAPE_M,
-  );
-  return fits ? positions.slice(segments[boardCall] + 1, segments[alightCall] + 1) : stopToStop;
+/** Sets `shapePoint` on each call that the pattern's shape passes. */
+export function matchCallsToShape({ calls, shape }: IPattern, stops: IStop[]): void {
+  if (shape.length < 2) return;
+  const { toPoint } = planeAround(stops[calls[0].stop]);
+  const points = calls.map(({ stop }) => toPoint(stops[stop]));
+  const line = shape.map(([lon, lat]) => toPoint({ lat, lon }));
+  matchInOrder(points, line).forEach((segment, call) => {
+    const awayM = distanceToLine(line[segment], line[segment + 1], points[call]);
+    if (awayM <= MAX_STOP_TO_SHAPE_M) calls[call].shapePoint = segment;
+  });
 }
