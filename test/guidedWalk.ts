@@ -13,7 +13,7 @@ import { Playback, type IPlayedCue } from "@guidance/replay";
 import { CLEAR_SKY, fixesOf, type ISky, type ITruth } from "./walker";
 
 type TOptions = Partial<TGuideSettings> & Pick<IGuideSetup, "atm" | "isByHand" | "progress">;
-export type THeard = IPlayedCue & { alongM: number };
+type THeard = IPlayedCue & { alongM: number };
 
 /** The real guide and queue, with a simulated user. Re-plans wait for the test to answer them. */
 export class GuidedWalk extends Playback {

@@ -6,7 +6,7 @@ import { RouteLine } from "@guidance/tracking/routeLine";
 /** Test routes start at this plane's origin and set off northwards. */
 export const TOWN = planeAround({ lat: 40.4168, lon: -3.7038 });
 
-export type TLegPlan = Omit<Partial<Leg>, "crossing"> & {
+type TLegPlan = Omit<Partial<Leg>, "crossing"> & {
   metres: number;
   crossing?: Partial<Crossing>;
 };

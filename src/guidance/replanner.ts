@@ -5,7 +5,7 @@ import type { IGuideSetup } from "./guideTypes";
 
 export type TReplanReason = "offRoute" | "otherSide" | "blocked";
 
-export interface IReplanRequest {
+interface IReplanRequest {
   reason: TReplanReason;
   position: Position;
   headingDeg?: number;

@@ -17,7 +17,7 @@ const DIRECTIONS = new Set([
 ]);
 
 /** Called when its turn comes, and again if it is cut short. Null drops it. */
-export type TCompose = (nowMs: number) => ICue | null;
+type TCompose = (nowMs: number) => ICue | null;
 
 /** Hands cues to the announcement queue, without the words that the user's mode leaves out. */
 export class Speaker {

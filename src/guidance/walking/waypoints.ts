@@ -19,7 +19,7 @@ export interface IWaypoint {
 
 /** Things met at one spot, which are called ahead. The rest are said on entering them. */
 const OBSTACLES = ["stairs", "escalator", "lift", "gate", "bollards"] as const;
-export type TObstacle = (typeof OBSTACLES)[number];
+type TObstacle = (typeof OBSTACLES)[number];
 
 /** The same condition resuming within this is one stretch, and is said once. */
 const SAME_STRETCH_M = 25;

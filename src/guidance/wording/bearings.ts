@@ -5,7 +5,7 @@ import { phrase, type IPhrase } from "@voice/phrase";
 
 type TSide = "ahead" | "left" | "right" | "behind";
 
-export interface IDirection {
+interface IDirection {
   phrase: IPhrase;
   /** Left out when the way the user faces is not known. */
   pattern?: THapticPattern;

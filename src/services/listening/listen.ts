@@ -12,7 +12,7 @@ export type TListeningFailure = "notAllowed" | "noLanguage" | "offline" | "faile
 export type TListeningOutcome =
   { kind: "words"; text: string } | { kind: "silence" | "noise" | "closed" | TListeningFailure };
 
-export interface IListeningRequest {
+interface IListeningRequest {
   recogniser: IRecogniser;
   /** The words to expect. */
   vocabulary: string[];

@@ -3,7 +3,7 @@ import * as Speech from "expo-speech";
 
 import { voiceOptions } from "./voices";
 
-export interface ISpeechRequest {
+interface ISpeechRequest {
   text: string;
   voiceLanguage: Language;
   rate: number;

@@ -11,7 +11,7 @@ import { claimLoudspeaker } from "@services/speech/loudspeaker";
 import type { IAnnouncement } from "@voice/announcement";
 import type { IChoice, IListeningContext } from "@voice/command";
 import type { TPhraseKey } from "@voice/phrase";
-import { understand } from "@voice/understanding/understand";
+import { prepareToUnderstand, understand } from "@voice/understanding/understand";
 import { commandWord, vocabulary } from "@voice/understanding/vocabulary";
 import { create } from "zustand";
 
@@ -36,7 +36,7 @@ import {
 } from "./support";
 
 /** What the current screen can be told. */
-export interface IVoiceTarget {
+interface IVoiceTarget {
   choices: IChoice[];
   onChoice(id: string): void;
   onAmount?(euros: number): void;
@@ -185,6 +185,7 @@ function openWindow(opener: TOpener): void {
     vocabulary: vocabulary(language, context()),
     onOutcome: (outcome) => onOutcome(outcome, language),
   });
+  prepareToUnderstand(language, context());
   refreshListening();
   deferAmbientAnnouncements(cycle.opener !== null);
 }

@@ -103,7 +103,7 @@ export function markRecogniserMissing(language: Language): void {
   publish();
 }
 
-export interface ICommandRecogniser {
+interface ICommandRecogniser {
   language: Language;
   recogniser: IRecogniser;
 }

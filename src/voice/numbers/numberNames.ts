@@ -3,7 +3,7 @@ import type { Language } from "@domain/user";
 /** English is left out: every engine reads its digits correctly. */
 export type TSpelledLanguage = Exclude<Language, "en">;
 
-export interface INumberNames {
+interface INumberNames {
   /** From zero, as far as each number has a name of its own. */
   small: readonly string[];
   /** From twenty. Basque counts in twenties, so it has four. */

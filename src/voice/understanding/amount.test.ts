@@ -19,7 +19,8 @@ const CASES: Record<Language, [heard: string, refused: string]> = {
      cientos de euros; dosentosh treinta euros; y cinco; treinta y; treinta euros y; dos mil gracias;
      tengo treinta años; son las diez; opción dos; billetes de veinte; treinta libras; 50 100;
      cien, cuarenta; 0,500; 030; 1.000.00; 30/40; 30 + 10; treinta euros más; un millón de euros;
-     treinta y cuarenta; mil mil; doscientos trescientos; treinta por ciento; cancelar treinta euros`,
+     treinta y cuarenta; mil mil; doscientos trescientos; treinta por ciento; cancelar treinta euros;
+     cuánto son cien euros; cien euros al mes; tengo cuarenta euros`,
   ],
   ca: [
     `voldria treure seixanta euros, sisplau = 60; doscents trenta = 230; huit-cents = 800;

@@ -2,7 +2,7 @@ import type { Language } from "@domain/user";
 
 import type { TCommand, TUnderstanding } from "../command";
 import { numberParts } from "./numberLexicon";
-import { isArticle, type TSegment } from "./segments";
+import { isArticle, means, type TSegment } from "./segments";
 
 const COMMANDS_WITH_AMOUNT: readonly TCommand[] = ["withdraw", "yes", "choose", "otherAmount"];
 /** Words that may stand somewhere around "fifty euros" without being known. */
@@ -43,7 +43,7 @@ function isWrapping(part: TSegment): boolean {
 }
 
 function isCardType(part: TSegment): boolean {
-  return part.kind === "command" && (part.senses[0] === "debit" || part.senses[0] === "credit");
+  return means(part, "debit") || means(part, "credit");
 }
 
 function fitsMarkedAmount(others: readonly TSegment[]): boolean {

@@ -2,7 +2,7 @@ import type { Language } from "@domain/user";
 
 import type { IChoice } from "../command";
 import { perLanguage } from "./perLanguage";
-import { isArticle, isNegative, segment, type TSegment } from "./segments";
+import { isArticle, isNegative, means, segment, type TSegment } from "./segments";
 
 interface ILabel {
   /** The whole label, to be compared with a whole utterance. */
@@ -45,10 +45,6 @@ function wordsIn(segments: readonly TSegment[]): string[] {
 
 function isDenial(segments: readonly TSegment[]): boolean {
   return segments.some((part) => isNegative(part) || part.kind === "without");
-}
-
-function means(part: TSegment, command: "yes" | "choose"): boolean {
-  return part.kind === "command" && part.senses[0] === command;
 }
 
 /** The choices whose whole label was said, with nothing around it but politeness. */

@@ -1,5 +1,6 @@
 import type { Language } from "@domain/user";
 
+import type { TCommand } from "../command";
 import { phraseTree, type IPhraseNode, type TMeaning } from "./lexicon";
 import { digitsOf, parseNumber } from "./numberGrammar";
 import { numberParts, type INumberPart } from "./numberLexicon";
@@ -95,6 +96,10 @@ export function isArticle(part: TSegment): boolean {
   return part.kind === "number" && part.value === 1 && !/\d/.test(part.words[0]);
 }
 
+export function means(part: TSegment, command: TCommand): boolean {
+  return part.kind === "command" && part.senses[0] === command;
+}
+
 export function isNegative(part: TSegment): boolean {
-  return part.kind === "negation" || (part.kind === "command" && part.senses[0] === "no");
+  return part.kind === "negation" || means(part, "no");
 }

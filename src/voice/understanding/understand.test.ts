@@ -69,6 +69,23 @@ describe("commands", () => {
      he said the meeting was cancelled and went back home = unknown; no I can't get through = unknown`,
   );
 
+  check(
+    "es",
+    `¿cómo? = repeat; vuelve para atrás = back; para un momento = pause; voy a pie = walk;
+     ¿en qué calle estoy? = whereAmI; ¿he llegado? = whereAmI; he encontrado el cajero = atMachine`,
+  );
+  check(
+    "ca",
+    "què? = repeat; espera un segon = pause; hi vaig a peu = walk; falta molt? = whereAmI",
+  );
+  check("eu", "zer? = repeat; itxaron une bat = pause; iritsi al naiz = whereAmI");
+  check("gl", "como? = repeat; agarda un segundo = pause; vou a pé = walk");
+  check(
+    "en",
+    `sorry what = repeat; have I arrived = whereAmI; am I at the machine = whereAmI;
+     wait a second = pause; the road is closed = blocked; I'm across the road = otherSide`,
+  );
+
   describe.each(LANGUAGES)("in %s", (language) => {
     const everyCommand = COMMANDS.map((command) => choice(command, "", [command]));
 
@@ -120,7 +137,7 @@ describe("a question", () => {
     "es",
     `vale = #reserve; sí, resérvalo = #reserve; sí sí = #reserve; sí, ochenta = unknown; no = #change;
      no reservar = unknown; vale, cancela = #change; no canceles = ambiguous; no, cancela = #change;
-     sí, pero espera = unknown; no vale = ambiguous; cambia = #change`,
+     sí, pero espera = unknown; no vale = #change; cambia = #change`,
     reserving,
   );
 });
@@ -235,5 +252,29 @@ describe.each(LANGUAGES)("any utterance in %s", (language) => {
 
   it("is ignored when it is as long as a conversation", () => {
     expect(heard(language, `${commandWord(language, "yes")} `.repeat(10_000))).toBe("unknown");
+  });
+});
+
+describe("a yes", () => {
+  const CASES: Record<Language, [agreed: string, notAgreed: string]> = {
+    es: [
+      "venga, vale; claro que sí; sí, quiero; creo que sí; hazlo; si por favor",
+      "¿sí?; si puedo; a ver si; si la tarjeta; ya vale; ¿está bien?; sí, dígame; está mal",
+    ],
+    ca: ["sí, si us plau; doncs d'acord; fes-ho", "si puc; a veure si; és correcte?; si us plau"],
+    eu: ["bai mesedez; oso ondo; bai, egin", "zuzena al da; bai?; bai baina; ez dago ondo"],
+    gl: ["pois si; faino; si, grazas", "é correcto?; xa vale; si, pero; non vale"],
+    en: [
+      "um yes; yes I do; that's correct; sounds good; okay thank you",
+      "is that correct; is it okay; I'm okay; okay um; can you confirm the amount; sure?; not yet",
+    ],
+  };
+  const choices = [choice("yes", "", ["yes"]), choice("no", "", ["no"])];
+
+  it.each(LANGUAGES)("in %s is a plain one, and never a question or an if", (language) => {
+    const isYes = (said: string): boolean => heard(language, said, choices) === "#yes";
+    const [agreed, notAgreed] = CASES[language].map((list) => list.split("; "));
+    expect(agreed.filter((said) => !isYes(said))).toEqual([]);
+    expect(notAgreed.filter(isYes)).toEqual([]);
   });
 });

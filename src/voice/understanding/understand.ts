@@ -1,9 +1,12 @@
 import type { Language } from "@domain/user";
 
 import type { IChoice, IListeningContext, TCommand, TUnderstanding } from "../command";
+import { euros } from "../measures";
+import { asQuestion, isPlainYes, isPuzzled } from "./agreement";
 import { findAmount } from "./amount";
 import { byExactLabel, byLabelWords } from "./labels";
-import { has, isArticle, isNegative, segment, type TSegment } from "./segments";
+import { has, isArticle, isNegative, means, segment, type TSegment } from "./segments";
+import { commandWord } from "./vocabulary";
 
 const AMBIGUOUS: TUnderstanding = { intent: "ambiguous" };
 const UNKNOWN: TUnderstanding = { intent: "unknown" };
@@ -24,9 +27,27 @@ export function understand(
   context: IListeningContext = NO_SCREEN,
 ): TUnderstanding {
   if (utterance.length > MAX_UTTERANCE_LENGTH) return UNKNOWN;
-  const said = segment(language, utterance);
+  const meaning = interpretAll(language, segment(language, utterance), context);
+  const asked = /[?¿]/.test(utterance) ? asQuestion(meaning, context.choices) : null;
+  if (asked === "whereAmI") return byCommands([asked], context.choices);
+  return asked ? AMBIGUOUS : meaning;
+}
+
+/** Builds the language's tables and reads the screen's labels, so that no answer waits for that. */
+export function prepareToUnderstand(language: Language, context: IListeningContext): void {
+  const amount = euros(language, 12_000).speech;
+  for (const sample of [amount, commandWord(language, "yes")])
+    understand(language, sample, context);
+}
+
+function interpretAll(
+  language: Language,
+  said: readonly TSegment[],
+  context: IListeningContext,
+): TUnderstanding {
   const labelled = pick(byExactLabel(language, said, context.choices));
   if (labelled) return labelled;
+  if (isPuzzled(language, said)) return byCommands(["repeat"], context.choices);
   if (has(said, "doubt")) return UNKNOWN;
   if (said.some(isNegative)) return interpretNegative(language, said, context.choices);
   const amount = context.acceptsAmount ? findAmount(language, said) : null;
@@ -44,9 +65,7 @@ function interpret(
   if (row) return row;
 
   const isHarmless = commands.every((command) => HARMLESS.includes(command));
-  // Unaccented, "sí" is also "if": "si el cajero está aquí" agrees to nothing.
-  const isRambling =
-    commands[0] === "yes" && said.filter((part) => part.kind === "link").length > MAX_STRAY_WORDS;
+  const isRambling = commands[0] === "yes" && !isPlainYes(language, said);
   const extras = strays + said.filter(isReference).length + Number(isRambling);
   const isCommand = commands.length > 0 && extras <= (isHarmless ? MAX_STRAY_WORDS : 0);
   const commanded = isCommand ? byCommands(commands, choices) : null;
@@ -63,7 +82,7 @@ function interpretNegative(
   const refusals = choices.filter((choice) => !choice.commands?.includes("yes"));
   const rest = said.filter((part) => !isNegative(part));
   const commands = commandsIn(rest, choices);
-  if (rest.some((part) => part.kind === "command" && part.senses[0] === "yes")) return AMBIGUOUS;
+  if (rest.some((part) => means(part, "yes"))) return AMBIGUOUS;
 
   const isPlain = !rest.some((part) => isStray(part) || isReference(part));
   if (isPlain && commands.length === 0) {

@@ -23,6 +23,10 @@ export interface ILexicon {
   /** The first pattern is the plain wording that the app tells the user to say. */
   commands: Record<TCommand, string>;
   roles: Record<TRole, string>;
+  /** The only words that may stand around a bare yes. "Si puedo" and "is it okay" agree to nothing. */
+  aroundYes: { before: string; after: string };
+  /** Words that, said alone, ask to hear it again. */
+  puzzled: string;
   /** From "first". */
   ordinals: readonly string[];
   last: string;
