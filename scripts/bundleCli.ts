@@ -16,4 +16,6 @@ await build({
   target: "node20",
   packages: "external",
 });
-cpSync("server/db/migrations", `${BIN_DIR}/migrations`, { recursive: true });
+for (const name of ["migrations", "initdb.js"]) {
+  cpSync(`server/db/${name}`, `${BIN_DIR}/${name}`, { recursive: true });
+}

@@ -3,10 +3,10 @@ import type { IDatabase } from "./database";
 const MAX_ROWS = 10_000;
 
 /**
- * The latest rows that this process wrote. An embedded database has no other writer, and a query
+ * The latest rows that this process used. An embedded database has no other writer, and a query
  * on it costs more than a route search, so reads come here first. For a shared one it stays empty.
  */
-export class WrittenRows<TRow> {
+export class RowCache<TRow> {
   private readonly rows = new Map<string, TRow>();
 
   constructor(private readonly database: IDatabase) {}
