@@ -1,33 +1,29 @@
 import { createHash } from "node:crypto";
-import { appendFile, mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
+import { appendFile } from "node:fs/promises";
 import { join } from "node:path";
 
 import { routeSchema } from "@domain/route";
 import { serviceInfoSchema } from "@domain/service";
 import { LANGUAGES } from "@domain/user";
+import { scratchFiles } from "@test/regionFixtures";
 import { callJson } from "@test/server/callJson";
 import { afterAll, beforeAll, describe, expect, it, vi } from "vitest";
 
 import { bankTexts } from "./bankTexts";
 import { startSandbox } from "./startSandbox";
-import { DEMO_START } from "./town/demoTown";
+import { DEMO_START } from "./town/demoStart";
 
 const VERIFIER = "v".repeat(50);
-let dataDir: string;
+const dataDir = scratchFiles().path("data");
 let sandbox: Awaited<ReturnType<typeof startSandbox>>;
 const call = (method: string, path: string, body?: object, token?: string) =>
   callJson(method, sandbox.url + path, body, token);
 
 beforeAll(async () => {
   vi.stubEnv("DATABASE_URL", "");
-  dataDir = await mkdtemp(join(tmpdir(), "atm-finder-test-"));
   sandbox = await startSandbox({ port: 0, dataDir });
 });
-afterAll(async () => {
-  await sandbox.close();
-  await rm(dataDir, { recursive: true, force: true });
-});
+afterAll(() => sandbox.close());
 
 /** Follows the sign-in's redirects by hand, with a browser's cookies. */
 function newBrowser() {

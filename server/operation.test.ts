@@ -1,10 +1,8 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { Writable } from "node:stream";
 
 import { InputError } from "@domain/inputError";
 import { sandboxBankSettings } from "@sandbox/sandboxSettings";
+import { scratchFiles } from "@test/regionFixtures";
 import { DrizzleQueryError } from "drizzle-orm";
 import Fastify from "fastify";
 import { describe, expect, it, onTestFinished } from "vitest";
@@ -13,12 +11,6 @@ import { lockDataFolder } from "./db/dataFolderLock";
 import { listen } from "./listener";
 import { failureLog } from "./log";
 import { productionSettingsSchema, readSettings } from "./settings";
-
-async function scratchFolder() {
-  const folder = await mkdtemp(join(tmpdir(), "atm-finder-test-"));
-  onTestFinished(() => rm(folder, { recursive: true, force: true }));
-  return folder;
-}
 
 describe("settings", () => {
   const complete = { ...sandboxBankSettings("https://bank.example"), REGION_DIR: "region" };
@@ -70,8 +62,10 @@ describe("the port", () => {
 });
 
 describe("the data folder", () => {
+  const scratch = scratchFiles();
+
   it("is refused while another holds it, and free afterwards", async () => {
-    const folder = await scratchFolder();
+    const folder = scratch.path("data");
     const unlock = await lockDataFolder(folder);
     await expect(lockDataFolder(folder)).rejects.toThrow("is in use by another process");
     await unlock();
@@ -81,9 +75,7 @@ describe("the data folder", () => {
   });
 
   it("gets a clear message when it is a file", async () => {
-    const file = join(await scratchFolder(), "file");
-    await writeFile(file, "");
-    await expect(lockDataFolder(file)).rejects.toThrow(InputError);
+    await expect(lockDataFolder(scratch.write("file", ""))).rejects.toThrow(InputError);
   });
 });
 

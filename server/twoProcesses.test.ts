@@ -1,9 +1,7 @@
-import { mkdtemp, rm, writeFile } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { playVisit } from "@sandbox/bank/cashMachine";
+import { scratchFiles } from "@test/regionFixtures";
 import { callJson } from "@test/server/callJson";
 import { startCluster, type ICluster, type IServerProcess } from "@test/server/cluster";
 import { createScratchDatabase, POSTGRES_URL, runSql } from "@test/server/scratchDatabase";
@@ -20,16 +18,17 @@ const ONE_ATM = `id,lat,lon,address,hasPhysicalKeypad,stepFree,indoor
 a,40.002,-3.0001,Calle Mayor 4,true,true,false`;
 
 describe.runIf(POSTGRES_URL)("two production processes on one PostgreSQL database", () => {
+  const files = scratchFiles();
   let cluster: ICluster;
   let servers: IServerProcess[];
   let databaseUrl: string;
 
   beforeAll(async () => {
-    const folder = await mkdtemp(join(tmpdir(), "atm-finder-test-"));
-    const [osmFile, atmsFile, outDir] = ["map.osm", "atms.csv", "region"].map((name) =>
-      join(folder, name),
-    );
-    await Promise.all([writeFile(osmFile, ONE_STREET), writeFile(atmsFile, ONE_ATM)]);
+    const [osmFile, atmsFile] = [
+      files.write("map.osm", ONE_STREET),
+      files.write("atms.csv", ONE_ATM),
+    ];
+    const outDir = files.path("region");
     await importRegion({ osmFile, atmsFile, outDir });
     const scratch = await createScratchDatabase(POSTGRES_URL!);
     databaseUrl = scratch.url;
@@ -39,7 +38,7 @@ describe.runIf(POSTGRES_URL)("two production processes on one PostgreSQL databas
     servers = await Promise.all([cluster.startProcess(), cluster.startProcess()]);
     return async () => {
       await cluster.close();
-      await Promise.all([scratch.drop(), rm(folder, { recursive: true })]);
+      await scratch.drop();
     };
   });
 
@@ -73,10 +72,11 @@ describe.runIf(POSTGRES_URL)("two production processes on one PostgreSQL databas
   });
 
   it("recovers when the database drops every connection", async () => {
+    // With a time-out it waits for each to end, so that none ends during the next test.
     const others = "datname = current_database() and pid <> pg_backend_pid()";
     await runSql(
       databaseUrl,
-      `select pg_terminate_backend(pid) from pg_stat_activity where ${others}`,
+      `select pg_terminate_backend(pid, 20000) from pg_stat_activity where ${others}`,
     );
     for (const { url } of servers) {
       const health = async () => (await callJson("GET", `${url}/health`)).status;

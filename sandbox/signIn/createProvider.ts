@@ -19,6 +19,7 @@ const HOUR_S = 3600;
 
 /** A real OpenID Connect provider, with PKCE required, over the sandbox bank's customers. */
 export async function createProvider(settings: TBankSettings, ledger: Ledger): Promise<Provider> {
+  // On Node 20 the library prints a warning as it loads, which would hide a message of bad input.
   const library = await import("oidc-provider");
   const { privateKey } = generateKeyPairSync("ec", { namedCurve: "P-256" });
   return new library.Provider(settings.OIDC_ISSUER, {

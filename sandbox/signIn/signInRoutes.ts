@@ -1,7 +1,6 @@
 import type { TApi } from "@server/api/api";
 import type { TBankSettings } from "@server/settings";
 import type { FastifyReply, FastifyRequest } from "fastify";
-import type Provider from "oidc-provider";
 
 import type { Ledger } from "../bank/ledger";
 import { OIDC_PATH } from "../sandboxSettings";
@@ -27,9 +26,8 @@ export async function addSignInRoutes(
   ledger: Ledger,
   settings: TBankSettings,
 ): Promise<void> {
-  // The library is slow to load, and many runs only use shortcut codes.
-  let loading: Promise<Provider> | undefined;
-  const loadProvider = (): Promise<Provider> => (loading ??= createProvider(settings, ledger));
+  const provider = await createProvider(settings, ledger);
+  const handle = provider.callback();
 
   await app.register(async (scope: TApi) => {
     // The provider reads its own bodies.
@@ -41,18 +39,16 @@ export async function addSignInRoutes(
     });
 
     scope.all(`${OIDC_PATH}/*`, async ({ raw, url }, reply) => {
-      const handle = (await loadProvider()).callback();
       const mounted = Object.assign(raw, { originalUrl: url, url: url.slice(OIDC_PATH.length) });
       await handle(mounted, reply.hijack().raw);
     });
 
     scope.get(`${SIGN_IN_PAGE_PATH}/:uid`, async (request, reply) => {
-      const { params } = await (await loadProvider()).interactionDetails(request.raw, reply.raw);
+      const { params } = await provider.interactionDetails(request.raw, reply.raw);
       return reply.type(HTML).send(signInPage(pageLanguage(params.ui_locales)));
     });
 
     scope.post(`${SIGN_IN_PAGE_PATH}/:uid`, async (request, reply) => {
-      const provider = await loadProvider();
       await provider.interactionDetails(request.raw, reply.raw);
       const accountId = customerOf(request, reply, ledger);
       const grant = new provider.Grant({ accountId, clientId: settings.OIDC_CLIENT_ID });
