@@ -5,7 +5,6 @@ export type AtmStep = (typeof ATM_STEPS)[number];
 
 /** Codes that the app translates. Any other event is spoken in the bank's own `text`. */
 export const ATM_PROMPT_CODES = ["pleaseWait", "wrongCard", "movedHere"] as const;
-export type AtmPromptCode = (typeof ATM_PROMPT_CODES)[number];
 
 export const cardWhereaboutsSchema = z.enum(["withCustomer", "inMachine", "kept"]);
 export type CardWhereabouts = z.infer<typeof cardWhereaboutsSchema>;

@@ -9,7 +9,6 @@ export const STEP_LENGTH_RANGE_M = { min: 0.4, max: 1.2 } as const;
 
 export const languageSchema = z.enum(LANGUAGES);
 export type Language = z.infer<typeof languageSchema>;
-export type InteractionMode = (typeof INTERACTION_MODES)[number];
 export type HapticStrength = (typeof HAPTIC_STRENGTHS)[number];
 
 export const preferencesSchema = z.object({

@@ -24,7 +24,7 @@ export type TMachineAction = (typeof MACHINE_ACTIONS)[number];
 export const VISIT_OUTCOMES = ["cash", "wrongPin", "cardKept"] as const;
 type TVisitOutcome = (typeof VISIT_OUTCOMES)[number];
 
-export interface IMachineView {
+interface IMachineView {
   screen: string;
   step: AtmStep | null;
   dispensed: boolean;

@@ -6,7 +6,8 @@ import { ATMS, fakeRegion } from "@test/server/fakeRegion";
 import { createRig, LINKS, withDatabase, type TRig } from "@test/server/rig";
 import { POSTGRES_URL } from "@test/server/scratchDatabase";
 import fc from "fast-check";
-import { beforeEach, describe, expect, it } from "vitest";
+import { Client } from "pg";
+import { beforeEach, describe, expect, it, onTestFinished, vi } from "vitest";
 
 import { later } from "../clock";
 import { claimDatabase } from "../db/database";
@@ -106,6 +107,17 @@ describe("ATMs and routes", () => {
     ]);
     const past = reservationSchema.strict().parse(await read());
     expect(past.atm).toMatchObject({ id: "a", address: "Calle Mayor 1" });
+  });
+
+  it.runIf(POSTGRES_URL)("answers a route, a lookup and a poll with one query each", async () => {
+    const { id, ask, events } = await rig.reserved();
+    const query = vi.spyOn(Client.prototype, "query");
+    onTestFinished(() => query.mockRestore());
+    const route = { reservationId: id, mode: "walk", position: { lat: 40, lon: -3 } };
+    expect((await ask("POST", "/routes", route)).status).toBe(200);
+    expect((await ask("GET", NEARBY)).status).toBe(200);
+    expect(await events()).toEqual([]);
+    expect(query).toHaveBeenCalledTimes(3);
   });
 
   it.runIf(POSTGRES_URL)("shows a status and a sign-out at once on another process", async () => {

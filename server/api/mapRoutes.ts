@@ -57,7 +57,7 @@ export function addMapRoutes(api: TApi, services: IServices): void {
       },
     },
     async ({ session, body: { reservationId, mode, position, ...options } }) => {
-      const row = requireActive(await findOwn(services, session.userId, reservationId));
+      const row = requireActive(await findOwn(services, session, reservationId));
       const { lat, lon } = atms.refresh(row.atm);
       const planned =
         mode === "walk"

@@ -23,7 +23,7 @@ const response = { 200: reservationSchema };
 export function addReservationRoutes(api: TApi, services: IServices, limits: IRateLimits): void {
   const show = (row: TReservationRow): Reservation => toReservation(services, row);
   const own = (request: { session: ISession; params: { id: string } }): Promise<TReservationRow> =>
-    findOwn(services, request.session.userId, request.params.id);
+    findOwn(services, request.session, request.params.id);
 
   api.post(
     "/reservations",
@@ -52,9 +52,9 @@ export function addReservationRoutes(api: TApi, services: IServices, limits: IRa
         response: { 200: z.array(reservationSchema) },
       },
     },
-    async ({ session: { userId }, query }) => {
-      const before = query.before ? await findOwn(services, userId, query.before) : undefined;
-      const rows = await services.reservations.history(userId, before);
+    async ({ session, query }) => {
+      const before = query.before ? await findOwn(services, session, query.before) : undefined;
+      const rows = await services.reservations.history(session.userId, before);
       return Promise.all(rows.map(async (row) => show(await upToDate(services, row))));
     },
   );

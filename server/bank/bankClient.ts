@@ -19,6 +19,21 @@ const cardsSchema = z.array(cardSchema);
 const atmStatusesSchema = z.array(atmStatusReportSchema);
 const REFUSED = 422;
 
+/** An answer about another hold, as from a faulty cache, must never decide this one. */
+function reportOn(reservationId: string): z.ZodType<THoldReport> {
+  return holdReportSchema.refine((report) => report.reservationId === reservationId, {
+    path: ["reservationId"],
+    error: "must be the one in the address",
+  });
+}
+
+/** Names the field and its rule, and never the value, which may be personal. */
+function describeFault(error: unknown): string {
+  if (!(error instanceof z.ZodError)) return "it is not JSON";
+  const [{ path, message }] = error.issues;
+  return `${path.join(".") || "body"}: ${message}`;
+}
+
 /** The bank's HTTP API. A call rejects with `bankUnavailable`, or with the bank's refusal. */
 export class BankClient {
   constructor(
@@ -41,21 +56,24 @@ export class BankClient {
 
   placeHold(reservationId: string, hold: THoldRequest): Promise<THoldReport> {
     const refusal = new RefusedError("bankRefused", "The bank refused the withdrawal.");
-    return this.call("PUT", `/holds/${reservationId}`, holdReportSchema, hold, refusal);
+    return this.call("PUT", `/holds/${reservationId}`, reportOn(reservationId), hold, refusal);
   }
 
   changeHold(reservationId: string, change: THoldChange): Promise<THoldReport> {
     const refusal = new RefusedError("bankRefused", "The bank refused the change.");
-    return this.call("PATCH", `/holds/${reservationId}`, holdReportSchema, change, refusal);
+    return this.call("PATCH", `/holds/${reservationId}`, reportOn(reservationId), change, refusal);
   }
 
   releaseHold(reservationId: string): Promise<THoldReport> {
-    const finalReport = holdReportSchema.refine(({ state }) => state !== "held");
+    const finalReport = reportOn(reservationId).refine(({ state }) => state !== "held", {
+      path: ["state"],
+      error: "must be released or dispensed",
+    });
     return this.call("POST", `/holds/${reservationId}/release`, finalReport, {});
   }
 
   readHold(reservationId: string): Promise<THoldReport> {
-    return this.call("GET", `/holds/${reservationId}`, holdReportSchema);
+    return this.call("GET", `/holds/${reservationId}`, reportOn(reservationId));
   }
 
   private async call<TAnswer>(
@@ -65,15 +83,17 @@ export class BankClient {
     body?: object,
     refusal?: RefusedError,
   ): Promise<TAnswer> {
+    // The rest of the path holds ids, which stay out of the logs.
+    const call = `${method} /${path.split("/")[1]}`;
     const { status, text } = await this.exchange(method, path, body).catch((error: unknown) => {
-      throw bankUnavailable("it did not answer", error);
+      throw bankUnavailable(`it did not answer ${call}`, error);
     });
     if (status === REFUSED && refusal) throw refusal;
-    if (status >= 300) throw bankUnavailable(`it answered ${status}`);
+    if (status >= 300) throw bankUnavailable(`it answered ${status} to ${call}`);
     try {
       return schema.parse(JSON.parse(text));
     } catch (error) {
-      throw bankUnavailable("its answer breaks the protocol", error);
+      throw bankUnavailable(`its answer to ${call} breaks the protocol (${describeFault(error)})`);
     }
   }
 

@@ -109,5 +109,8 @@ export const reservations = pgTable(
   ],
 );
 
+/** Written as in the index, so that a prepared query can use it. */
+export const IS_ACTIVE = sql`${reservations.state} in (${ACTIVE_STATE_LIST})`;
+
 export type TReservationRow = typeof reservations.$inferSelect;
 export type TReservationDraft = typeof reservations.$inferInsert;

@@ -4,7 +4,7 @@ import type { THoldReport } from "../bank/protocol";
 import { later, type TClock } from "../clock";
 import type { TReservationRow } from "../db/schema";
 import type { TFailureLog } from "../log";
-import { absorb, conclude, needsRelease } from "./holdRules";
+import { absorb, conclude, isNews, needsRelease } from "./holdRules";
 import type { ReservationStore } from "./reservationStore";
 
 const CHECKS_AT_ONCE = 20;
@@ -29,7 +29,7 @@ export class HoldKeeper {
 
   async receive(report: THoldReport): Promise<void> {
     const row = await this.store.find(report.reservationId);
-    if (row && report.version > row.holdVersion) await this.apply(row, report);
+    if (row && isNews(row, report)) await this.apply(row, report);
   }
 
   async release(row: TReservationRow): Promise<TReservationRow> {

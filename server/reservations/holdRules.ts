@@ -37,15 +37,23 @@ export function abandon(row: TReservationRow, now: Date): TReservationRow {
   return { ...fail(row, "notPlaced"), idempotencyKey: null, nextCheckAt: now };
 }
 
+/** A hold ends once, so its end counts whatever the version: a bank that forgot it starts at 1. */
+export function isNews(row: TReservationRow, { state, version }: THoldReport): boolean {
+  const isLater = version > row.holdVersion;
+  return state === "held" ? isLater && isHoldOpen(row) : isLater || isHoldOpen(row);
+}
+
 /** Takes in a report, unless a later one came first. `atm` is the one that the report names. */
 export function absorb(
   row: TReservationRow,
-  { state, version, events }: THoldReport,
+  report: THoldReport,
   atm: Atm | undefined,
 ): TReservationRow {
-  const reopensHold = state === "held" && !isHoldOpen(row);
-  if (version <= row.holdVersion || reopensHold) return row;
-  let next: TReservationRow = { ...row, holdState: state, holdVersion: version, events };
+  if (!isNews(row, report)) return row;
+  const { state } = report;
+  const holdVersion = Math.max(report.version, row.holdVersion);
+  const events = report.events.length > row.events.length ? report.events : row.events;
+  let next: TReservationRow = { ...row, holdState: state, holdVersion, events };
   if (row.state === "draft" && state !== "released") {
     next = { ...after(next, "holdPlaced"), wasPlaced: true };
   }

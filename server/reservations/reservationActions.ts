@@ -3,6 +3,7 @@ import { RefusedError } from "@domain/refusal";
 import type { Reservation } from "@domain/reservation";
 import type { User } from "@domain/user";
 
+import type { ISession } from "../accounts/sessions";
 import type { TReservationRow } from "../db/schema";
 import type { IServices } from "../services";
 import { after, conclude, isHoldOpen, isOverdue } from "./holdRules";
@@ -37,10 +38,11 @@ export async function upToDate(
 
 export async function findOwn(
   services: IServices,
-  userId: string,
+  { userId, activeReservation }: ISession,
   id: string,
 ): Promise<TReservationRow> {
-  const row = await services.reservations.find(id);
+  const row =
+    activeReservation?.id === id ? activeReservation : await services.reservations.find(id);
   if (row?.userId === userId && row.wasPlaced) return upToDate(services, row);
   throw new RefusedError("notFound", "There is no such reservation.");
 }
@@ -48,6 +50,11 @@ export async function findOwn(
 export function requireActive(row: TReservationRow): TReservationRow {
   if (isActive(row.state)) return row;
   throw new RefusedError("reservationEnded", "This reservation has ended.");
+}
+
+function requireNoCash(row: TReservationRow): TReservationRow {
+  if (row.holdState !== "dispensed") return row;
+  throw new RefusedError("cashAlreadyTaken", "The cash has already left the machine.");
 }
 
 export function advance(
@@ -68,7 +75,8 @@ export async function move(
 ): Promise<TReservationRow> {
   requireActive(row);
   atms.requireAvailable(atmId);
-  return requireActive(await holds.apply(row, await bank.changeHold(row.id, { atmId })));
+  const report = await bank.changeHold(row.id, { atmId });
+  return requireActive(requireNoCash(await holds.apply(row, report)));
 }
 
 /** The wish is stored first: if the bank does not answer now, the release is retried until it does. */
@@ -79,9 +87,7 @@ export async function cancel(
   const requested = await reservations.change(row, (current) =>
     conclude({ ...current, isCancelRequested: true }, clock()),
   );
-  const settled = isHoldOpen(requested) ? await holds.release(requested) : requested;
-  if (settled.holdState !== "dispensed") return settled;
-  throw new RefusedError("cashAlreadyTaken", "The cash has already left the machine.");
+  return requireNoCash(isHoldOpen(requested) ? await holds.release(requested) : requested);
 }
 
 /** Lets the machine speak the user's new language. A failure leaves it the old one. */

@@ -3,7 +3,7 @@ import { and, desc, eq, inArray, lt, lte, sql, type SQL } from "drizzle-orm";
 
 import type { IDatabase } from "../db/database";
 import { reservations, type TReservationDraft, type TReservationRow } from "../db/schema";
-import { WrittenRows } from "../db/writtenRows";
+import { RowCache } from "../db/rowCache";
 
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
@@ -16,12 +16,12 @@ function differences(before: TReservationRow, after: TReservationRow): Partial<T
 
 export class ReservationStore {
   private readonly drizzle;
-  private readonly written;
+  private readonly cache;
   private readonly selectById;
 
   constructor(database: IDatabase) {
     this.drizzle = database.drizzle;
-    this.written = new WrittenRows<TReservationRow>(database);
+    this.cache = new RowCache<TReservationRow>(database);
     this.selectById = this.drizzle
       .select()
       .from(reservations)
@@ -31,7 +31,7 @@ export class ReservationStore {
 
   async find(id: string): Promise<TReservationRow | undefined> {
     if (!UUID.test(id)) return undefined;
-    return this.written.get(id) ?? (await this.selectById.execute({ id })).at(0);
+    return this.cache.get(id) ?? (await this.selectById.execute({ id })).at(0);
   }
 
   findByKey(userId: string, idempotencyKey: string): Promise<TReservationRow | undefined> {
@@ -102,7 +102,7 @@ export class ReservationStore {
   }
 
   private remember(row: TReservationRow): TReservationRow {
-    this.written.keep(row.id, row);
+    this.cache.keep(row.id, row);
     return row;
   }
 }
