@@ -14,7 +14,7 @@ export const en: ILexicon = {
       what are my|the options, i? don't know what to do|say`,
     yes: `yes, yeah|yep|yup|aye|ok|okay|alright|sure|correct|confirm|accept|agreed|absolutely,
       all right, that's right, that is right, of course, go ahead, do it, i agree,
-      sounds good|fine|right, that's fine|good|correct, please do, go for it`,
+      sounds good|fine|right, that's fine|good|correct, please do, go for it, yes i do`,
     no: `no, nope|nah|decline, no way, of course not, absolutely not, not now, never mind, not yet,
       that's? wrong|incorrect, that's? not right|correct, don't do it, do not do it`,
     next: "next, forward, the following, another one",
@@ -97,7 +97,7 @@ export const en: ILexicon = {
   },
   aroundYes: {
     before: "well so oh ah um umm uh er erm hmm hi hello then i think that's it's please",
-    after: "please thanks thank you very much cheers then i do would want like to it that now",
+    after: "please thanks thank you very much cheers then i would want like to it that now",
   },
   puzzled: "what sorry",
   ordinals: "first second third fourth fifth sixth seventh eighth ninth tenth".split(" "),
