@@ -1,61 +1,57 @@
-import { expect, test } from "vitest";
+import type { Language } from "@domain/user";
+import { describe, expect, test } from "vitest";
 
-import { control, finishSetup, heading, openNearby, tap, withdraw } from "./customer";
+import { control, heading, LOCALES } from "./customer";
 import { useDemo } from "./support/demo";
+import type { TPageOptions } from "./support/guardedPage";
+import { layoutFaults } from "./support/layoutFaults";
 import type { Phone } from "./support/phone";
+import { TOURS, type IVisit } from "./tour";
 
 const demo = useDemo();
 
-async function faultsOnScreen(phone: Phone): Promise<string[]> {
-  const title = await heading(phone).innerText();
-  const layoutFaults = await phone.page
-    .locator("[role=button], [role=radio]")
-    .filter({ visible: true })
-    .evaluateAll((controls) =>
-      controls.flatMap((element) => {
-        const { width, height, right } = element.getBoundingClientRect();
-        if (!element.ariaLabel) return ["a control has no label"];
-        if (Math.min(width, height) < 63.5) return [`${element.ariaLabel} is too small`];
-        return right > innerWidth ? [`${element.ariaLabel} is clipped`] : [];
-      }),
-    );
-  return [...layoutFaults, ...(await phone.axeViolations())].map((fault) => `${title}: ${fault}`);
+const DISPLAYS: Record<string, TPageOptions & { language: Language }> = {
+  light: { language: "en", colorScheme: "light" },
+  dark: { language: "es", colorScheme: "dark" },
+  large: { language: "eu", textScale: 2, viewport: { width: 320, height: 568 } },
+};
+
+function rememberFocusedHeading() {
+  addEventListener("focusin", ({ target }) => {
+    if (target instanceof HTMLHeadingElement)
+      document.body.dataset.focusedHeading = target.ariaLabel!;
+  });
 }
 
-test.each(["light", "dark"] as const)(
-  "the journey's screens are accessible: %s",
-  async (colorScheme) => {
-    const phone = await demo.openPhone({ colorScheme, viewport: { width: 320, height: 640 } });
-    const faults: string[] = [];
-    const inspect = async () => void faults.push(...(await faultsOnScreen(phone)));
-    const visit = async (...ids: (string | RegExp)[]) => {
-      for (const id of ids) {
-        await tap(phone, id);
-        await inspect();
+const faultsOn = async (phone: Phone) => [
+  ...(await layoutFaults(phone.page)),
+  ...(await phone.axeViolations()),
+];
+
+describe.each(Object.keys(DISPLAYS))("every screen is accessible: %s", (display) => {
+  test.each(Object.keys(TOURS))("%s", async (tourName) => {
+    const { options, run } = TOURS[tourName];
+    const { language, ...screen } = DISPLAYS[display];
+    const phone = await demo.openPhone({ locale: LOCALES[language], ...screen, ...options });
+    await phone.page.addInitScript(rememberFocusedHeading);
+    await phone.reload();
+    let lastTitle = "";
+
+    const look: IVisit["look"] = async (name, awaited = "talk") => {
+      await control(phone, awaited).waitFor();
+      await phone.idle();
+      const title = (await heading(phone).getAttribute("aria-label"))!;
+      if (title !== lastTitle) {
+        await phone.hears(title);
+        const focused = () => phone.page.evaluate(() => document.body.dataset.focusedHeading);
+        await expect.poll(focused, { message: `${name}: the heading takes focus` }).toBe(title);
       }
+      lastTitle = title;
+      await phone.screenshot(`${display}-${name}`);
+      // Polled, because the screen can change in the middle of an inspection.
+      await expect.poll(() => faultsOn(phone), { message: name }).toEqual([]);
     };
 
-    await control(phone, "signIn").waitFor();
-    await inspect();
-    await phone.openShortcut();
-    await finishSetup(phone, inspect);
-    await inspect();
-    await visit("settings", "back");
-    await openNearby(phone);
-    await visit(
-      "map",
-      "back",
-      "searchAddress",
-      "back",
-      "choose",
-      "otherAmount",
-      "continue",
-      "back",
-    );
-    await visit("preset.50", /^card\./, "yes", "walk", "cancel", "no", "atMachine");
-    await withdraw(phone);
-    await inspect();
-    await visit("done", "settings", "history");
-    expect(faults).toEqual([]);
-  },
-);
+    await run({ demo, phone, language, look });
+  });
+});

@@ -3,7 +3,7 @@ import { phrase, type TPhraseKey } from "@voice/phrase";
 
 import type { IDemo } from "./support/demo";
 import type { TPageOptions } from "./support/guardedPage";
-import type { Phone } from "./support/phone";
+import { waitAfterPress, type Phone } from "./support/phone";
 
 export const LOCALES: Record<Language, string> = {
   es: "es-ES",
@@ -24,8 +24,7 @@ export const heading = (phone: Phone) => phone.page.getByRole("heading").filter(
 export async function tap(phone: Phone, ...ids: (string | RegExp)[]): Promise<void> {
   for (const id of ids) {
     await control(phone, id).click();
-    const pressedAt = await phone.page.evaluate(() => Date.now());
-    await phone.page.waitForFunction((atMs) => Date.now() - atMs > 450, pressedAt);
+    await waitAfterPress(phone.page);
   }
 }
 

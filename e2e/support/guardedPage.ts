@@ -3,9 +3,13 @@ import type { Browser, BrowserContextOptions, Page } from "playwright-core";
 import { expect, onTestFinished } from "vitest";
 
 export const PATIENCE_MS = 45_000;
+const NORMAL_FONT_PX = 16;
 
 export type TPageOptions = Partial<IStandInOptions> &
-  Pick<BrowserContextOptions, "locale" | "colorScheme" | "viewport" | "reducedMotion">;
+  Pick<BrowserContextOptions, "locale" | "colorScheme" | "viewport" | "reducedMotion"> & {
+    /** The system's text size, where 1 is normal. */
+    textScale?: number;
+  };
 
 export async function saveScreenshot(page: Page, name: string): Promise<void> {
   await page.screenshot({ path: `test-results/${name.replace(/[^\w-]+/g, "-")}.png` });
@@ -15,7 +19,7 @@ export async function saveScreenshot(page: Page, name: string): Promise<void> {
 export async function openGuardedPage(
   browser: Browser,
   origin: string,
-  { locale = "en-GB", colorScheme, viewport, reducedMotion, ...phone }: TPageOptions,
+  { locale = "en-GB", colorScheme, viewport, reducedMotion, textScale = 1, ...phone }: TPageOptions,
 ): Promise<Page> {
   const context = await browser.newContext({ locale, colorScheme, viewport, reducedMotion });
   context.setDefaultTimeout(PATIENCE_MS);
@@ -35,6 +39,8 @@ export async function openGuardedPage(
   );
 
   const page = await context.newPage();
+  const devTools = await context.newCDPSession(page);
+  await devTools.send("Page.setFontSizes", { fontSizes: { standard: NORMAL_FONT_PX * textScale } });
   onTestFinished(async ({ task }) => {
     if (task.result?.state === "fail") await saveScreenshot(page, `failed-${task.name}`);
     await context.close();

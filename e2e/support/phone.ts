@@ -18,9 +18,12 @@ import { Transcript } from "./transcript";
 const JOURNEY_SPEED = 15;
 /** On the page's clock, and longer than the gap between two queued announcements. */
 const QUIET_MS = 1500;
-/** On the page's clock. The app takes a sooner press in the same place for a tremor. */
-const AFTER_PRESS_MS = 450;
 const PRESSABLE_ROLES = ["radio", "switch", "checkbox", "link"] as const;
+
+/** Waits on the page's clock, since the app takes a quick second press for a tremor. */
+export function waitAfterPress(page: Page): Promise<void> {
+  return page.evaluate(() => new Promise((done) => setTimeout(done, 450)));
+}
 
 /** The app on its stand-in phone, with a user who listens, speaks and walks. */
 export class Phone extends Transcript {
@@ -37,7 +40,7 @@ export class Phone extends Transcript {
       this.page.getByRole("button", { name }),
     );
     await control.click();
-    await this.page.evaluate((ms) => new Promise((done) => setTimeout(done, ms)), AFTER_PRESS_MS);
+    await waitAfterPress(this.page);
   }
 
   async openShortcut(customer?: ICustomerOptions): Promise<void> {
@@ -60,6 +63,12 @@ export class Phone extends Transcript {
 
   axeViolations(): Promise<string[]> {
     return axeViolations(this.page);
+  }
+
+  /** Waits until no button is busy and the screen has what it was fetching. */
+  async idle(): Promise<void> {
+    const busy = this.page.locator("[aria-busy=true]").filter({ visible: true });
+    await busy.first().waitFor({ state: "detached" });
   }
 
   async quiet(): Promise<void> {

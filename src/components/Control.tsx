@@ -3,8 +3,8 @@ import { useSettings } from "@state/settings";
 import { usePalette } from "@styles/themes";
 import { MIN_TARGET, RADIUS, type TColor } from "@styles/tokens";
 import { sentences } from "@voice/phrase";
-import { useEffect, useState, type ReactElement } from "react";
-import type { ViewStyle } from "react-native";
+import { useEffect, useState, type KeyboardEvent, type ReactElement } from "react";
+import { Platform, type ViewStyle } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
 import { isDoubledTouch } from "./doubledTouch";
@@ -40,6 +40,17 @@ export default function Control({
     return () => clearTimeout(timer);
   }, [isReady]);
 
+  function press(x?: number, y?: number): void {
+    if (!isDoubledTouch(x, y)) void perform(action.id, action.run);
+  }
+
+  // react-native-web presses only buttons with the space bar, which is the key that a switch sends.
+  function pressOnSpace(keystroke: KeyboardEvent): void {
+    if (keystroke.key !== " ") return;
+    keystroke.preventDefault();
+    press();
+  }
+
   return (
     <TouchableRipple
       role={isChecked === undefined ? "button" : "radio"}
@@ -50,16 +61,16 @@ export default function Control({
       testID={action.id}
       disabled={!isReady}
       borderless
-      onPress={({ nativeEvent }) => {
-        if (!isDoubledTouch(nativeEvent.pageX, nativeEvent.pageY))
-          void perform(action.id, action.run);
-      }}
+      onPress={({ nativeEvent }) => press(nativeEvent.pageX, nativeEvent.pageY)}
+      {...(Platform.OS === "web" && isChecked !== undefined && { onKeyDown: pressOnSpace })}
       style={{
         minWidth: MIN_TARGET,
         minHeight: MIN_TARGET,
         justifyContent: "center",
         borderRadius: RADIUS.pill,
         backgroundColor: fill && palette[fill],
+        // A browser would fade the fill but not the words, which are unreadable meanwhile.
+        ...(Platform.OS === "web" && { transitionDuration: "0s" }),
         ...style,
       }}
     >

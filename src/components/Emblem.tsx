@@ -1,4 +1,5 @@
 import { EMBLEM } from "@styles/emblemShapes";
+import { useIsLargeText } from "@styles/largeText";
 import { usePalette } from "@styles/themes";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -8,8 +9,9 @@ interface IEmblemProps {
   size: number;
 }
 
-export default function Emblem({ size }: IEmblemProps): ReactElement {
+export default function Emblem({ size }: IEmblemProps): ReactElement | null {
   const { accent, onAccent } = usePalette();
+  if (useIsLargeText()) return null;
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 100 100">

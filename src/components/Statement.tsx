@@ -21,12 +21,14 @@ export default function Statement({
   tone = "accent",
   isHeadline = false,
 }: IStatementProps): ReactElement {
-  const emblemSize = useIsLargeText() ? 32 : 64;
+  const isLargeText = useIsLargeText();
   return (
     <Panel flexGrow={1} alignItems="center" justifyContent="center" gap="$large">
-      <Column backgroundColor={`$${tone}Soft`} borderRadius="$pill" padding={emblemSize / 2.5}>
-        <Glyph name={icon} size={emblemSize} color={tone} />
-      </Column>
+      {!isLargeText && (
+        <Column backgroundColor={`$${tone}Soft`} borderRadius="$pill" padding="$wide">
+          <Glyph name={icon} size={64} color={tone} />
+        </Column>
+      )}
       <Prose variant={isHeadline ? "title" : "body"} isCentred>
         {message.text}
       </Prose>

@@ -5,7 +5,7 @@ import { ask, type TPermissions } from "./permissions";
 const SILENCE_LIMIT_MS = 6000;
 const SPEAKING_TIME_MS = 600;
 
-export interface IMicrophone {
+interface IMicrophone {
   isListening(): boolean;
   /** Resolves once the app has heard it. Replaces anything that is still waiting to be said. */
   say(text: string): Promise<void>;

@@ -35,6 +35,13 @@ export default function Dock({ script: { main, flanks }, standing }: IDockProps)
           {flanks && <RoundButton action={flanks[1]} />}
         </Row>
       )}
+      {!main && flanks && (
+        <Row gap="$small">
+          {flanks.map((action) => (
+            <PillButton key={action.id} action={action} isIconOnly={isLargeText} />
+          ))}
+        </Row>
+      )}
       <Row gap="$small">
         <RoundButton action={standing.repeat} />
         <PillButton action={talk} isQuiet={status !== "listening"} isIconOnly={isLargeText} />

@@ -67,6 +67,7 @@ export default function PageFrame({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
           role="main"
+          aria-busy={script.isWaiting}
           style={styles.page}
           onAccessibilityEscape={() => void perform(standing.back.id, standing.back.run)}
         >

@@ -36,7 +36,7 @@ export default function TopBar({ title, back, isActive }: ITopBarProps): ReactEl
       gap="$medium"
       minHeight={MIN_TARGET}
       paddingHorizontal={back ? 0 : "$small"}
-      {...(isLargeText && { flexDirection: "column", alignItems: "flex-start" })}
+      flexWrap={isLargeText ? "wrap" : "nowrap"}
     >
       {back && <RoundButton action={back} fill="panel" />}
       <View
@@ -45,7 +45,7 @@ export default function TopBar({ title, back, isActive }: ITopBarProps): ReactEl
         role="heading"
         aria-label={title.speech}
         accessibilityLanguage={language}
-        tabIndex={Platform.OS === "web" ? -1 : undefined}
+        {...(Platform.OS === "web" && { tabIndex: -1, "aria-level": 1 })}
         style={{ flexShrink: 1, maxWidth: "100%", outlineWidth: 0, outlineStyle: "solid" }}
       >
         <Prose variant="title">{title.text}</Prose>

@@ -37,7 +37,7 @@ export interface IScript {
   isWaiting?: boolean;
   /** Docked at the bottom. */
   main?: TMaybeAction;
-  /** Round buttons on either side of the main action. */
+  /** Round buttons on either side of the main action, or sharing its place when there is none. */
   flanks?: readonly [IAction, IAction] | false;
   /** Drawn by the screen itself, such as the rows of a list. */
   inline?: readonly TMaybeAction[];

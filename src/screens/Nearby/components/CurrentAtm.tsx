@@ -4,7 +4,7 @@ import type { NearbyAtm } from "@domain/atm";
 import { useLocalize } from "@state/localize";
 import { useSettings } from "@state/settings";
 import { Panel } from "@styles/primitives";
-import { atmAddress, atmDistance } from "@voice/describe/atm";
+import { atmAddress, atmDistance, atmStatus } from "@voice/describe/atm";
 import { duration } from "@voice/measures";
 import type { ReactElement } from "react";
 
@@ -19,19 +19,25 @@ export default function CurrentAtm({ atm, place, total }: ICurrentAtmProps): Rea
   const settings = useSettings();
   const { language } = settings;
   const distance = atmDistance(settings, atm);
+  const tone = atm.status === "available" ? "accent" : "danger";
   return (
-    <Panel backgroundColor="$accentSoft" alignItems="center" gap="$tight">
-      <Prose variant="detail" color="accent">
+    <Panel backgroundColor={`$${tone}Soft`} alignItems="center" gap="$tight">
+      <Prose variant="detail" color={tone}>
         {say("nearby.place", { place, total }).text}
       </Prose>
       {atm.walkingDistanceM === null ? (
         <Prose isCentred>{distance.text}</Prose>
       ) : (
-        <Figure value={distance} color="accent" />
+        <Figure value={distance} color={tone} />
       )}
       <Prose variant="strong" isCentred>
         {atmAddress(language, atm).text}
       </Prose>
+      {tone === "danger" && (
+        <Prose variant="strong" color={tone} isCentred>
+          {atmStatus(language, atm).text}
+        </Prose>
+      )}
       {atm.walkingTimeS !== null && atm.crossings !== null && (
         <Prose variant="detail" isCentred>
           {

@@ -4,6 +4,7 @@ import Prose from "@components/Prose";
 import type { IGuideView } from "@guidance/guideTypes";
 import { useLocalize } from "@state/localize";
 import { useSettings } from "@state/settings";
+import { useIsLargeText } from "@styles/largeText";
 import { Panel } from "@styles/primitives";
 import { walkingDistance } from "@voice/measures";
 import type { ReactElement } from "react";
@@ -32,6 +33,7 @@ interface IInstructionProps {
 export default function Instruction({ view }: IInstructionProps): ReactElement {
   const say = useLocalize();
   const language = useSettings((settings) => settings.language);
+  const isLargeText = useIsLargeText();
   const { figure, instruction, detail, remainingM } = view;
   const tone = UNSURE.includes(view.status) ? "caution" : "accent";
   return (
@@ -43,10 +45,10 @@ export default function Instruction({ view }: IInstructionProps): ReactElement {
     >
       <Glyph
         name={view.status === "paused" ? "pause" : SYMBOLS[view.symbol]}
-        size={88}
+        size={isLargeText ? 64 : 88}
         color={tone}
       />
-      {figure && (
+      {figure && !isLargeText && (
         <Figure
           value={say(`guidance.figure.${figure.unit}`, { count: figure.count })}
           color={tone}
