@@ -28,6 +28,13 @@ describe("settings", () => {
       expect(read(list)).toThrow("TRUSTED_PROXIES must be");
   });
 
+  it("takes only a number that a phone can dial", () => {
+    const read = (BANK_PHONE: string) => () =>
+      readSettings(productionSettingsSchema, { ...complete, BANK_PHONE });
+    expect(read("+34 900 000 000")).not.toThrow();
+    expect(read("see our website")).toThrow("BANK_PHONE must be a phone number");
+  });
+
   it("names every fault at once, without its value", () => {
     const faults = { PORT: "x", BANK_API_URL: "http://bank.example", BANK_API_KEY: "hunter2" };
     const read = () =>

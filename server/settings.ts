@@ -39,7 +39,7 @@ export type TCommonSettings = z.infer<typeof commonSettingsSchema>;
 
 const bankSettingsSchema = z.object({
   BANK_NAME: text,
-  BANK_PHONE: text,
+  BANK_PHONE: text.regex(/^\+?\d[\d -]{2,20}$/, "must be a phone number, such as +34 900 000 000"),
   BANK_API_URL: bankUrl,
   BANK_API_KEY: secret,
   BANK_WEBHOOK_SECRET: secret,

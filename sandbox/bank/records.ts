@@ -1,6 +1,8 @@
 import { appendFileSync, existsSync, readFileSync, renameSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { InputError } from "@domain/inputError";
+
 /**
  * One kind of the sandbox bank's records, in memory and in a file of JSON lines. Writes are
  * synchronous, so no two of the bank's decisions interleave and each outlives a killed process.
@@ -31,7 +33,11 @@ export class Records<TRecord> {
   private load(file: string): void {
     // Whatever follows the last line break is a write that was cut short.
     const lines = readFileSync(file, "utf8").split("\n").slice(0, -1);
-    for (const line of lines) this.records.set(...(JSON.parse(line) as [string, TRecord]));
+    try {
+      for (const line of lines) this.records.set(...(JSON.parse(line) as [string, TRecord]));
+    } catch {
+      throw new InputError(`The sandbox bank's file ${file} is damaged. Set another DATA_DIR.`);
+    }
     writeFileSync(`${file}.new`, [...this.records].map(toLine).join(""));
     renameSync(`${file}.new`, file);
   }

@@ -7,6 +7,19 @@ import { BANK_TIMEOUT_MS, bankUnavailable } from "./bankUnavailable";
 import type { TBankCustomer } from "./protocol";
 
 const SCOPES = ["openid", "profile"];
+const CLIENT_ERRORS = ["invalid_client", "unauthorized_client"];
+
+/** A wrong setting is logged as the server's fault, and not told to each user as their own. */
+function explainFailedGrant(error: unknown): RefusedError {
+  const isAnswer = error instanceof openid.ResponseBodyError;
+  const isChallenge = error instanceof openid.WWWAuthenticateChallengeError;
+  if (isChallenge || (isAnswer && CLIENT_ERRORS.includes(error.error))) {
+    return bankUnavailable("it refuses OIDC_CLIENT_ID or OIDC_CLIENT_SECRET");
+  }
+  return isAnswer && error.status === 400
+    ? new RefusedError("signInRefused", "The bank refused this sign-in.")
+    : bankUnavailable("its sign-in service failed", error);
+}
 
 /** The bank's OpenID Connect provider. The app opens its page, and this server redeems the code. */
 export class BankSignIn {
@@ -29,9 +42,7 @@ export class BankSignIn {
     const tokens = await openid
       .genericGrantRequest(await this.discover(), "authorization_code", grant)
       .catch((error: unknown) => {
-        const isRefusal = error instanceof openid.ResponseBodyError && error.status === 400;
-        if (isRefusal) throw new RefusedError("signInRefused", "The bank refused this sign-in.");
-        throw bankUnavailable("its sign-in service failed", error);
+        throw explainFailedGrant(error);
       });
     const claims = tokens.claims();
     if (!claims) throw bankUnavailable("it sent no ID token");
@@ -50,7 +61,7 @@ export class BankSignIn {
         execute: issuer.protocol === "http:" ? [openid.allowInsecureRequests] : [],
       })
       .catch((error: unknown) => {
-        throw bankUnavailable("its sign-in service did not answer", error);
+        throw bankUnavailable("no sign-in service answers as OIDC_ISSUER", error);
       });
     return this.configuration;
   }
