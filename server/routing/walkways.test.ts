@@ -216,3 +216,59 @@ describe("squares", () => {
     expect(route.distanceM).toBe(480);
   });
 });
+
+describe("names along the way", () => {
+  it("says straight on where a long leg passes into another street", () => {
+    const { legs } = new Sketch()
+      .street("Calle Sol", [-900, 0], [0, 0])
+      .street("Puente Viejo", [0, 0], [20, 0])
+      .street("Calle Luna", [20, 0], [900, 0])
+      .open()
+      .route(at(-200, 4), at(200, 4), {});
+    expect(legs).toMatchObject([
+      { instruction: "straight", distanceM: 220, alongName: "Calle Sol", streetName: "Calle Luna" },
+      { instruction: "arrive", distanceM: 180, alongName: "Calle Luna" },
+    ]);
+  });
+
+  it("says straight on where the traffic changes sides", () => {
+    const { legs } = new Sketch()
+      .way({ highway: "primary", foot: "no" }, [-900, 7], [0, 7])
+      .way({ highway: "primary", foot: "no" }, [0, -7], [900, -7])
+      .footway([-900, 0], [0, 0], [900, 0])
+      .open()
+      .route(at(-200, 0), at(200, 0), {});
+    expect(legs).toMatchObject([
+      { instruction: "straight", roadSide: "left" },
+      { instruction: "arrive", roadSide: "right" },
+    ]);
+  });
+
+  it("names a pavement after the living street beside it, and claims no traffic side", () => {
+    const { legs } = new Sketch()
+      .way({ highway: "living_street", name: "Calle Sol" }, [0, 0], [300, 0])
+      .footway([0, 5], [300, 5])
+      .open()
+      .route(at(10, 5), at(200, 5), {});
+    expect(legs).toMatchObject([{ alongName: "Calle Sol", roadSide: null }]);
+  });
+
+  it("knows the street on a leg that only crosses it", () => {
+    const { legs } = new Sketch()
+      .street("Calle Sol", ...eastwards(0, -900, 0, 900))
+      .node([0, 0], ZEBRA)
+      .open()
+      .route(at(-50, 4), at(50, -4), {});
+    expect(legs.map(({ alongName }) => alongName)).toEqual(Array(3).fill("Calle Sol"));
+  });
+
+  it("warns once of shared space that a few metres of footway interrupt", () => {
+    const route = new Sketch()
+      .way({ highway: "service" }, [0, 0], [50, 0])
+      .footway([50, 0], [60, 0])
+      .way({ highway: "service" }, [60, 0], [100, 0])
+      .open()
+      .route(at(0, 0), at(100, 0), {});
+    expect(hazardsOf(route)).toEqual([{ kind: "sharedWithCars", atM: 0, lengthM: 100 }]);
+  });
+});

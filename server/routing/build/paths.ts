@@ -1,37 +1,51 @@
 import { distance, distanceToLine, leftness, pointBetween } from "../plane";
-import type { IWalkway } from "../walkway";
+import type { IWalkway, TSide } from "../walkway";
 import { addWalk, type ILink } from "./links";
 import { barsWalkers, obstacleAt } from "./nodeTags";
 import { isParallel } from "./pavements";
-import { footingAt, isRoadOn, sideEnds, type INode, type ISegment, type IStreets } from "./streets";
-import { isCrossingWay } from "./wayTags";
+import { footingAt, sideEnds, type INode, type ISegment, type IStreets } from "./streets";
+import { has, isCrossingWay, isRoad } from "./wayTags";
 
 /** How far from a road's own pavement a footway still runs along that road. */
 const BESIDE_ROAD_M = { sidewalk: 16, other: 8 };
 const WIDEST_HALF_ROAD_M = 7;
+const SHARED_STREET = /^(living_street|pedestrian|service)$/;
 
-function roadBeside(streets: IStreets, path: ISegment): ISegment | undefined {
-  const reachM = BESIDE_ROAD_M[path.way.tags.footway === "sidewalk" ? "sidewalk" : "other"];
-  const middle = pointBetween(path.a, path.b, 0.5);
-  let nearest: ISegment | undefined;
-  let nearestM = reachM;
-  for (const road of streets.grid.near(middle, middle, reachM + WIDEST_HALF_ROAD_M)) {
-    if (!isRoadOn(path.way.level, road) || !isParallel(path, road)) continue;
-    const gapM = distanceToLine(road.a, road.b, middle) - (road.way.carriageway?.halfWidthM ?? 0);
-    if (gapM < nearestM) [nearest, nearestM] = [road, gapM];
-  }
-  return nearest;
+/** Roads, and the streets that are walked along their middle. */
+function isStreet({ way }: ISegment): boolean {
+  return isRoad(way) || (way.name !== "" && has(way.tags.highway, SHARED_STREET));
 }
 
-/** A footway along a road takes that road's name, and knows which side the traffic is on. */
+/** The streets that a path runs along, nearest first. */
+function streetsBeside(streets: IStreets, path: ISegment): ISegment[] {
+  const reachM = BESIDE_ROAD_M[path.way.tags.footway === "sidewalk" ? "sidewalk" : "other"];
+  const middle = pointBetween(path.a, path.b, 0.5);
+  const beside: { street: ISegment; gapM: number }[] = [];
+  for (const street of streets.grid.near(middle, middle, reachM + WIDEST_HALF_ROAD_M)) {
+    if (street.way === path.way || street.way.level !== path.way.level) continue;
+    if (!isStreet(street) || !isParallel(path, street)) continue;
+    const halfWidthM = street.way.carriageway?.halfWidthM ?? 0;
+    const gapM = distanceToLine(street.a, street.b, middle) - halfWidthM;
+    if (gapM < reachM) beside.push({ street, gapM });
+  }
+  return beside.sort((p, q) => p.gapM - q.gapM).map(({ street }) => street);
+}
+
+function sideOfRoad(path: ISegment, road: ISegment): TSide {
+  const isOnRoadsLeft = leftness(road.a, road.b, pointBetween(path.a, path.b, 0.5)) > 0;
+  const runsWithRoad = Math.cos(path.fromA.angle - road.fromA.angle) > 0;
+  return isOnRoadsLeft === runsWithRoad ? "right" : "left";
+}
+
+/** A footway along a street takes that street's name, and knows which side the traffic is on. */
 function walkwayAlong(streets: IStreets, segment: ISegment, path: IWalkway): IWalkway {
   const canBePavement = path.kind !== "serviceRoad" && path.kind !== "livingStreet";
-  const road = canBePavement && !isCrossingWay(segment.way) && roadBeside(streets, segment);
-  if (!road) return path;
-  const isOnRoadsLeft = leftness(road.a, road.b, pointBetween(segment.a, segment.b, 0.5)) > 0;
-  const runsWithRoad = Math.cos(segment.fromA.angle - road.fromA.angle) > 0;
-  const roadSide = isOnRoadsLeft === runsWithRoad ? "right" : "left";
-  return { ...path, name: path.name || road.way.name, roadSide };
+  if (!canBePavement || isCrossingWay(segment.way)) return path;
+  const beside = streetsBeside(streets, segment);
+  if (beside.length === 0) return path;
+  const road = beside.find(({ way }) => isRoad(way));
+  const name = path.name || (beside.find(({ way }) => way.name)?.way.name ?? "");
+  return { ...path, name, roadSide: road ? sideOfRoad(segment, road) : null };
 }
 
 /** Parts the paths at a barrier, and joins them again through it if it can be passed. */

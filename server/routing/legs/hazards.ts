@@ -11,8 +11,8 @@ const SHORTEST_TOLD_M: Partial<Record<HazardKind, number>> = {
   bridge: 12,
   tunnel: 8,
 };
-/** Two runs of a kind this close together are one. */
-const LONGEST_GAP_M = 6;
+/** Two runs of a kind this close together are one. Each flight, gate and lift is met on its own. */
+const LONGEST_GAP_M = { lasting: 15, other: 6 };
 const FLIGHT_END_SLACK_M = 1;
 
 /** Neighbouring stretches that share a hazard. */
@@ -51,7 +51,8 @@ export function hazardRuns(stretches: IStretch[]): IRun[] {
     for (const kind of stretch.walkway.hazards) {
       const direction = directionOf(kind, stretch);
       const run = latest.get(kind);
-      if (run && run.direction === direction && stretch.fromM - run.toM <= LONGEST_GAP_M) {
+      const longestGapM = LONGEST_GAP_M[kind in SHORTEST_TOLD_M ? "lasting" : "other"];
+      if (run && run.direction === direction && stretch.fromM - run.toM <= longestGapM) {
         run.stretches.push(stretch);
         run.toM = stretch.toM;
       } else {

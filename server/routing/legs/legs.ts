@@ -8,6 +8,7 @@ import { withoutBends } from "./bends";
 import { callsAlong, type ICall } from "./calls";
 import { withForks } from "./forks";
 import { hazardRuns, hazardsBetween } from "./hazards";
+import { withStreetChanges } from "./streetChanges";
 import { stridesOf } from "./strides";
 import { placeBeyond, sideOf, type IStretch, type ITrail } from "./trail";
 
@@ -18,6 +19,8 @@ const WIDEST_ISLAND_M = 12;
 const NAMING_REACH_M = 40;
 /** A name or a side is told when it holds for this share of the way. */
 const LEAST_SHARE = 0.3;
+/** A leg that ends this soon after a crossing is still in the street that was crossed. */
+const AT_THE_KERB_M = 5;
 const LAST_DIRECTION_M = 6;
 const AT_THE_DESTINATION_M = 1;
 
@@ -79,6 +82,11 @@ function arrivalCall({ points }: ITrail, destination: IPoint): ICall {
   return { point, turnDeg: turnBetween(heading, bearingDeg(end, destination)) };
 }
 
+function turnOf({ turnDeg }: ICall): Leg["instruction"] {
+  if (turnDeg === 0) return "straight";
+  return turnDeg < 0 ? "left" : "right";
+}
+
 function coordinatesOf(plane: IPlane, point: IPoint): [number, number] {
   const { lat, lon } = plane.toPosition(point);
   return [
@@ -90,8 +98,11 @@ function coordinatesOf(plane: IPlane, point: IPoint): [number, number] {
 /** Cuts a trail into legs at its crossings and turns. */
 export function legsOf(graph: IGraph, plane: IPlane, trail: ITrail, destination: Position): Leg[] {
   const { points, stretches } = trail;
-  const calls = withForks(graph, trail, withoutBends(trail, callsAlong(points, stridesOf(trail))));
-  calls.push(arrivalCall(trail, plane.toPoint(destination)));
+  const turns = withForks(graph, trail, withoutBends(trail, callsAlong(points, stridesOf(trail))));
+  const calls = withStreetChanges(trail, [
+    ...turns,
+    arrivalCall(trail, plane.toPoint(destination)),
+  ]);
   const runs = hazardRuns(stretches);
   const coordinates = points.map((point) => coordinatesOf(plane, point));
 
@@ -99,10 +110,13 @@ export function legsOf(graph: IGraph, plane: IPlane, trail: ITrail, destination:
     const next = calls.at(index + 1);
     const first = index === 0 ? 0 : calls[index - 1].point;
     const [fromM, toM] = [points[first].atM, points[call.point].atM];
-    const alongName = prevailing(stretches, fromM, toM, nameOf) ?? "";
+    const crossed = calls[index - 1]?.crossing;
+    const isAtFarKerb = crossed && toM - crossed.toM < AT_THE_KERB_M;
+    const alongName =
+      prevailing(stretches, fromM, toM, nameOf) ?? (isAtFarKerb ? crossed.name : "");
     const leg: Leg = {
       index,
-      instruction: call.turnDeg < 0 ? "left" : "right",
+      instruction: turnOf(call),
       lat: coordinates[call.point][1],
       lon: coordinates[call.point][0],
       // Rounding the ends, not the length, makes the legs add up to the whole.
