@@ -4,7 +4,6 @@ import type { Place } from "@domain/place";
 import type { IFix } from "@guidance/guideTypes";
 import { withDeadline } from "@services/deadline";
 import {
-  askBackgroundPermission,
   askLocationPermission,
   checkLocationPermission,
   type TLocationPermission,
@@ -34,10 +33,6 @@ export async function requestLocation(): Promise<void> {
 export async function recheckLocationPermission(): Promise<void> {
   const permission = await attempt("check the location permission", checkLocationPermission());
   if (permission) usePosition.setState({ permission });
-}
-
-export async function requestBackgroundLocation(): Promise<boolean> {
-  return (await attempt("ask for background location", askBackgroundPermission())) ?? false;
 }
 
 export function choosePlace(chosenPlace: Place | null): void {

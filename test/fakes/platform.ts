@@ -19,6 +19,8 @@ const initialState = () => ({
   /** What the user answers to the system's prompts. */
   locationAnswer: "granted" as TPermission,
   allowsBackgroundLocation: true,
+  /** The system prompts raised so far. */
+  prompts: [] as ("location" | "backgroundLocation")[],
   areLocationServicesOn: true,
   /** The options of the running location task, or null when it is stopped. */
   tracking: null as LocationTaskOptions | null,
@@ -100,6 +102,8 @@ function createPlatformDevice() {
     reset(): void {
       Object.assign(this, initialState());
       this.setOnline(true);
+      // A return to the app is what makes it read the permissions again.
+      this.setAppState("background");
       this.setAppState("active");
     },
   };
@@ -141,13 +145,16 @@ jest.mock("expo-location", () => {
     PermissionStatus: { GRANTED: "granted", UNDETERMINED: "undetermined", DENIED: "denied" },
     getForegroundPermissionsAsync: permission,
     requestForegroundPermissionsAsync() {
-      if (mockDevice.locationPermission === "unasked")
+      if (mockDevice.locationPermission === "unasked") {
+        mockDevice.prompts.push("location");
         mockDevice.locationPermission = mockDevice.locationAnswer;
+      }
       return permission();
     },
-    requestBackgroundPermissionsAsync: async () => ({
-      granted: mockDevice.allowsBackgroundLocation,
-    }),
+    async requestBackgroundPermissionsAsync() {
+      mockDevice.prompts.push("backgroundLocation");
+      return { granted: mockDevice.allowsBackgroundLocation };
+    },
     getCurrentPositionAsync: () =>
       new Promise((resolve) => mockDevice.position && resolve(mockToLocation(mockDevice.position))),
     async startLocationUpdatesAsync(_name: string, options: LocationTaskOptions) {

@@ -1,6 +1,6 @@
 import ActionList from "@components/ActionList";
 import Page from "@components/page/Page";
-import type { IAction } from "@components/page/script";
+import { offered, type IAction } from "@components/page/script";
 import type { TSettingsProps } from "@nav/routes";
 import {
   chosenOption,
@@ -12,13 +12,18 @@ import {
   type IChoiceSetting,
 } from "@screens/Setup/choices";
 import { describeLevel, SPEECH_RATE, STEP_LENGTH, type ILevelSetting } from "@screens/Setup/levels";
+import { isNeeded } from "@screens/Setup/step";
 import { useLocalize } from "@state/localize";
 import { useSettings } from "@state/settings";
+import { useVoiceSupport } from "@state/voice/support";
 import type { ReactElement } from "react";
+
+import { SETTING_STEPS } from "./settingSteps";
 
 export default function SettingsList({ navigation }: TSettingsProps<"SettingsList">): ReactElement {
   const say = useLocalize();
   useSettings();
+  useVoiceSupport();
 
   function row(setting: IChoiceSetting | ILevelSetting, icon: IAction["icon"]): IAction {
     const { name } = setting;
@@ -31,9 +36,15 @@ export default function SettingsList({ navigation }: TSettingsProps<"SettingsLis
     };
   }
 
-  const senses: IAction[] = [
+  const senses = offered([
     row(LANGUAGE, "translate"),
     row(INTERACTION_MODE, "account-voice"),
+    SETTING_STEPS.commands.some(isNeeded) && {
+      id: "commands",
+      label: say("settings.commands"),
+      icon: "microphone",
+      run: () => navigation.navigate("Setting", { name: "commands" }),
+    },
     row(SPEECH_RATE, "speedometer"),
     row(HAPTIC_STRENGTH, "vibrate"),
     {
@@ -42,7 +53,7 @@ export default function SettingsList({ navigation }: TSettingsProps<"SettingsLis
       icon: "pulse",
       run: () => navigation.navigate("Setting", { name: "pulses" }),
     },
-  ];
+  ]);
   const walking = [
     row(STEP_FREE, "wheelchair-accessibility"),
     row(DISTANCE_UNIT, "ruler"),

@@ -7,7 +7,12 @@ import {
 } from "@screens/Setup/steps/choiceSteps";
 import { speechRateStep, stepLengthStep } from "@screens/Setup/steps/levelSteps";
 import { pulsesStep } from "@screens/Setup/steps/pulsesStep";
-import { COMMAND_STEPS, missingVoiceStep, RECOGNISER_STEPS } from "@screens/Setup/steps/voiceSteps";
+import {
+  COMMAND_STEPS,
+  missingVoiceStep,
+  RECOGNISER_REVIEW_STEPS,
+  RECOGNISER_STEPS,
+} from "@screens/Setup/steps/voiceSteps";
 
 /** Each setting's own step, then those that a change of it can call for. */
 export const SETTING_STEPS = {
@@ -15,7 +20,8 @@ export const SETTING_STEPS = {
   interactionMode: [modeStep, ...COMMAND_STEPS],
   speechRate: [speechRateStep],
   hapticStrength: [strengthStep],
-  pulses: [pulsesStep],
+  commands: RECOGNISER_REVIEW_STEPS,
+  pulses: [{ Screen: pulsesStep.Screen }],
   stepFree: [stepFreeStep],
   distanceUnit: [distanceUnitStep],
   stepLengthM: [stepLengthStep],

@@ -3,7 +3,12 @@ import type { ReactElement } from "react";
 
 import { languageStep, modeStep, stepFreeStep } from "./steps/choiceSteps";
 import { speechRateStep } from "./steps/levelSteps";
-import { backgroundLocationStep, locationStep, lockedPhoneStep } from "./steps/locationSteps";
+import {
+  backgroundLocationStep,
+  locationStep,
+  lockedPhoneStep,
+  notificationsStep,
+} from "./steps/locationSteps";
 import { pulsesStep } from "./steps/pulsesStep";
 import { COMMAND_STEPS, missingVoiceStep } from "./steps/voiceSteps";
 import StepSequence from "./StepSequence";
@@ -17,6 +22,7 @@ const STEPS = [
   speechRateStep,
   stepFreeStep,
   locationStep,
+  notificationsStep,
   backgroundLocationStep,
   pulsesStep,
   lockedPhoneStep,

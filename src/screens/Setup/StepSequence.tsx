@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from "react";
 
-import type { IStep } from "./step";
+import { isNeeded, type IStep } from "./step";
 
 interface IStepSequenceProps {
-  /** The first step is always shown. */
+  /** At least one of them is needed at the start. */
   steps: readonly IStep[];
   onFinish(): void;
   onLeave?: () => void;
@@ -14,17 +14,17 @@ export default function StepSequence({
   onFinish,
   onLeave,
 }: IStepSequenceProps): ReactElement {
-  const [index, setIndex] = useState(0);
-  const neededIndices = (): number[] =>
-    steps.flatMap(({ isNeeded }, at) => (at === 0 || (isNeeded?.() ?? true) ? [at] : []));
+  const [index, setIndex] = useState(() => steps.findIndex(isNeeded));
+  const earlier = steps.findLastIndex((step, at) => at < index && isNeeded(step));
 
   function goOn(): void {
-    const next = neededIndices().find((at) => at > index);
-    if (next === undefined) onFinish();
+    const next = steps.findIndex((step, at) => at > index && isNeeded(step));
+    if (next < 0) onFinish();
     else setIndex(next);
   }
 
-  const goBack = (): void => setIndex(Math.max(...neededIndices().filter((at) => at < index)));
   const { Screen } = steps[index];
-  return <Screen key={index} onDone={goOn} onBack={index > 0 ? goBack : onLeave} />;
+  return (
+    <Screen key={index} onDone={goOn} onBack={earlier < 0 ? onLeave : () => setIndex(earlier)} />
+  );
 }

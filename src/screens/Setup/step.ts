@@ -11,3 +11,7 @@ export interface IStep {
   /** Asked when the step's turn comes. */
   isNeeded?(): boolean;
 }
+
+export function isNeeded(step: IStep): boolean {
+  return step.isNeeded?.() ?? true;
+}

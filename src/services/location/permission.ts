@@ -1,3 +1,4 @@
+import { attempt } from "@config/logger";
 import * as Location from "expo-location";
 import { PermissionsAndroid, Platform } from "react-native";
 
@@ -23,10 +24,19 @@ export async function askLocationPermission(): Promise<TLocationPermission> {
   return toPermission(await Location.requestForegroundPermissionsAsync());
 }
 
-/** Guidance works locked without either of these; they help it to outlive a kill, and to be seen. */
-export async function askBackgroundPermission(): Promise<boolean> {
-  if (Platform.OS === "android" && Platform.Version >= FIRST_ANDROID_WITH_NOTIFICATION_PERMISSION) {
-    await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
-  }
-  return (await Location.requestBackgroundPermissionsAsync()).granted;
+export function hasNotificationPrompt(): boolean {
+  return (
+    Platform.OS === "android" && Platform.Version >= FIRST_ANDROID_WITH_NOTIFICATION_PERMISSION
+  );
+}
+
+/** Without it Android hides the trip's notification, and guidance runs all the same. */
+export async function askNotificationPermission(): Promise<void> {
+  const { POST_NOTIFICATIONS } = PermissionsAndroid.PERMISSIONS;
+  await attempt("ask for notifications", PermissionsAndroid.request(POST_NOTIFICATIONS));
+}
+
+/** Guidance works locked without it. It helps a trip to outlive a kill. */
+export async function askBackgroundPermission(): Promise<void> {
+  await attempt("ask for background location", Location.requestBackgroundPermissionsAsync());
 }

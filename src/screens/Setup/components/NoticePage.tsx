@@ -8,7 +8,13 @@ import type { ReactElement } from "react";
 import type { IStepProps } from "../step";
 
 interface INoticePageProps extends IStepProps {
-  topic: "microphone" | "location" | "backgroundLocation" | "lockedPhone";
+  topic:
+    | "microphone"
+    | "noRecogniser"
+    | "location"
+    | "notifications"
+    | "backgroundLocation"
+    | "lockedPhone";
   icon: TGlyphName;
   /** The system's prompt, which is raised only after the explanation. */
   ask?(): Promise<unknown>;
