@@ -25,10 +25,12 @@ export default function AddressSearch({ navigation }: TScreenProps<"AddressSearc
 
   async function search(text: string): Promise<void> {
     setQuery(text);
-    if (text.trim().length < 2) return refuse(say("address.prompt"));
-    const found = await bank().searchAddresses(text.trim());
+    const address = text.trim();
+    if (address.length < 2) return refuse(say("address.prompt"));
+    const found = await bank().searchAddresses(address);
     setPlaces(found.slice(0, PLACES_OFFERED));
-    if (found.length === 0) return refuse(say("address.noneFound"));
+    // It is read back, since the fault may be in what the phone heard.
+    if (found.length === 0) return refuse(say("address.notFound", { address }));
     Keyboard.dismiss();
     retellPage();
   }

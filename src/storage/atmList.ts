@@ -11,6 +11,5 @@ const cachedAtmListSchema = z.object({
   stepFree: z.boolean(),
   atms: z.array(nearbyAtmSchema),
 });
-export type CachedAtmList = z.infer<typeof cachedAtmListSchema>;
 
 export const storedAtmList = storedValue("atmList", cachedAtmListSchema);

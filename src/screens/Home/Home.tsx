@@ -5,7 +5,9 @@ import type { Reservation } from "@domain/reservation";
 import type { TScreenProps } from "@nav/routes";
 import { useTripScreen } from "@nav/tripScreen";
 import { useDemoNotice } from "@screens/useDemoNotice";
+import { OfflineError } from "@services/bank/bankApi";
 import { useSession } from "@state/account/session";
+import { describeFailure } from "@state/failure";
 import { useLocalize } from "@state/localize";
 import { refuse } from "@state/page/feedback";
 import { useTrip } from "@state/trip/tripStore";
@@ -29,7 +31,8 @@ export default function Home({ navigation }: TScreenProps<"Home">): ReactElement
 
   async function repeat(earlier: Reservation): Promise<void> {
     const plan = await planRepeat(earlier);
-    if (typeof plan === "string") refuse(say(`home.cannotRepeat.${plan}`));
+    if (plan === "offline") refuse(describeFailure(new OfflineError()));
+    else if (typeof plan === "string") refuse(say(`home.cannotRepeat.${plan}`));
     else if (navigation.isFocused()) {
       navigation.navigate("ConfirmReservation", { ...plan, isRepeat: true });
     }
@@ -56,6 +59,8 @@ export default function Home({ navigation }: TScreenProps<"Home">): ReactElement
       script={{
         title: say("home.title"),
         message: sentences(greeting, tripScreen ? say("home.hasTrip") : demoNotice),
+        // The history can arrive after the options were named, and adds one to them.
+        stage: last && "canRepeat",
         help: say("home.help"),
         main,
         others: [

@@ -11,5 +11,5 @@ export default function Nearby({ navigation }: TScreenProps<"Nearby">): ReactEle
     chosenPlace !== null || permission === "granted" || permission === "approximate";
   if (!hasOrigin) return <NoLocation navigation={navigation} />;
   // A list from another starting point shares no rows with this one.
-  return <NearbyList key={chosenPlace?.name} navigation={navigation} />;
+  return <NearbyList key={JSON.stringify(chosenPlace)} navigation={navigation} />;
 }

@@ -33,7 +33,7 @@ export default function NearbyList({
   );
   const isFocused = useIsFocused();
   const list = useNearby(isFocused);
-  const { atms, current, centre, isLoading, trouble } = list;
+  const { atms, current, centre, isLoading, saved, trouble } = list;
   const explanation = explainList(list);
   const choose = (atm: NearbyAtm): void => chooseAtm(atm, list, navigation);
   useStatusAlert(isFocused && !isLoading ? current : undefined);
@@ -61,7 +61,7 @@ export default function NearbyList({
       script={{
         title: say("nearby.title"),
         message: sentences(explanation, current && !isLoading && describeAtm(settings, current)),
-        stage: `${isLoading} ${trouble}`,
+        stage: isLoading ? "loading" : `${trouble} ${saved?.origin} ${!current}`,
         isWaiting: isLoading,
         help: say("nearby.help"),
         main: current && {

@@ -1,27 +1,23 @@
 import { localize } from "@state/localize";
+import { explainOrigin } from "@state/nearby/explainOrigin";
 import type { INearbyList } from "@state/nearby/useNearby";
-import { usePosition } from "@state/position";
 import { useSettings } from "@state/settings";
-import { age, spokenAddress } from "@voice/measures";
+import { age } from "@voice/measures";
 import { sentences, type IPhrase } from "@voice/phrase";
 
 function explainSaved({ saved }: INearbyList): IPhrase | null {
   if (!saved) return null;
   const { language } = useSettings.getState();
+  const origins = {
+    here: explainOrigin(),
+    elsewhere: localize("nearby.savedElsewhere"),
+    unknown: localize("nearby.savedWithoutFix"),
+  };
   return sentences(
     localize("nearby.saved", { age: age(language, Date.now() - saved.atMs) }),
-    saved.isFromElsewhere && localize("nearby.savedElsewhere"),
+    origins[saved.origin],
     saved.ignoresStepFree && localize("nearby.savedWithSteps"),
   );
-}
-
-function explainOrigin(): IPhrase | null {
-  const { chosenPlace, permission } = usePosition.getState();
-  if (chosenPlace) {
-    const place = spokenAddress(useSettings.getState().language, chosenPlace.name);
-    return localize("nearby.fromPlace", { place });
-  }
-  return permission === "approximate" ? localize("nearby.approximate") : null;
 }
 
 /** Whatever makes the list less than fresh, exact distances from where the user stands. */

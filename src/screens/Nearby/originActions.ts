@@ -1,11 +1,12 @@
 import type { IAction } from "@components/page/script";
-import type { TScreenProps } from "@nav/routes";
 import { localize } from "@state/localize";
 import { refuse } from "@state/page/feedback";
 import { openPhoneSettings } from "@state/phoneSettings";
 import { choosePlace, requestLocation, usePosition } from "@state/position";
 
-export function searchAddressAction(navigation: TScreenProps<"Nearby">["navigation"]): IAction {
+export function searchAddressAction(navigation: {
+  navigate(screen: "AddressSearch"): void;
+}): IAction {
   return {
     id: "searchAddress",
     label: localize("address.title"),

@@ -7,24 +7,34 @@ import { storedAtmList } from "@storage/atmList";
 
 export type TNearbyTrouble = "offline" | "noAnswer" | "noFix";
 
+/** Where the saved list was measured from, compared with where the user is now. */
+type TSavedOrigin = "here" | "elsewhere" | "unknown";
+
 export interface INearby {
   atms: NearbyAtm[];
   /** Where the distances were measured from. */
   centre: Position | null;
   /** Set when the list is the saved one and not a fresh one. */
-  saved: { atMs: number; isFromElsewhere: boolean; ignoresStepFree: boolean } | null;
+  saved: { atMs: number; origin: TSavedOrigin; ignoresStepFree: boolean } | null;
   trouble: TNearbyTrouble | null;
 }
 
+export const NO_LIST: INearby = { atms: [], centre: null, saved: null, trouble: null };
+
 const ELSEWHERE_M = 150;
+
+function originOf(centre: Position, here: Position | null): TSavedOrigin {
+  if (!here) return "unknown";
+  return metresBetween(here, centre) > ELSEWHERE_M ? "elsewhere" : "here";
+}
 
 export async function readSavedNearby(stepFree: boolean, here: Position | null): Promise<INearby> {
   const list = await storedAtmList.read();
-  if (!list) return { atms: [], centre: null, saved: null, trouble: null };
+  if (!list) return NO_LIST;
   const centre = { lat: list.centerLat, lon: list.centerLon };
   const saved = {
     atMs: Date.parse(list.fetchedAt),
-    isFromElsewhere: here !== null && metresBetween(here, centre) > ELSEWHERE_M,
+    origin: originOf(centre, here),
     ignoresStepFree: stepFree && !list.stepFree,
   };
   return { atms: list.atms, centre, saved, trouble: null };

@@ -6,7 +6,7 @@ import { useAssistive } from "@state/voice/assistive";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
-import { findNearby, readSavedNearby, type INearby } from "./findNearby";
+import { findNearby, NO_LIST, readSavedNearby, type INearby } from "./findNearby";
 import { keepPlaces } from "./keepPlaces";
 
 const REFRESH_MS = 60_000;
@@ -22,16 +22,20 @@ export interface INearbyList extends INearby {
 
 interface IShown {
   source: INearby | undefined;
+  /** The rows came from the server while this screen was open. */
+  wasLive: boolean;
   atms: NearbyAtm[];
   currentId: string | undefined;
 }
 
-const NOTHING: INearby = { atms: [], centre: null, saved: null, trouble: null };
+const NOT_SHOWN: IShown = { source: undefined, wasLive: false, atms: [], currentId: undefined };
 
-/** Live distances replace saved ones outright; from then on a refresh leaves the user's row be. */
+/** The first live distances replace saved ones outright. Any other refresh leaves the user's row be. */
 function showNext(shown: IShown, source: INearby, isScreenReaderOn: boolean): IShown {
-  const isRefresh = shown.source?.saved === null && shown.atms.length > 0;
-  if (!isRefresh) return { source, atms: source.atms, currentId: source.atms[0]?.id };
+  const isLive = source.saved === null;
+  const isRefresh = shown.atms.length > 0 && (shown.wasLive || !isLive);
+  if (!isRefresh)
+    return { source, wasLive: isLive, atms: source.atms, currentId: source.atms[0]?.id };
   // The app cannot know which row a screen reader is on, so then none moves.
   const isPinned = (atm: NearbyAtm): boolean => isScreenReaderOn || atm.id === shown.currentId;
   return { ...shown, source, atms: keepPlaces(shown.atms, source.atms, isPinned) };
@@ -42,7 +46,7 @@ export function useNearby(isWatching: boolean): INearbyList {
   const isOnline = useConnection((connection) => connection.isOnline);
   const isScreenReaderOn = useAssistive((assistive) => assistive.isScreenReaderOn);
   const { chosenPlace, permission } = usePosition();
-  const [shown, setShown] = useState<IShown>({ source: undefined, atms: [], currentId: undefined });
+  const [shown, setShown] = useState(NOT_SHOWN);
 
   const saved = useQuery({
     queryKey: ["savedNearby"],
@@ -62,12 +66,11 @@ export function useNearby(isWatching: boolean): INearbyList {
 
   const source = data ?? saved.data;
   if (source && source !== shown.source) {
-    const base = data ? shown : { ...shown, source: undefined };
-    setShown(showNext(base, source, isScreenReaderOn));
+    setShown(showNext(data ? shown : NOT_SHOWN, source, isScreenReaderOn));
   }
 
   return {
-    ...(shown.source ?? NOTHING),
+    ...(shown.source ?? NO_LIST),
     atms: shown.atms,
     isLoading: !data,
     current: shown.atms.find(({ id }) => id === shown.currentId),
