@@ -1,15 +1,20 @@
 import QuestionPage from "@components/page/QuestionPage";
 import { acceptShortcut, declineShortcut, useSession } from "@state/account/session";
 import { useLocalize } from "@state/localize";
+import { sentences } from "@voice/phrase";
 import type { ReactElement } from "react";
+
+import { useHasOpenTrip } from "./useHasOpenTrip";
 
 export default function SwitchAccount(): ReactElement {
   const say = useLocalize();
   const name = useSession(({ waitingShortcut }) => waitingShortcut?.name);
+  const question = name ? say("switchAccount.toNamed", { name }) : say("switchAccount.toOther");
+  const tripWarning = useHasOpenTrip() && say("switchAccount.endsGuidance");
   return (
     <QuestionPage
       title={say("switchAccount.title")}
-      message={name ? say("switchAccount.toNamed", { name }) : say("switchAccount.toOther")}
+      message={sentences(tripWarning, question)}
       icon="account-switch"
       tone="caution"
       yes={{ label: say("switchAccount.yes"), isConfirmation: true, run: acceptShortcut }}

@@ -1,8 +1,8 @@
 import QuestionPage from "@components/page/QuestionPage";
 import type { TSettingsProps } from "@nav/routes";
+import { useHasOpenTrip } from "@screens/useHasOpenTrip";
 import { signOut } from "@state/account/session";
 import { useLocalize } from "@state/localize";
-import { useTrip } from "@state/trip/tripStore";
 import { sentences } from "@voice/phrase";
 import type { ReactElement } from "react";
 
@@ -10,7 +10,7 @@ export default function ConfirmSignOut({
   navigation,
 }: TSettingsProps<"ConfirmSignOut">): ReactElement {
   const say = useLocalize();
-  const hasTrip = useTrip(({ phase }) => phase !== "none" && phase !== "ended");
+  const hasTrip = useHasOpenTrip();
   return (
     <QuestionPage
       title={say("signOut.title")}
