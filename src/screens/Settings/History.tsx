@@ -1,8 +1,10 @@
 import ActionList from "@components/ActionList";
+import Banner from "@components/Banner";
 import { retryAction, stepActions } from "@components/page/commonActions";
 import Page from "@components/page/Page";
 import type { IAction } from "@components/page/script";
 import Statement from "@components/Statement";
+import { attempt } from "@config/logger";
 import type { Reservation } from "@domain/reservation";
 import type { TSettingsProps } from "@nav/routes";
 import { FlashList } from "@shopify/flash-list";
@@ -15,47 +17,64 @@ import { Column } from "@styles/primitives";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { atmAddress } from "@voice/describe/atm";
 import { calendarDate, euros } from "@voice/measures";
-import { sentences } from "@voice/phrase";
+import { sentences, type IPhrase } from "@voice/phrase";
 import { useState, type ReactElement } from "react";
 
-function toRow({ id, amountCents, state, createdAt, atm }: Reservation): IAction {
+function amountOf({ amountCents }: Reservation): IPhrase {
+  return euros(useSettings.getState().language, amountCents);
+}
+
+function detailOf({ state, createdAt, atm }: Reservation): IPhrase {
   const { language } = useSettings.getState();
-  const label = euros(language, amountCents);
   const isOver =
     state === "completed" || state === "cancelled" || state === "expired" || state === "failed";
-  const detail = sentences(
+  return sentences(
     localize(isOver ? `outcome.${state}` : "history.active"),
     calendarDate(language, new Date(createdAt)),
     atmAddress(language, atm),
   );
-  return {
-    id: `reservation.${id}`,
-    label,
-    detail,
-    icon: state === "completed" ? "cash-check" : "cash-remove",
-    run: () => sayMessage(() => sentences(label, detail)),
-  };
 }
 
 export default function History({ navigation }: TSettingsProps<"History">): ReactElement {
   const say = useLocalize();
   const history = useInfiniteQuery(historyQuery);
-  const { data: reservations = [], isPending, error, hasNextPage, fetchNextPage } = history;
+  const { data: reservations = [], isFetching, hasNextPage, fetchNextPage } = history;
+  // A later page that fails is told by the "Next" that asked for it.
+  const error = history.isFetchNextPageError ? null : history.error;
   // Amounts are read only on request, so no row is current until the user asks for one.
   const [heardIndex, setHeardIndex] = useState(-1);
-  const loadMore = (): void => void (hasNextPage && fetchNextPage({ cancelRefetch: false }));
 
-  function step(by: 1 | -1): void {
-    const reservation = reservations[heardIndex + by];
-    if (!reservation) return sayMessage(() => say(by > 0 ? "page.endOfList" : "page.startOfList"));
-    setHeardIndex(heardIndex + by);
-    toRow(reservation).run();
-    if (reservation === reservations.at(-1)) loadMore();
+  function read(reservation: Reservation, index: number): void {
+    setHeardIndex(index);
+    sayMessage(() => sentences(amountOf(reservation), detailOf(reservation)));
   }
 
-  const hasRows = reservations.length > 0;
-  const [previous, next] = stepActions(step);
-  const state = isPending ? "page.pleaseWait" : hasRows ? "history.newestFirst" : "history.empty";
+  async function loadMore(): Promise<Reservation[]> {
+    return (await fetchNextPage({ cancelRefetch: false, throwOnError: true })).data ?? [];
+  }
+
+  async function step(by: 1 | -1): Promise<void> {
+    const index = heardIndex + by;
+    const loaded = index === reservations.length && hasNextPage ? await loadMore() : reservations;
+    if (!navigation.isFocused()) return;
+    if (loaded[index]) read(loaded[index], index);
+    else sayMessage(() => say(by > 0 ? "page.endOfList" : "page.startOfList"));
+  }
+
+  const rows = reservations.map((reservation, index): IAction => ({
+    id: `reservation.${reservation.id}`,
+    label: amountOf(reservation),
+    detail: detailOf(reservation),
+    icon: reservation.state === "completed" ? "cash-check" : "cash-remove",
+    names: [],
+    position: index + 1,
+    mention: "never",
+    run: () => read(reservation, index),
+  }));
+  const hasRows = rows.length > 0;
+  // An empty list from an earlier fetch may no longer be true.
+  const isWaiting = isFetching && !hasRows && !error;
+  const state = isWaiting ? "page.pleaseWait" : hasRows ? "history.newestFirst" : "history.empty";
   const message = error ? describeFailure(error) : say(state);
 
   return (
@@ -65,20 +84,22 @@ export default function History({ navigation }: TSettingsProps<"History">): Reac
         title: say("history.title"),
         message,
         stage: message.text,
-        isWaiting: isPending,
-        main: error ? retryAction(history.refetch) : hasRows && next,
-        others: [hasRows && previous],
+        isWaiting,
+        main: error && retryAction(history.refetch),
+        flanks: hasRows && stepActions(step),
+        inline: rows,
         onBack: navigation.goBack,
       }}
     >
+      {hasRows && error && <Banner message={message} />}
       {hasRows ? (
         <FlashList
-          data={reservations}
+          data={rows}
           keyExtractor={({ id }) => id}
-          onEndReached={loadMore}
+          onEndReached={() => void (hasNextPage && attempt("load more history", loadMore()))}
           renderItem={({ item }) => (
             <Column paddingBottom="$small">
-              <ActionList actions={[toRow(item)]} />
+              <ActionList actions={[item]} />
             </Column>
           )}
         />
