@@ -1,17 +1,15 @@
 import type { NearbyAtm } from "@domain/atm";
 import type { IPoint, Position } from "@domain/geometry";
 import { TILE_EXTENT, toTileSpace, type MapTile } from "@domain/mapTile";
-import { bank } from "@state/account/bank";
+import type { IPlacedTile } from "@state/nearby/useTiles";
 import { usePalette } from "@styles/themes";
 import { FONTS } from "@styles/tokens";
-import { useQueries } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import Svg, { Circle, G, Path, Text } from "react-native-svg";
 
-import { tilesIn, viewportAround } from "../viewport";
+import type { IViewport } from "../viewport";
 
 const CANVAS = 360;
-const ATMS_IN_VIEW = 4;
 const LINE_WIDTHS: [keyof MapTile, number][] = [
   ["paths", 1],
   ["streets", 3],
@@ -19,34 +17,37 @@ const LINE_WIDTHS: [keyof MapTile, number][] = [
 ];
 
 interface IStreetPlanProps {
+  viewport: IViewport;
+  tiles: readonly IPlacedTile[];
   centre: Position;
   atms: readonly NearbyAtm[];
 }
 
-export default function StreetPlan({ centre, atms }: IStreetPlanProps): ReactElement {
+export default function StreetPlan({
+  viewport,
+  tiles,
+  centre,
+  atms,
+}: IStreetPlanProps): ReactElement {
   const palette = usePalette();
-  const viewport = viewportAround(centre, atms.slice(0, ATMS_IN_VIEW));
-  const tiles = tilesIn(viewport);
-  const drawings = useQueries({
-    queries: tiles.map(({ x, y }) => ({
-      queryKey: ["tile", x, y],
-      queryFn: () => bank().tile(x, y),
-      staleTime: Infinity,
-    })),
-  });
   const zoom = CANVAS / viewport.side;
   const tileScale = zoom / TILE_EXTENT;
   const moveTo = ({ x, y }: IPoint): string =>
     `translate(${(x - viewport.x) * zoom} ${(y - viewport.y) * zoom})`;
 
   return (
-    <Svg width="100%" height="100%" viewBox={`0 0 ${CANVAS} ${CANVAS}`}>
-      {tiles.map((tile, index) => (
-        <G key={index} transform={`${moveTo(tile)} scale(${tileScale})`} fill="none">
+    <Svg testID="map.plan" width="100%" height="100%" viewBox={`0 0 ${CANVAS} ${CANVAS}`}>
+      {tiles.map((tile) => (
+        <G
+          key={`${tile.x}/${tile.y}`}
+          transform={`${moveTo(tile)} scale(${tileScale})`}
+          fill="none"
+        >
           {LINE_WIDTHS.map(([layer, width]) => (
             <Path
               key={layer}
-              d={drawings[index].data?.[layer] ?? ""}
+              testID={`map.${layer}`}
+              d={tile.drawing[layer]}
               stroke={palette.line}
               strokeWidth={width / tileScale}
               strokeLinecap="round"
@@ -55,7 +56,10 @@ export default function StreetPlan({ centre, atms }: IStreetPlanProps): ReactEle
         </G>
       ))}
       {atms.map((atm, index) => (
-        <G key={atm.id} transform={moveTo(toTileSpace(atm))}>
+        <G key={atm.id} testID="map.atm" transform={moveTo(toTileSpace(atm))}>
+          {atm.status !== "available" && (
+            <Path d="M-21 21L21-21M-21-21L21 21" stroke={palette.danger} strokeWidth={5} />
+          )}
           <Circle r={17} fill={atm.status === "available" ? palette.accent : palette.danger} />
           <Text
             y={7}
@@ -66,12 +70,9 @@ export default function StreetPlan({ centre, atms }: IStreetPlanProps): ReactEle
           >
             {index + 1}
           </Text>
-          {atm.status !== "available" && (
-            <Path d="M-16 16L16-16" stroke={palette.ink} strokeWidth={3} />
-          )}
         </G>
       ))}
-      <G transform={moveTo(toTileSpace(centre))}>
+      <G testID="map.start" transform={moveTo(toTileSpace(centre))}>
         <Circle r={10} fill={palette.panel} stroke={palette.ink} strokeWidth={6} />
       </G>
     </Svg>
