@@ -159,7 +159,7 @@ describe("the saved list", () => {
     await tap("withdraw");
     expect(heard()).toContain(words("nearby.savedElsewhere"));
     await say("choose");
-    expect(heard()).toContain(words("refusal.offline"));
+    expect(heard()).toContain("You cannot reserve cash");
     await setOnline(true);
     expect(heard()).toMatch(/^[^.]+ metres\. Calle Mayor 4/);
   });
