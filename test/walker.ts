@@ -93,6 +93,10 @@ export function routeOf(plans: TLegPlan[], from: IPoint = { x: 0, y: 0 }, bearin
   };
 }
 
+export function rightTurn(metres: number): Route {
+  return routeOf([{ metres, instruction: "right", streetName: "Calle Mayor" }, { metres: 80 }]);
+}
+
 /** City blocks: a turn or a crossing every 15 to 150 m, never looping back. */
 export function randomRoute(random: () => number, legCount: number): Route {
   let bearing = 0;

@@ -11,7 +11,7 @@ import type {
   IGuideView,
   TGuideControl,
 } from "./guideTypes";
-import { Replanner, type IWhereabouts, type TReplanReason } from "./replanner";
+import { Replanner, type TReplanReason } from "./replanner";
 import { Speaker } from "./speaker";
 import { HandStage } from "./stages/handStage";
 import { Journey } from "./stages/journey";
@@ -49,6 +49,7 @@ class Guide implements IGuide {
     this.hasArrived = progress?.hasArrived ?? false;
     this.replanner = new Replanner(
       (...ask) => setup.requestReplan(...ask),
+      plane,
       progress?.blocked ?? [],
     );
     this.context = {
@@ -72,7 +73,7 @@ class Guide implements IGuide {
     this.context.signal.expectFixes(nowMs);
     if (this.isPaused) this.notify("paused", () => this.say("guide.paused"));
     else this.journey.stage.begin(nowMs);
-    this.replanner.send(nowMs, this.whereByFixes());
+    this.replanner.send(nowMs, this.context.signal.believed);
   }
 
   fix(fix: IFix, nowMs: number): void {
@@ -83,7 +84,7 @@ class Guide implements IGuide {
   }
 
   compass(headingDeg: number, nowMs: number): void {
-    if (headingDeg >= 0 && headingDeg <= 360) this.context.signal.face(headingDeg, nowMs);
+    if (headingDeg >= 0 && headingDeg <= 360) this.context.signal.compass(headingDeg, nowMs);
   }
 
   tick(nowMs: number): void {
@@ -174,7 +175,7 @@ class Guide implements IGuide {
     const { nowMs, replanner } = this;
     if (replanner.isOverdue(nowMs)) return this.replanFailed(nowMs);
     if (this.isGuiding()) this.journey.stage.update(nowMs);
-    if (!this.isAtMachine) replanner.send(nowMs, this.whereByFixes());
+    if (!this.isAtMachine) replanner.send(nowMs, this.context.signal.believed);
   }
 
   private repeat(): void {
@@ -210,18 +211,11 @@ class Guide implements IGuide {
     return stage instanceof HandStage;
   }
 
-  private whereByFixes(): IWhereabouts | null {
-    const { believed, walkedM } = this.context.signal;
-    if (!believed) return null;
-    const { accuracyM, isSettled, point } = believed;
-    return { position: this.context.plane.toPosition(point), accuracyM, isSettled, walkedM };
-  }
-
   private replanFromHere(headingDeg: number | null): boolean {
     const { replanner } = this;
-    const here = this.whereByFixes();
+    const here = this.context.signal.believed;
     if (here && !replanner.isBusy && replanner.hasMovedOn(here)) {
-      const { position } = here;
+      const position = this.context.plane.toPosition(here.point);
       replanner.want({ reason: "offRoute", position, headingDeg: headingDeg ?? undefined });
     }
     return replanner.isBusy;
@@ -239,7 +233,7 @@ class Guide implements IGuide {
       reason === "blocked" ? { reason, position } : { reason, position, headingDeg },
     );
     this.notify("replanning", () => this.say("guide.replan.searching"));
-    this.replanner.send(this.nowMs, this.whereByFixes());
+    this.replanner.send(this.nowMs, this.context.signal.believed);
   }
 
   /** An answer or a change of state, which is spoken in every mode. */

@@ -18,6 +18,8 @@ export interface ICue extends IUtterance {
   legs?: number[];
   /** The count it says, to the first of those legs. */
   steps?: number;
+  /** A direction that no pulse can carry, so it is spoken in haptic mode too. */
+  isAlwaysSaid?: boolean;
 }
 
 export type TGuideSettings = Pick<

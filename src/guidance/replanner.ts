@@ -1,7 +1,8 @@
-import { metresBetween, type Position } from "@domain/geometry";
+import type { IPlane, Position } from "@domain/geometry";
 import type { ReplanHints } from "@domain/route";
 
 import type { IGuideSetup } from "./guideTypes";
+import { hasMoved, type IReading } from "./tracking/signal";
 
 export type TReplanReason = "offRoute" | "otherSide" | "blocked";
 
@@ -9,15 +10,6 @@ interface IReplanRequest {
   reason: TReplanReason;
   position: Position;
   headingDeg?: number;
-}
-
-/** Where the user is by the fixes, and how far the phone says they have walked. */
-export interface IWhereabouts {
-  position: Position;
-  accuracyM: number;
-  walkedM: number;
-  /** One accurate fix that nothing has contradicted. */
-  isSettled: boolean;
 }
 
 const MIN_INTERVAL_MS = 10_000;
@@ -30,10 +22,11 @@ export class Replanner {
   private wanted: IReplanRequest | null = null;
   private asked: TReplanReason | null = null;
   private askedAtMs = -Infinity;
-  private askedFrom: IWhereabouts | null = null;
+  private askedFrom: IReading | null = null;
 
   constructor(
     private readonly requestReplan: IGuideSetup["requestReplan"],
+    private readonly plane: IPlane,
     public blocked: Position[],
   ) {}
 
@@ -41,13 +34,8 @@ export class Replanner {
     return this.wanted !== null || this.asked !== null;
   }
 
-  /** Standing still with a wandering fix is not moving. */
-  hasMovedOn(now: IWhereabouts): boolean {
-    const from = this.askedFrom;
-    if (!from) return true;
-    const neededM = Math.max(MIN_MOVE_M, 2.5 * Math.max(from.accuracyM, now.accuracyM));
-    const hasWalked = now.isSettled || now.walkedM - from.walkedM >= MIN_MOVE_M / 2;
-    return hasWalked && metresBetween(from.position, now.position) >= neededM;
+  hasMovedOn(now: IReading): boolean {
+    return !this.askedFrom || hasMoved(this.askedFrom, now, MIN_MOVE_M);
   }
 
   want(request: IReplanRequest): void {
@@ -64,7 +52,7 @@ export class Replanner {
   }
 
   /** Sends the waiting request when its time has come. */
-  send(nowMs: number, now: IWhereabouts | null): void {
+  send(nowMs: number, now: IReading | null): void {
     const request = this.wanted;
     if (!request || this.asked || nowMs - this.askedAtMs < MIN_INTERVAL_MS) return;
     [this.wanted, this.asked, this.askedAtMs, this.askedFrom] = [null, request.reason, nowMs, now];
@@ -74,7 +62,7 @@ export class Replanner {
       ...(this.blocked.length > 0 && { blocked: this.blocked }),
     };
     const isFromFix = request.reason === "offRoute" && now !== null;
-    this.requestReplan(isFromFix ? now.position : request.position, hints);
+    this.requestReplan(isFromFix ? this.plane.toPosition(now.point) : request.position, hints);
   }
 
   isOverdue(nowMs: number): boolean {

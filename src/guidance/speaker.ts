@@ -14,6 +14,7 @@ const DIRECTIONS = new Set([
   "wrongWay",
   "missedTurn",
   "wayBack",
+  "nextStop",
 ]);
 
 /** Called when its turn comes, and again if it is cut short. Null drops it. */
@@ -48,7 +49,7 @@ export class Speaker {
   private inMode(cue: ICue | null): ICue | null {
     if (!cue) return null;
     const mode = this.setup.settings().interactionMode;
-    if (mode !== "haptic" || !DIRECTIONS.has(cue.kind)) return cue;
+    if (mode !== "haptic" || cue.isAlwaysSaid || !DIRECTIONS.has(cue.kind)) return cue;
     return cue.pattern ? { kind: cue.kind, pattern: cue.pattern, legs: cue.legs } : null;
   }
 }

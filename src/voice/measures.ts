@@ -61,10 +61,21 @@ export function spokenClockTime(language: Language, time: string): IPhrase {
   const onDial = hourOfDay % 12 || 12;
   const hour =
     language === "eu" ? BASQUE_HOURS[onDial - 1] : numberWords(language, onDial, "feminine");
-  const minute = language === "en" ? match[2] : Number(match[2]);
+  const minute = minuteOnClock(language, onDial, match[2]);
   const onClock =
     match[2] === "00" ? hour : phrase(language, "measure.clock.pastHour", { hour, minute });
   return { text: time, speech: phrase(language, partOfDay(hourOfDay), { time: onClock }).speech };
+}
+
+/** Without its noun, "diez y seis" would be heard as sixteen. */
+function minuteOnClock(
+  language: Language,
+  hour: number,
+  digits: string,
+): IPhrase | number | string {
+  if (language === "en") return digits;
+  const count = Number(digits);
+  return hour === 10 && count < 10 ? phrase(language, "measure.minutes", { count }) : count;
 }
 
 function partOfDay(hour: number): TPhraseKey {

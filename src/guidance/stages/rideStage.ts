@@ -10,13 +10,14 @@ import { nameStop, stopsToGo } from "../wording/transit";
 import type { ISection, IStage, IStageContext } from "./stage";
 import { VEHICLE_MPS } from "./stopStage";
 
-type TNews = "riding" | "stopNext" | "byTimetable" | "reaching" | "passed";
+type TNews = "riding" | "stopNext" | "byTimetable" | "reaching" | "passed" | "offLine";
 
 const PATTERNS: Partial<Record<TNews, THapticPattern>> = {
   stopNext: "kerb",
   byTimetable: "kerb",
   reaching: "arrival",
   passed: "offRoute",
+  offLine: "offRoute",
 };
 
 /** A stop counts as left only this far beyond it: "the next stop" must never mean this one. */
@@ -25,6 +26,9 @@ const REACHING_M = 60;
 const PASSED_M = 200;
 /** The path may be drawn straight from stop to stop, so the road can lie well off it. */
 const ON_PATH_M = 200;
+/** Beyond this and half the way between two stops, for a while, the vehicle is not on this line. */
+const OFF_LINE_M = 300;
+const OFF_LINE_MS = 20_000;
 const TOP_SPEED_MPS = 35;
 const MAX_ACCURACY_M = 60;
 const UNDERGROUND_MS = 30_000;
@@ -42,6 +46,8 @@ export class RideStage implements IStage {
   private dueAtMs = Infinity;
   private seen: IReading | null = null;
   private seenAtMs = 0;
+  private offLineSinceMs: number | null = null;
+  private toldStopsLeft = Infinity;
   private slowSince: IReading | null = null;
 
   constructor(
@@ -75,6 +81,8 @@ export class RideStage implements IStage {
     // A jump past a stop would call the next one while the doors are open at this one.
     const isSteady = reading.isBelieved || (reading.speedMps === null && !this.seen?.isBelieved);
     if (nearest.offsetM <= ON_PATH_M && isSteady) this.alongM = nearest.alongM;
+    const isOffLine = nearest.offsetM > OFF_LINE_M + this.hopM() / 2;
+    this.offLineSinceMs = isOffLine ? (this.offLineSinceMs ?? atMs) : null;
     const isFast =
       reading.speedMps === null ? this.hasSpedTo(reading) : reading.speedMps >= VEHICLE_MPS;
     if (isFast) this.slowSince = null;
@@ -86,6 +94,7 @@ export class RideStage implements IStage {
     if (this.isOnFoot()) return this.context.moveOn(nowMs);
     const news = this.news(nowMs);
     if (!this.told.has(news)) this.tell(news, nowMs);
+    else if (news === "riding" && this.stopsLeft() < this.toldStopsLeft) this.tellNextStop(nowMs);
   }
 
   repeat(nowMs: number): void {
@@ -128,6 +137,12 @@ export class RideStage implements IStage {
     return 1 + this.stopsM.filter(isAhead).length;
   }
 
+  /** The length of the stretch between the stop behind and the one ahead. */
+  private hopM(): number {
+    const next = this.stopsM.length + 1 - this.stopsLeft();
+    return (this.stopsM[next] ?? this.line.lengthM) - (this.stopsM[next - 1] ?? 0);
+  }
+
   private isUnderground(nowMs: number): boolean {
     return nowMs - this.seenAtMs > UNDERGROUND_MS;
   }
@@ -152,6 +167,7 @@ export class RideStage implements IStage {
     if (this.isUnderground(nowMs)) {
       return nowMs >= this.dueAtMs - TIMETABLE_WARNING_MS ? "byTimetable" : "riding";
     }
+    if (this.seenAtMs - (this.offLineSinceMs ?? Infinity) >= OFF_LINE_MS) return "offLine";
     return this.stopsLeft() === 1 ? "stopNext" : "riding";
   }
 
@@ -166,14 +182,38 @@ export class RideStage implements IStage {
 
   private tell(news: TNews, nowMs: number): void {
     this.told.add(news);
+    this.toldStopsLeft = this.stopsLeft();
     const compose = (atMs: number): ICue => {
+      const { language } = this.context.settings();
       const { instruction, detail } = this.view(atMs);
-
-      const confirm = phrase(this.context.settings().language, "guide.transit.confirmOff");
+      const isOnRequest = news === "stopNext" && this.calls.alight.vehicle === "bus";
       const isLeaving = news !== "riding" && news !== "stopNext";
-      const words = sentences(instruction, news !== "passed" && detail, isLeaving && confirm);
+      const words = sentences(
+        instruction,
+        news !== "passed" && news !== "offLine" && detail,
+        isOnRequest && phrase(language, "guide.transit.requestStop"),
+        isLeaving && news !== "offLine" && phrase(language, "guide.transit.confirmOff"),
+      );
       return { kind: news, phrase: words, pattern: PATTERNS[news], legs: [this.legIndex()] };
     };
     this.context.speaker.say("transit", nowMs, compose);
+  }
+
+  /** Its name can be checked against the vehicle's own announcements. */
+  private tellNextStop(nowMs: number): void {
+    this.toldStopsLeft = this.stopsLeft();
+    const compose = (): ICue | null => {
+      const settings = this.context.settings();
+      const count = this.stopsLeft();
+      const next = this.calls.alight.stopsBefore?.[this.stopsM.length + 1 - count];
+      if (!next) return null;
+      const name = nameStop(settings, "nextStop", { stopName: next.name });
+      return {
+        kind: "nextStop",
+        phrase: sentences(name, stopsToGo(settings, count)),
+        pattern: "straight",
+      };
+    };
+    this.context.speaker.say("nextStop", nowMs, compose, "ambient");
   }
 }

@@ -3,14 +3,16 @@ import { phrase, sentences, type IPhrase, type TPhraseKey } from "@voice/phrase"
 
 import type { ICue, IGuideView } from "../guideTypes";
 import { deviationOf } from "../tracking/errorModel";
-import type { IReading } from "../tracking/signal";
+import { isStanding, type IReading } from "../tracking/signal";
 import { Tracker } from "../tracking/tracker";
 import { Approach } from "../walking/approach";
 import type { IMoment, TCall } from "../walking/callPlanner";
 import { Detour } from "../walking/detour";
 import { Deviation, type TCourse } from "../walking/deviation";
+import { SignalNews } from "../walking/signalNews";
 import { Walk } from "../walking/walk";
 import { currentIndex, isObstacle } from "../walking/waypoints";
+import { howToFace } from "../wording/bearings";
 import type { IFooting, ISection, IStage, IStageContext } from "./stage";
 
 /** With more error than this, no count is given. */
@@ -22,6 +24,7 @@ const FRESH_MS = 10_000;
 const OVERDUE_M = 4.5;
 /** At the start, and on rejoining, a manoeuvre this near is faced instead of approached. */
 const FACED_WITHIN_M = { start: 1, rejoining: 6 };
+const SET_OFF_M = 3;
 /** Jumping back by more than this undoes the calls made since. */
 const RETRACED_M = 15;
 
@@ -32,8 +35,12 @@ export class WalkStage implements IStage {
   private readonly deviation: Deviation;
   private readonly detour: Detour;
   private readonly approach: Approach | null;
+  private readonly signalNews: SignalNews;
   private isOrienting = false;
-  private isWeak = false;
+  /** Where the user was last told which way to face, until they have set off from there. */
+  private outset: { alongM: number; withinM: number; unfacedDeg: number | null } | null = null;
+  /** Pulses are relative to the way the user faces, so they wait for a turn that was ordered. */
+  private isAwaitingTurn = false;
   private isAwaitingFix = false;
   private lastCall: { type: TCall["type"]; alongM: number } | null = null;
 
@@ -48,6 +55,7 @@ export class WalkStage implements IStage {
     this.tracker = new Tracker(line, kerbsM, alongM);
     this.deviation = new Deviation(line, waypoints, this.tracker, context.signal);
     this.detour = new Detour(line, this.tracker, this.deviation, context);
+    this.signalNews = new SignalNews(context);
     this.approach = end.leg.instruction === "board" ? null : new Approach(this.walk, context);
   }
 
@@ -55,7 +63,9 @@ export class WalkStage implements IStage {
     const { signal, speaker } = this.context;
     const here =
       signal.believed && nowMs - signal.believed.atMs <= FRESH_MS ? signal.believed : null;
-    this.isWeak = signal.isWeak(nowMs);
+    this.isAwaitingTurn = this.moment(nowMs).isByPulses && signal.isTurning(nowMs);
+    if (this.isAwaitingTurn) return;
+    this.signalNews.assume(signal.isWeak(nowMs));
     // A restored trip may have been walked on since, so nothing is called until a fix places it.
     this.isAwaitingFix = !here && this.tracker.alongAt(nowMs) > 0;
     if (this.isAwaitingFix) {
@@ -77,9 +87,13 @@ export class WalkStage implements IStage {
   }
 
   update(nowMs: number): void {
-    if (this.isAwaitingFix && this.context.signal.believed) return this.begin(nowMs);
+    const { signal } = this.context;
+    if (this.isAwaitingTurn || (this.isAwaitingFix && signal.believed)) return this.begin(nowMs);
     if (this.followCourse(nowMs)) return;
-    this.watchSignal(nowMs);
+    const isBack = this.signalNews.update(signal.isWeak(nowMs) || this.deviation.isInDoubt, nowMs);
+    // A turn that is said again, unasked, may be made twice.
+    const isCalled = this.walk.planner.hasCalled(this.tracker.alongAt(nowMs));
+    if (isBack && !isCalled && this.deviation.course === "onRoute") this.repeat(nowMs);
     if (this.deviation.course !== "onRoute") {
       if (!this.approach || !this.context.hasArrived()) return this.detour.update(nowMs);
       return this.approach.updateAstray(this.moment(nowMs), nowMs);
@@ -87,10 +101,13 @@ export class WalkStage implements IStage {
     if (this.deviation.isInDoubt || this.isAwaitingFix) return;
 
     const moment = this.moment(nowMs);
-    if (this.lastCall && moment.alongM < this.lastCall.alongM - RETRACED_M) {
+    const isRetraced = this.lastCall && moment.alongM < this.lastCall.alongM - RETRACED_M;
+    if (isRetraced && !(signal.believed && isStanding(signal.believed))) {
       this.walk.planner.restart(moment.alongM);
       this.lastCall = null;
     }
+    if (this.outset && moment.alongM > this.outset.alongM + SET_OFF_M) this.outset = null;
+    this.turnByCompass(nowMs);
     this.offerCall(nowMs);
     if (this.approach) this.approach.update(moment, nowMs);
     else if (this.walk.isAtEnd(moment.alongM, AT_END_M)) this.context.moveOn(nowMs);
@@ -100,6 +117,11 @@ export class WalkStage implements IStage {
     if (this.followCourse(nowMs)) return;
     if (this.isPointing(nowMs)) return this.approach?.point((at) => this.moment(at), true, nowMs);
     if (this.deviation.course !== "onRoute") return this.detour.repeat(nowMs);
+    const { outset } = this;
+    const { alongM, isUnsure } = this.moment(nowMs);
+    if (outset && !isUnsure && alongM <= outset.alongM + SET_OFF_M) {
+      return this.orient(outset.withinM, nowMs, undefined, true);
+    }
     const compose = (atMs: number): ICue => {
       const moment = this.moment(atMs);
       const cue = this.walk.tellCurrent(moment, true);
@@ -183,33 +205,37 @@ export class WalkStage implements IStage {
     this.orient(withinM, nowMs, () => this.say("guide.astray.rejoined"));
   }
 
-  private orient(withinM: number, nowMs: number, opening?: () => IPhrase): void {
+  private orient(withinM: number, nowMs: number, opening?: () => IPhrase, isInFull = false): void {
+    const { signal, speaker } = this.context;
     const compose = (atMs: number): ICue => {
-      const facingDeg = this.context.signal.facingDeg(atMs);
+      const facingDeg = signal.facingDeg(atMs);
       const moment = this.moment(atMs);
-      const cue = this.walk.orient(moment, facingDeg, withinM);
+      const { cue, routeDeg, mustTurn } = this.walk.orient(moment, facingDeg, withinM, isInFull);
+      if (mustTurn) signal.expectTurn(atMs);
       this.isOrienting = false;
       this.lastCall = { type: "last", alongM: moment.alongM };
-      // By pulses, setting off is felt even when the way the user faces is not known.
-      const pattern = cue.pattern ?? (moment.isByPulses ? "straight" : undefined);
-      return { ...cue, pattern, phrase: sentences(opening?.(), cue.phrase) };
+      this.outset = {
+        alongM: moment.alongM,
+        withinM,
+        unfacedDeg: facingDeg === null ? routeDeg : null,
+      };
+      return { ...cue, phrase: sentences(opening?.(), cue.phrase) };
     };
     this.isOrienting = true;
-    this.context.speaker.say("start", nowMs, compose);
+    speaker.say("start", nowMs, compose);
   }
 
-  private watchSignal(nowMs: number): void {
-    const isWeak = this.context.signal.isWeak(nowMs) || this.deviation.isInDoubt;
-    if (isWeak === this.isWeak) return;
-    this.isWeak = isWeak;
-    // Indoors by the machine, a lost signal is no news.
-    if (this.context.hasArrived()) return;
-    const compose = (): ICue =>
-      isWeak
-        ? { kind: "weakSignal", phrase: this.say("guide.signal.weak") }
-        : { kind: "signalBack", phrase: this.say("guide.signal.back") };
-    this.context.speaker.say("signal", nowMs, compose);
-    if (!isWeak && this.deviation.course === "onRoute") this.repeat(nowMs);
+  /** A compass point means little to somebody who cannot see, so a late compass is still used. */
+  private turnByCompass(nowMs: number): void {
+    const { outset, context } = this;
+    const routeDeg = outset?.unfacedDeg ?? null;
+    if (!outset || routeDeg === null || !context.signal.hasCompass(nowMs)) return;
+    outset.unfacedDeg = null;
+    context.speaker.say("facing", nowMs, (atMs) => {
+      const facingDeg = context.signal.facingDeg(atMs);
+      if (facingDeg === null || this.outset !== outset) return null;
+      return { kind: "start", ...howToFace(context.settings().language, facingDeg, routeDeg) };
+    });
   }
 
   /** The call is chosen again when its turn comes, so nothing stale is ever said. */
@@ -234,7 +260,7 @@ export class WalkStage implements IStage {
   private stillUseful(call: TCall, moment: IMoment): TCall | null {
     const { atM } = call.type === "hazard" ? call.hazard : this.walk.waypoints[call.index];
     if (atM < moment.alongM - 1) return null;
-    if (call.type === "hazard" || call.type === "last") return call;
+    if (call.type === "hazard" || call.type === "jog" || call.type === "last") return call;
     return this.walk.planner.current(moment, call.index).type === "last" ? null : call;
   }
 

@@ -14,6 +14,8 @@ export interface IReading {
   isBelieved: boolean;
   /** Accurate, and no newer fix has come to contradict it. */
   isSettled: boolean;
+  /** How far the user has walked in all, which a wandering fix does not add to. */
+  walkedM: number;
 }
 
 export const ACCURATE_M = 8;
@@ -27,19 +29,38 @@ const JUMP_MS = { accurate: 3000, other: 5000 };
 const SILENCE_MS = { moving: 10_000, still: 20_000 };
 const RECOVERY_MS = 3000;
 const DIRECTION_LASTS_MS = 5000;
-const TRAIL_MS = 20_000;
+/** Feeling a pattern and turning on the spot take about this long. */
+const TURNING_MS = 5000;
+/** A fix this sharp comes from satellites, and has a speed. */
+const SATELLITE_M = 15;
+const BEYOND_DRIFT_M = 25;
+
+/** Standing still with a wandering fix is not moving. */
+export function hasMoved(from: IReading, to: IReading, metres: number): boolean {
+  const neededM = Math.max(metres, 2.5 * Math.max(from.accuracyM, to.accuracyM));
+  const apartM = metresApart(from.point, to.point);
+  const hasWalked = to.walkedM - from.walkedM >= metres / 2;
+  return apartM >= neededM && (hasWalked || (to.isSettled && apartM >= BEYOND_DRIFT_M));
+}
+
+export function isStanding({ speedMps }: IReading): boolean {
+  return speedMps !== null && speedMps < STANDING_MPS;
+}
 
 /** What the fixes say whatever the route: where the user is, facing where, and how reliably. */
 export class Signal {
   /** The last reading that was believed. */
   believed: IReading | null = null;
   latest: IReading | null = null;
-  /** Metres covered by the phone's own speed, or at a walk when it gives none. */
-  walkedM = 0;
+  /** Where the user was when last told that they were off a route. */
+  strayedAt: IReading | null = null;
+  private hasGivenSpeed = false;
   private jump: { sinceMs: number; leap: IPoint } | null = null;
   private sharpAtMs: number | null = null;
   private sharpSinceMs = -Infinity;
   private direction: { deg: number; atMs: number } | null = null;
+  private compassAtMs = -Infinity;
+  private turningUntilMs = -Infinity;
   private trailStart: IReading | null = null;
 
   constructor(private readonly plane: IPlane) {}
@@ -48,12 +69,10 @@ export class Signal {
   read(fix: IFix): IReading | null {
     const previous = this.latest;
     if (previous && fix.atMs < previous.atMs) return null;
-    const reading = toReading(fix, this.plane);
+    const reading = toReading(fix, this.plane, this.hasGivenSpeed);
+    this.hasGivenSpeed ||= reading.speedMps !== null;
     reading.isBelieved = reading.accuracyM <= USELESS_M && !this.isJump(reading);
-    const speedMps = reading.speedMps ?? 1;
-    if (previous && speedMps >= STANDING_MPS) {
-      this.walkedM += (speedMps * (reading.atMs - previous.atMs)) / 1000;
-    }
+    if (previous) reading.walkedM = previous.walkedM + strideM(previous, reading);
     this.keep(reading);
     return reading;
   }
@@ -80,8 +99,22 @@ export class Signal {
     return isRecovering || nowMs - this.sharpAtMs > this.allowedSilenceMs();
   }
 
-  face(deg: number, atMs: number): void {
-    this.direction = { deg, atMs };
+  compass(deg: number, atMs: number): void {
+    [this.direction, this.compassAtMs] = [{ deg, atMs }, atMs];
+  }
+
+  hasCompass(nowMs: number): boolean {
+    return nowMs - this.compassAtMs <= DIRECTION_LASTS_MS;
+  }
+
+  /** The user was told to turn on the spot, so the way that they were walking says nothing. */
+  expectTurn(nowMs: number): void {
+    [this.direction, this.turningUntilMs] = [null, nowMs + TURNING_MS];
+  }
+
+  /** Until a direction is known again, or the user has plainly stayed where they were. */
+  isTurning(nowMs: number): boolean {
+    return nowMs < this.turningUntilMs + (this.direction ? 0 : DIRECTION_LASTS_MS);
   }
 
   /** Null when not known: somebody who has stopped may have turned. */
@@ -107,20 +140,26 @@ export class Signal {
     this.expectFixes(reading.atMs);
     this.latest = reading;
     if (reading.isBelieved) this.believed = reading;
-    this.noteDirection(reading);
+    this.followTrail(reading);
+    if (reading.headingDeg !== null) this.travel(reading.headingDeg, reading.atMs);
   }
 
-  private noteDirection(reading: IReading): void {
-    const { headingDeg, speedMps, atMs, point, accuracyM } = reading;
-    if (headingDeg !== null) return this.face(headingDeg, atMs);
-    if (!reading.isBelieved || (speedMps ?? 1) < STANDING_MPS) return;
-    const start = this.trailStart;
-    if (!start || atMs - start.atMs > TRAIL_MS) {
-      this.trailStart = reading;
-    } else if (metresApart(start.point, point) > Math.max(5, 1.5 * accuracyM)) {
-      this.face(bearingDeg(start.point, point), atMs);
-      this.trailStart = reading;
-    }
+  private travel(deg: number, atMs: number): void {
+    if (atMs >= this.turningUntilMs) this.direction = { deg, atMs };
+  }
+
+  /** Without speed or heading, a hop too long and too quick to be drift gives both. */
+  private followTrail(reading: IReading): void {
+    const { speedMps, atMs, point, accuracyM } = reading;
+    if (!reading.isBelieved) return;
+    const start = this.trailStart ?? reading;
+    const [hopM, neededM] = [metresApart(start.point, point), Math.max(5, 1.5 * accuracyM)];
+    const walkableM = (STANDING_MPS * (atMs - start.atMs)) / 1000;
+    const isHop = !isStanding(reading) && hopM > Math.max(neededM, walkableM);
+    if (isHop && speedMps === null) reading.walkedM += hopM;
+    if (isHop && reading.headingDeg === null) this.travel(bearingDeg(start.point, point), atMs);
+    const isOver = isHop || walkableM > neededM || reading.headingDeg !== null;
+    this.trailStart = isOver ? reading : start;
   }
 
   private isJump(reading: IReading): boolean {
@@ -149,11 +188,20 @@ function isWithinReach(from: IReading, to: IReading): boolean {
   return metresApart(from.point, to.point) <= travelM + slackM;
 }
 
-function toReading(fix: IFix, plane: IPlane): IReading {
-  // iOS gives -1 for what it does not know, and Android gives 0 for both.
+/** One speed alone may be noise. */
+function strideM(from: IReading, to: IReading): number {
+  const speedMps = to.speedMps ?? 0;
+  if (speedMps < STANDING_MPS || isStanding(from)) return 0;
+  return (speedMps * (to.atMs - from.atMs)) / 1000;
+}
+
+function toReading(fix: IFix, plane: IPlane, hasGivenSpeed: boolean): IReading {
+  // iOS gives -1 for what it does not know, and Android gives 0 for both, as it does at rest.
   const known = (value?: number | null): number | null =>
     typeof value === "number" && value >= 0 && value < Infinity ? value : null;
-  const speedMps = fix.speedMps === 0 && fix.headingDeg === 0 ? null : known(fix.speedMps);
+  const isBlank = fix.speedMps === 0 && fix.headingDeg === 0;
+  const isAtRest = hasGivenSpeed && fix.accuracyM <= SATELLITE_M;
+  const speedMps = isBlank && !isAtRest ? null : known(fix.speedMps);
   const hasHeading = (speedMps ?? 0) >= STANDING_MPS;
   return {
     atMs: fix.atMs,
@@ -163,5 +211,6 @@ function toReading(fix: IFix, plane: IPlane): IReading {
     headingDeg: hasHeading ? known(fix.headingDeg) : null,
     isBelieved: true,
     isSettled: false,
+    walkedM: 0,
   };
 }

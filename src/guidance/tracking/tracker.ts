@@ -1,12 +1,14 @@
 import { deviationOf, ErrorModel } from "./errorModel";
 import { ProgressFilter, type IEstimate, type IStride, type TGait } from "./progressFilter";
 import { clamp, metresApart, type INearest, type RouteLine } from "./routeLine";
-import { ACCURATE_M, STANDING_MPS, type IReading } from "./signal";
+import { ACCURATE_M, isStanding, STANDING_MPS, type IReading } from "./signal";
 
 const USUAL_PACE_MPS = 1.1;
 const START_DEVIATION_M = 2.5;
 const MIN_INTERVAL_S = 0.7;
 const GAP_S = 8;
+/** A few steps may go unseen between two fixes at rest. */
+const REST_DOUBT_M = 0.5;
 const MAX_STRIDE_M = 15;
 /** How long the fixes must fit another part of the route before the user is placed there. */
 const RELOCATION_MS = 4000;
@@ -92,6 +94,7 @@ export class Tracker {
 
   private follow(previous: IReading, reading: IReading, seconds: number): void {
     const stride = this.strideBetween(previous, reading, seconds);
+    if (seconds > GAP_S && this.hasRested(previous, reading)) return this.rest(reading);
     if (seconds > GAP_S || stride.distanceM > MAX_STRIDE_M) return this.bridgeGap(reading, seconds);
     const before = this.estimate;
     this.estimate = this.withoutStall(before, this.filter.advance(stride), stride);
@@ -137,6 +140,22 @@ export class Tracker {
     }
     this.speedScale = clamp(this.speedScale + 0.01 * surpriseM, 0.7, 1.4);
     this.paceMps += 0.2 * (speedMps * this.speedScale - this.paceMps);
+  }
+
+  /** A phone at rest sends a fix only now and then, and what differs between them is drift. */
+  private hasRested(previous: IReading, reading: IReading): boolean {
+    const driftM = metresApart(reading.point, this.line.pointAt(this.estimate.alongM));
+    const hasSlowEnd = isStanding(previous) || isStanding(reading);
+    const isSlow = ({ speedMps }: IReading): boolean => (speedMps ?? Infinity) < 2 * STANDING_MPS;
+    const isNear = !reading.isBelieved || driftM <= misfitLimitM(reading);
+    return hasSlowEnd && isSlow(previous) && isSlow(reading) && isNear;
+  }
+
+  private rest(reading: IReading): void {
+    const { alongM, deviationM } = this.estimate;
+    const doubtM = Math.max(deviationM, Math.min(deviationM + REST_DOUBT_M, deviationOf(reading)));
+    this.filter.seed(alongM, doubtM);
+    this.estimate = { alongM, deviationM: doubtM, gait: "still" };
   }
 
   private bridgeGap(reading: IReading, seconds: number): void {

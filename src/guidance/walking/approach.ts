@@ -53,7 +53,7 @@ export class Approach {
   }
 
   point(momentAt: (atMs: number) => IMoment, isDescribed: boolean, nowMs: number): void {
-    this.pointed = { atMs: nowMs, walkedM: this.context.signal.walkedM };
+    this.pointed = { atMs: nowMs, walkedM: this.context.signal.latest?.walkedM ?? 0 };
     const compose = (atMs: number): ICue => this.cue(momentAt(atMs), isDescribed, atMs);
     this.context.speaker.say("machine", nowMs, compose);
   }
@@ -80,12 +80,12 @@ export class Approach {
   }
 
   private hasStrayed(nowMs: number): boolean {
-    const { believed, walkedM } = this.context.signal;
+    const { believed } = this.context.signal;
     const { pointed } = this;
     if (!believed || !pointed || nowMs - pointed.atMs < REMIND_MS) return false;
     const isFar =
       metresApart(believed.point, this.machine) > Math.max(STRAYED_M, 2.5 * believed.accuracyM);
-    return isFar && believed.speedMps !== null && walkedM - pointed.walkedM > STRAYED_M;
+    return isFar && believed.speedMps !== null && believed.walkedM - pointed.walkedM > STRAYED_M;
   }
 }
 

@@ -2,6 +2,7 @@ import type { Hazard } from "@domain/route";
 
 import { clamp } from "../tracking/routeLine";
 import { crossingSide } from "../wording/manoeuvres";
+import { jogBefore, jogsAfter, legAsTold, type IJog } from "./jogs";
 import { crossingAt, currentIndex, isEndOfWalk, isObstacle, type IWaypoint } from "./waypoints";
 
 /** Where the user is on the walk at one instant. */
@@ -18,7 +19,8 @@ export interface IMoment {
 export type TCall =
   /** `stop` is the kerb pattern that follows the pulses for a crossing at the side. */
   | { type: "begin" | "reassure" | "ahead" | "last" | "stop"; index: number }
-  | { type: "hazard"; index: number; hazard: Hazard };
+  | { type: "hazard"; index: number; hazard: Hazard }
+  | { type: "jog"; index: number; jog: IJog };
 
 const [UNTOLD, BEGUN, WARNED, CALLED] = [0, 1, 2, 3];
 
@@ -41,6 +43,7 @@ export class CallPlanner {
   private readonly told: number[];
   private readonly toldHazards = new Set<Hazard>();
   private lastCallM = 0;
+  private lastJogM = -Infinity;
   private owedStop: number | null = null;
 
   constructor(private readonly waypoints: readonly IWaypoint[]) {
@@ -52,9 +55,13 @@ export class CallPlanner {
     const index = this.nextIndex(moment.alongM);
     const obstacle = this.dueHazard(index, moment, true);
     if (obstacle) return obstacle;
+    const jog = moment.isByPulses ? this.dueJog(index, moment) : null;
+    if (jog) return { type: "jog", index, jog };
     const untilLastM = this.lastCallAtM(index, moment) - moment.alongM;
     if (untilLastM <= 0) return { type: "last", index };
-    const isBusy = moment.alongM < (this.waypoints[index - 1]?.clearM ?? -Infinity) + 1;
+    const before = this.waypoints[index - 1];
+    const sidestepM = before && moment.isByPulses ? Math.abs(before.sidestepM) : 0;
+    const isBusy = before && moment.alongM < before.clearM + sidestepM + 1;
     if (isBusy || crossingAt(this.waypoints, moment.alongM)) return null;
     return this.dueOnStretch(index, untilLastM, moment);
   }
@@ -73,6 +80,7 @@ export class CallPlanner {
     }
     this.lastCallM = alongM;
     if (call.type === "hazard") this.toldHazards.add(call.hazard);
+    else if (call.type === "jog") this.lastJogM = call.jog.atM;
     else if (call.type === "last") this.raise(index, CALLED);
     else {
       const isNear = this.waypoints[index].atM - alongM <= AHEAD_M + BREATH_M;
@@ -85,6 +93,10 @@ export class CallPlanner {
     this.raise(index, CALLED);
   }
 
+  hasCalled(alongM: number): boolean {
+    return this.told[currentIndex(this.waypoints, alongM)] === CALLED;
+  }
+
   oweStop(index: number): void {
     this.owedStop = index;
   }
@@ -94,7 +106,7 @@ export class CallPlanner {
     const { waypoints } = this;
     waypoints.forEach(({ atM }, index) => (this.told[index] = atM < alongM ? CALLED : UNTOLD));
     for (const hazard of this.toldHazards) if (hazard.atM > alongM) this.toldHazards.delete(hazard);
-    [this.lastCallM, this.owedStop] = [alongM, null];
+    [this.lastCallM, this.lastJogM, this.owedStop] = [alongM, alongM, null];
   }
 
   /** The manoeuvre that follows so soon that it shares the last call of this one. */
@@ -115,15 +127,32 @@ export class CallPlanner {
   }
 
   private lastCallAtM(index: number, moment: IMoment): number {
-    const { atM, leg } = this.waypoints[index];
+    const { atM } = this.waypoints[index];
+    const leg = legAsTold(this.waypoints[index].leg, moment);
     if (isEndOfWalk(leg)) return Infinity;
-    const before = this.waypoints[index - 1];
     // Pulses carry no count, and nothing underfoot marks a crossing at the side.
     const isUnmarked = moment.isByPulses && leg.crossing && crossingSide(leg);
     // Going straight on, the road comes before a crossing that is set back.
     const setBackM = Math.abs(leg.crossing?.asideM ?? 0);
-    const usualM = atM - setBackM - (isUnmarked ? 0.7 : 1) * leadM(moment);
-    return before ? Math.max(usualM, Math.min(before.clearM - 0.5, atM - LATEST_M)) : usualM;
+    return this.afterPrevious(index, atM, setBackM + (isUnmarked ? 0.7 : 1) * leadM(moment));
+  }
+
+  /** A call is held back until the manoeuvre before it is over, if there is room. */
+  private afterPrevious(index: number, atM: number, aheadM: number): number {
+    const clearM = this.waypoints[index - 1]?.clearM ?? -Infinity;
+    return Math.max(atM - aheadM, Math.min(clearM - 0.5, atM - LATEST_M));
+  }
+
+  private dueJog(index: number, moment: IMoment): IJog | null {
+    const { alongM } = moment;
+    const isDue = ({ atM }: IJog, fromM: number): boolean =>
+      atM > this.lastJogM && alongM >= fromM && alongM < atM + LATEST_M;
+    const isFree = index > 0 && !this.chainedTo(index - 1);
+    const after = isFree ? jogsAfter(this.waypoints[index - 1]) : [];
+    const back = after.find((jog) => isDue(jog, jog.atM - LATEST_M));
+    const corner = jogBefore(this.waypoints[index]);
+    if (back || !corner) return back ?? null;
+    return isDue(corner, this.afterPrevious(index, corner.atM, leadM(moment))) ? corner : null;
   }
 
   private dueOnStretch(index: number, untilLastM: number, moment: IMoment): TCall | null {

@@ -20,6 +20,7 @@ import {
   trafficSide,
 } from "../wording/manoeuvres";
 import type { CallPlanner, IMoment, TCall } from "./callPlanner";
+import { legAsTold } from "./jogs";
 import { isEndOfWalk, isObstacle, type IWaypoint } from "./waypoints";
 
 /** Any nearer, and a count would be smaller than its own error. */
@@ -48,6 +49,8 @@ export class CallWriter {
     switch (call.type) {
       case "stop":
         return { kind: "kerb", pattern: "kerb" };
+      case "jog":
+        return { kind: "turn", pattern: call.jog.side };
       case "hazard":
         return this.hazard(call.hazard, moment);
       case "last":
@@ -65,6 +68,12 @@ export class CallWriter {
 
   countTo({ atM }: Pick<IWaypoint, "atM">, { alongM, isUnsure }: IMoment): ICount | null {
     return isUnsure || atM - alongM < MIN_COUNTED_M ? null : countOf(this.settings(), atM - alongM);
+  }
+
+  newTrafficSide(leg: Leg): IPhrase | null {
+    if (leg.roadSide === this.lastRoadSide) return null;
+    this.lastRoadSide = leg.roadSide;
+    return trafficSide(this.settings().language, leg);
   }
 
   /** The instruction alone, as the screen shows it. */
@@ -132,7 +141,7 @@ export class CallWriter {
         words,
         chained ? this.followedBy(index, chained) : sidestep(this.settings(), waypoint.sidestepM),
       ),
-      pattern: patternOf(leg),
+      pattern: patternOf(legAsTold(leg, moment)),
       legs: chained ? [waypoint.legIndex, chained.legIndex] : [waypoint.legIndex],
       steps: stepsIn(count),
     };
@@ -220,8 +229,6 @@ export class CallWriter {
   }
 
   private traffic({ leg, atM }: IWaypoint, { alongM }: IMoment): IPhrase | null {
-    if (leg.roadSide === this.lastRoadSide || atM - alongM < TRAFFIC_WORTH_SAYING_M) return null;
-    this.lastRoadSide = leg.roadSide;
-    return trafficSide(this.settings().language, leg);
+    return atM - alongM < TRAFFIC_WORTH_SAYING_M ? null : this.newTrafficSide(leg);
   }
 }

@@ -2,7 +2,8 @@ import { phrase, sentences, type IPhrase } from "@voice/phrase";
 
 import type { ICue, IGuideView } from "../guideTypes";
 import type { IStageContext } from "../stages/stage";
-import { metresApart, type RouteLine } from "../tracking/routeLine";
+import type { RouteLine } from "../tracking/routeLine";
+import { hasMoved, type IReading } from "../tracking/signal";
 import type { Tracker } from "../tracking/tracker";
 import { countOf } from "../wording/counts";
 import type { Deviation, TCourse } from "./deviation";
@@ -14,7 +15,8 @@ const REMIND_MS = 12_000;
 
 /** Speaks to a user who has left the route, until they are back or have a new one. */
 export class Detour {
-  private told = { atMs: 0, point: { x: 0, y: 0 }, walkedM: 0 };
+  private toldAtMs = 0;
+  private toldAt: IReading | null = null;
   private hasOvershot = false;
   /** The user has not been on this route at all: they started indoors, or in a park. */
   private isLeadIn = false;
@@ -31,10 +33,15 @@ export class Detour {
   /** The course has just changed, and is not `onRoute`. */
   begin(before: TCourse | "nowhere", nowMs: number): void {
     const { course } = this.deviation;
+    const { signal } = this.context;
+    if (course === "offRoute") signal.strayedAt = signal.believed;
     this.hasOvershot = before === "missedTurn";
     this.isLeadIn = before === "nowhere";
     this.closestM = Infinity;
-    this.isWaitingForRoute = course === "offRoute" && this.replan(nowMs);
+    // The alarm's pulses mean "turn round", so a user who goes by them does.
+    const turnsRound = course === "offRoute" && !this.isLeadIn && this.isByPulses();
+    const needsRoute = course === "offRoute" && (!this.isLeadIn || this.deviation.isBeyondLimit());
+    this.isWaitingForRoute = needsRoute && this.replan(nowMs, turnsRound);
     this.say(this.isLeadIn ? "instruction" : "urgent", nowMs, (atMs) => {
       if (course !== "offRoute") return this.wayBack(atMs);
       const { language } = this.context.settings();
@@ -43,24 +50,24 @@ export class Detour {
         : this.wayBackWithWarning(atMs).phrase;
       const words = sentences(this.headline(), next);
       if (this.isLeadIn) return { kind: "offTheStart", phrase: words };
+      if (turnsRound) signal.expectTurn(atMs);
       return { kind: "offRoute", phrase: words, pattern: "offRoute", sound: "alert" };
     });
   }
 
   update(nowMs: number): void {
-    const { believed, walkedM } = this.context.signal;
-    const { told } = this;
-
+    const { signal } = this.context;
+    const { believed } = signal;
     const { offsetM } = this.tracker.nearest;
     this.closestM = Math.min(this.closestM, offsetM);
     if (!believed || (this.isWaitingForRoute && this.context.isReplanning())) return;
+    if (this.isByPulses() && signal.isTurning(nowMs)) return;
     const isGettingFurther = offsetM > this.closestM + REMIND_M / 2;
     // Retries are silent, and are not made for somebody who is finding the way back.
     if (this.deviation.course === "offRoute" && isGettingFurther) this.replan(nowMs);
-    const hasMoved =
-      metresApart(told.point, believed.point) >= Math.max(REMIND_M, 2 * believed.accuracyM) &&
-      walkedM - told.walkedM >= REMIND_M / 2;
-    if (this.isWaitingForRoute || (hasMoved && nowMs - told.atMs >= REMIND_MS)) this.repeat(nowMs);
+    const isDue =
+      hasMoved(this.toldAt ?? believed, believed, REMIND_M) && nowMs - this.toldAtMs >= REMIND_MS;
+    if (this.isWaitingForRoute || isDue) this.repeat(nowMs);
   }
 
   repeat(nowMs: number): void {
@@ -88,14 +95,18 @@ export class Detour {
   private wayBackWithWarning(nowMs: number): ICue {
     const cue = this.wayBack(nowMs);
     const warning = phrase(this.context.settings().language, "guide.astray.unknownWay");
-    return { ...cue, phrase: sentences(cue.phrase, warning) };
+    return { ...cue, phrase: sentences(cue.phrase, warning), isAlwaysSaid: true };
   }
 
   /** After a missed turn the new route gets no heading, so that it may simply lead back. */
-  private replan(nowMs: number): boolean {
-    return this.context.replanFromHere(
-      this.hasOvershot ? null : this.context.signal.facingDeg(nowMs),
-    );
+  private replan(nowMs: number, turnsRound = false): boolean {
+    const facingDeg = this.hasOvershot ? null : this.context.signal.facingDeg(nowMs);
+    const isReversed = turnsRound && facingDeg !== null;
+    return this.context.replanFromHere(isReversed ? (facingDeg + 180) % 360 : facingDeg);
+  }
+
+  private isByPulses(): boolean {
+    return this.context.settings().interactionMode === "haptic";
   }
 
   private wayBack(nowMs: number): ICue {
@@ -109,7 +120,7 @@ export class Detour {
     }
     const stance = { point: signal.believed.point, facingDeg: signal.facingDeg(nowMs) };
     const pointing = pointBackToRoute(settings, stance, this.line.pointAt(alongM));
-    if (course !== "missedTurn" || pointing.pattern !== "offRoute") return pointing;
+    if (course !== "missedTurn" || (pointing.pattern ?? "offRoute") !== "offRoute") return pointing;
     const distance = countOf(settings, offsetM).phrase;
     const words = phrase(settings.language, "guide.astray.missedTurn", { distance });
     return { kind: "missedTurn", phrase: words, pattern: "offRoute" };
@@ -120,8 +131,7 @@ export class Detour {
     nowMs: number,
     compose: (atMs: number) => ICue,
   ): void {
-    const { believed, walkedM } = this.context.signal;
-    this.told = { atMs: nowMs, point: believed?.point ?? this.told.point, walkedM };
+    [this.toldAtMs, this.toldAt] = [nowMs, this.context.signal.believed];
     this.context.speaker.say(`detour.${priority}`, nowMs, compose, priority);
   }
 }

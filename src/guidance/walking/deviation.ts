@@ -1,13 +1,16 @@
 import { bearingDeg, turnBetween } from "@domain/geometry";
 
 import { firstIndexWhere, metresApart, type RouteLine } from "../tracking/routeLine";
-import { ACCURATE_M, type IReading, type Signal } from "../tracking/signal";
+import { ACCURATE_M, hasMoved, type IReading, type Signal } from "../tracking/signal";
 import type { Tracker } from "../tracking/tracker";
 import { crossingAt, type IWaypoint } from "./waypoints";
 
 export type TCourse = "onRoute" | "wrongWay" | "missedTurn" | "offRoute";
 
 const OFF_ROUTE_M = 25;
+/** A route that begins further away than this has to be found first. */
+const NOT_REACHED_M = 15;
+const OFF_BY_ACCURACIES = 2.2;
 const OFF_ROUTE_MS = { accurate: 3000, other: 6000 };
 const MISSED_TURN_M = 12;
 const MISSED_TURN_MS = 2000;
@@ -19,9 +22,12 @@ const ALONGSIDE_M = 12;
 const ALONGSIDE_MS = 8000;
 /** Fixes can wander off by themselves. A person has to walk. */
 const MIN_WALKED_M = 10;
+const STRAYED_AGAIN_M = 20;
+/** Without a heading, going back slower than this is taken for drift. */
+const DRIFT_MPS = 0.3;
 
 function offRouteLimitM(accuracyM: number): number {
-  return Math.max(OFF_ROUTE_M, 2.2 * accuracyM);
+  return Math.max(OFF_ROUTE_M, OFF_BY_ACCURACIES * accuracyM);
 }
 
 /** How long something has been true without a break. */
@@ -49,6 +55,7 @@ export class Deviation {
   private walkedWhenNearM: number | null = null;
   /** The furthest progress made, or the furthest back while going the wrong way. */
   private extremeM = -Infinity;
+  private judgedAtMs = -Infinity;
   private relocations = 0;
 
   constructor(
@@ -61,9 +68,9 @@ export class Deviation {
   read(reading: IReading): void {
     const { atMs, accuracyM } = reading;
     const { offsetM } = this.tracker.nearest;
-    if (offsetM <= ALONGSIDE_M) this.walkedWhenNearM = this.signal.walkedM;
-    const walkedM = this.signal.walkedM - (this.walkedWhenNearM ?? -Infinity);
-    const canTell = accuracyM <= ACCURATE_M || walkedM >= MIN_WALKED_M;
+    if (offsetM <= ALONGSIDE_M) this.walkedWhenNearM = reading.walkedM;
+    const walkedM = reading.walkedM - (this.walkedWhenNearM ?? -Infinity);
+    const canTell = (accuracyM <= ACCURATE_M || walkedM >= MIN_WALKED_M) && this.isNews(reading);
     this.far.note(offsetM > OFF_ROUTE_M, atMs);
     this.off.note(canTell && offsetM > offRouteLimitM(accuracyM), atMs);
     this.overshooting.note(this.isOvershooting(reading), atMs);
@@ -72,8 +79,13 @@ export class Deviation {
 
   /** Somebody who is far from a route as it begins has not strayed, and is told so at once. */
   startsOff({ accuracyM }: IReading): boolean {
-    if (this.tracker.nearest.offsetM > offRouteLimitM(accuracyM)) this.course = "offRoute";
+    const limitM = Math.max(NOT_REACHED_M, OFF_BY_ACCURACIES * accuracyM);
+    if (this.tracker.nearest.offsetM > limitM) this.course = "offRoute";
     return this.course === "offRoute";
+  }
+
+  isBeyondLimit(): boolean {
+    return this.tracker.nearest.offsetM > offRouteLimitM(this.signal.believed?.accuracyM ?? 0);
   }
 
   judge(nowMs: number): TCourse {
@@ -84,8 +96,18 @@ export class Deviation {
     const course = this.courseBy(reading, untilMs);
     this.isInDoubt = course === "onRoute" && this.far.hasLasted(OFF_ROUTE_MS.other + 2000, untilMs);
     if (course !== this.course) this.extremeM = this.tracker.alongAt(reading.atMs);
-    this.course = course;
+    [this.course, this.judgedAtMs] = [course, reading.atMs];
     return course;
+  }
+
+  /** Nobody is told twice in one spot that they are off a route, even a new one. */
+  private isNews(reading: IReading): boolean {
+    const { strayedAt } = this.signal;
+    if (!strayedAt || this.course === "offRoute") return true;
+    return (
+      reading.walkedM - strayedAt.walkedM >= OFF_ROUTE_M ||
+      hasMoved(strayedAt, reading, STRAYED_AGAIN_M)
+    );
   }
 
   private courseBy(reading: IReading, untilMs: number): TCourse {
@@ -110,7 +132,8 @@ export class Deviation {
     }
     const hasJumped = tracker.relocations !== this.relocations && tracker.gait !== "backward";
     this.relocations = tracker.relocations;
-    this.extremeM = hasJumped ? alongM : Math.max(this.extremeM, alongM);
+    const driftM = headingDeg === null ? (DRIFT_MPS * (atMs - this.judgedAtMs)) / 1000 : 0;
+    this.extremeM = hasJumped ? alongM : Math.max(this.extremeM - driftM, alongM);
     const neededM = Math.max(WRONG_WAY_M, headingDeg === null ? 2.5 * accuracyM : 0);
     const fromFixM = (placeM: number): number => metresApart(point, this.line.pointAt(placeM));
     const isGoingBack =

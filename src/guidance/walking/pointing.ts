@@ -34,7 +34,7 @@ function pointAt(
 
 export function pointBackToRoute(settings: TGuideSettings, stance: IStance, route: IPoint): ICue {
   const { phrase: words, pattern } = pointAt(settings, "guide.astray.routeIs", stance, route);
-  return { kind: "wayBack", phrase: words, pattern: pattern ?? "offRoute" };
+  return { kind: "wayBack", phrase: words, pattern, isAlwaysSaid: !pattern };
 }
 
 export function pointToMachine(

@@ -8,6 +8,7 @@ import { placeName } from "../wording/counts";
 import { crossingSide, landmarkName, symbolOf } from "../wording/manoeuvres";
 import { CallPlanner, type IMoment, type TCall } from "./callPlanner";
 import { CallWriter } from "./callWriter";
+import { legAsTold } from "./jogs";
 import { crossingAt, currentIndex, isEndOfWalk, placeWaypoints, type IWaypoint } from "./waypoints";
 
 const BLOCKAGE_AHEAD_M = 6;
@@ -43,8 +44,7 @@ export class Walk {
 
   /** Words a call, and notes that it has been made. */
   tell(call: TCall, moment: IMoment, isInFull = false): ICue {
-    const { leg } = this.waypoints[call.index];
-
+    const leg = legAsTold(this.waypoints[call.index].leg, moment);
     this.planner.markTold(call, moment);
     // The last thing felt before a road is always "stop".
     if (call.type === "last" && leg.instruction === "cross" && crossingSide(leg)) {
@@ -60,16 +60,31 @@ export class Walk {
   }
 
   /** Which way to face, then the first call. */
-  orient(moment: IMoment, facingDeg: number | null, withinM: number): ICue {
+  orient(
+    moment: IMoment,
+    facingDeg: number | null,
+    withinM: number,
+    isInFull: boolean,
+  ): { cue: ICue; routeDeg: number; mustTurn: boolean } {
     const { call, routeDeg } = this.startAt(moment, withinM);
     const facing = howToFace(this.context.settings().language, facingDeg, routeDeg);
     const mustTurn = facing.pattern !== undefined && facing.pattern !== "straight";
+    const { leg, atM } = this.waypoints[call.index];
+    // The side of the traffic tells the way along a pavement to somebody who cannot find north.
+    const isByTraffic = facingDeg === null && atM > moment.alongM + withinM;
     // One cue has one pattern, so by pulses the call waits its own turn.
-    if (mustTurn && moment.isByPulses) return { kind: "start", ...facing };
-    const cue = this.tell(call, moment);
-    if (mustTurn && cue.kind === "crossing") this.planner.oweStop(call.index);
-    const pattern = mustTurn ? facing.pattern : (cue.pattern ?? facing.pattern);
-    return { ...cue, kind: "start", phrase: sentences(facing.phrase, cue.phrase), pattern };
+    const isAlone = moment.isByPulses && facing.pattern !== "straight";
+    const told = isAlone ? null : this.tell(call, moment, isInFull);
+    const traffic = isByTraffic && this.writer.newTrafficSide(leg);
+    if (mustTurn && told?.kind === "crossing") this.planner.oweStop(call.index);
+    const cue: ICue = {
+      ...told,
+      kind: "start",
+      phrase: sentences(facing.phrase, told?.phrase, traffic),
+      pattern: mustTurn ? facing.pattern : (told?.pattern ?? facing.pattern),
+      isAlwaysSaid: facingDeg === null,
+    };
+    return { cue, routeDeg, mustTurn };
   }
 
   view(moment: IMoment, index = currentIndex(this.waypoints, moment.alongM)): IGuideView {

@@ -97,12 +97,17 @@ export function kerbAction(language: Language, leg: Leg): IPhrase {
   return phrase(language, `guide.crossing.${side === "left" ? "turnLeft" : "turnRight"}AndStop`);
 }
 
-/** Nothing for a crossing that lies to the side that the user is told to turn to anyway. */
+/** How far to the right a crossing is set back, unless the user is told to turn that way anyway. */
+export function asideM(leg: Leg): number {
+  const rightM = leg.crossing?.asideM ?? 0;
+  return crossingSide(leg) === (rightM < 0 ? "left" : "right") ? 0 : rightM;
+}
+
 export function setBack(settings: TGuideSettings, leg: Leg): IPhrase | null {
-  const asideM = leg.crossing?.asideM;
-  if (!asideM || crossingSide(leg) === (asideM < 0 ? "left" : "right")) return null;
-  const distance = countOf(settings, Math.abs(asideM)).phrase;
-  const key = asideM < 0 ? "guide.crossing.asideLeft" : "guide.crossing.asideRight";
+  const rightM = asideM(leg);
+  if (rightM === 0) return null;
+  const distance = countOf(settings, Math.abs(rightM)).phrase;
+  const key = rightM < 0 ? "guide.crossing.asideLeft" : "guide.crossing.asideRight";
   return phrase(settings.language, key, { distance });
 }
 

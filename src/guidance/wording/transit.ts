@@ -1,5 +1,6 @@
 import type { TransitCall } from "@domain/route";
-import { spokenAddress, spokenClockTime } from "@voice/measures";
+import { describeDeparture } from "@voice/describe/route";
+import { spokenAddress } from "@voice/measures";
 import { phrase, sentences, type IPhrase } from "@voice/phrase";
 
 import type { TGuideSettings } from "../guideTypes";
@@ -13,17 +14,15 @@ export function serviceDetails({ language, stepFree }: TGuideSettings, call: Tra
   const access = call.access === "no" ? "noAccess" : "accessUnknown";
   return sentences(
     call.headsign !== "" && phrase(language, "guide.transit.towards", { headsign }),
-    phrase(language, "guide.transit.scheduled", {
-      time: spokenClockTime(language, call.clockTime),
-    }),
+    describeDeparture(language, call),
     stepFree && call.access !== "yes" && phrase(language, `guide.transit.${access}`),
   );
 }
 
 export function nameStop(
   { language }: TGuideSettings,
-  role: "atStop" | "yourStop",
-  call: TransitCall,
+  role: "atStop" | "nextStop" | "yourStop",
+  call: Pick<TransitCall, "stopName">,
 ): IPhrase {
   return phrase(language, `guide.transit.${role}`, {
     stop: spokenAddress(language, call.stopName),

@@ -1,4 +1,4 @@
-import { CROSSING_CONTROLS, type Route } from "@domain/route";
+import { CROSSING_CONTROLS, type Route, type TransitCall } from "@domain/route";
 import type { Language, Preferences } from "@domain/user";
 
 import { duration, listOf, spokenAddress, spokenClockTime, walkingDistance } from "../measures";
@@ -7,13 +7,22 @@ import { phrase, sentences, type IPhrase } from "../phrase";
 function describeCrossings(language: Language, { safety }: Route): IPhrase {
   const present = CROSSING_CONTROLS.filter((control) => safety.crossings[control] > 0);
   if (present.length === 0) return phrase(language, "route.noCrossings");
-  const kinds = present.map((control) =>
-    phrase(language, `route.control.${control}`, { count: safety.crossings[control] }),
-  );
-  return phrase(language, "route.crossings", {
-    count: present.reduce((total, control) => total + safety.crossings[control], 0),
+  const shares = present.map((control) => ({
+    count: safety.crossings[control],
+    kind: phrase(language, `route.kind.${control}`),
+  }));
+  if (shares.length === 1) return phrase(language, "route.alike", shares[0]);
+  const kinds = shares.map((share) => phrase(language, "route.ofKind", share));
+  return phrase(language, "route.mixed", {
+    total: shares.reduce((total, { count }) => total + count, 0),
     kinds: listOf(language, kinds, "and"),
   });
+}
+
+/** A time that the operator does not publish is never called scheduled. */
+export function describeDeparture(language: Language, call: TransitCall): IPhrase {
+  const time = spokenClockTime(language, call.clockTime);
+  return phrase(language, `guide.transit.${call.isEstimate ? "estimated" : "scheduled"}`, { time });
 }
 
 function describeRides({ language, stepFree }: Preferences, { legs }: Route): IPhrase[] {
@@ -22,13 +31,13 @@ function describeRides({ language, stepFree }: Preferences, { legs }: Route): IP
   );
   const boardings = calls
     .filter(({ instruction }) => instruction === "board")
-    .map(({ line, stopName, clockTime }) =>
-      phrase(language, "route.ride", {
-        line,
-        time: spokenClockTime(language, clockTime),
-        stop: spokenAddress(language, stopName),
+    .flatMap((call) => [
+      phrase(language, "route.boarding", {
+        line: call.line,
+        stop: spokenAddress(language, call.stopName),
       }),
-    );
+      describeDeparture(language, call),
+    ]);
   const isAccessUnknown = stepFree && calls.some(({ access }) => access === "unknown");
   return isAccessUnknown ? [...boardings, phrase(language, "route.accessUnknown")] : boardings;
 }
