@@ -4,7 +4,8 @@ import type { IRegion } from "@server/region/region";
 import { scratchFiles } from "@test/regionFixtures";
 import { beforeAll, describe, expect, it } from "vitest";
 
-import { buildDemoTown, DEMO_START } from "./demoTown";
+import { DEMO_START } from "./demoStart";
+import { buildDemoTown } from "./demoTown";
 
 const files = scratchFiles();
 let town: IRegion;

@@ -9,8 +9,6 @@ import { TOWN_PLANE } from "./demoStart";
 import { townAtmList } from "./townAtms";
 import { drawTown } from "./townStreets";
 
-export { DEMO_START } from "./demoStart";
-
 const BUS_HEADWAY_S = 300;
 const KERB_M = 7;
 /** Along the avenue, by metres east. */

@@ -7,45 +7,49 @@ export const ATMS_PER_VERTEX = 12;
 /** No walk of 5 km that is fit to offer costs more than this. */
 export const HIGHEST_TABLE_COST = 12_000;
 export const MOST_ATMS = 0xffff;
-export const UNITS_PER_METRE = 4;
+const UNITS_PER_METRE = 4;
 const LARGEST_BYTE = 0xff;
+
+/** The fields of a row. Cost and length are in `UNITS_PER_METRE`; the last two share one number. */
+const [ATM, COST, LENGTH, SECONDS, CROSSINGS_AND_EXIT] = [0, 1, 2, 3, 4];
+const ROW_SIZE = 5;
 
 /**
  * For every vertex, the best routes to its cheapest ATMs, cheapest first.
- * A vertex's rows start at `vertex * ATMS_PER_VERTEX`.
+ * A vertex's rows start at `vertex * ATMS_PER_VERTEX`. Their fields lie side by side, because
+ * on a large map each further array to visit is a wait for memory.
  */
 export interface INearestTable {
   rowCount: Uint8Array;
-  atm: Uint16Array;
-  /** Both in `UNITS_PER_METRE`. */
-  cost: Uint16Array;
-  length: Uint16Array;
-  seconds: Uint16Array;
-  crossings: Uint8Array;
-  /** Which of the arcs that leave the vertex the route takes. */
-  exit: Uint8Array;
+  rows: Uint16Array;
 }
 
 /** The row of an ATM at a vertex, or -1. */
 export function rowOf(table: INearestTable, vertex: number, atm: number): number {
   const first = vertex * ATMS_PER_VERTEX;
   for (let row = first + table.rowCount[vertex] - 1; row >= first; row--) {
-    if (table.atm[row] === atm) return row;
+    if (table.rows[row * ROW_SIZE + ATM] === atm) return row;
   }
   return -1;
 }
 
-export function costAt(table: INearestTable, row: number): number {
-  return table.cost[row] / UNITS_PER_METRE;
+export function costAt({ rows }: INearestTable, row: number): number {
+  return rows[row * ROW_SIZE + COST] / UNITS_PER_METRE;
 }
 
-export function nextArcOf(
-  graph: IGraph,
-  table: INearestTable,
-  vertex: number,
-  row: number,
-): number {
-  return graph.arcsOut[graph.firstArcOut[vertex] + table.exit[row]];
+/** The route that a row holds, from its vertex on. */
+export function routeAt(graph: IGraph, table: INearestTable, row: number): IOffer {
+  const { rows } = table;
+  const at = row * ROW_SIZE;
+  const exit = rows[at + CROSSINGS_AND_EXIT] & LARGEST_BYTE;
+  return {
+    arc: graph.arcsOut[graph.firstArcOut[Math.floor(row / ATMS_PER_VERTEX)] + exit],
+    atm: rows[at + ATM],
+    cost: costAt(table, row),
+    metres: rows[at + LENGTH] / UNITS_PER_METRE,
+    seconds: rows[at + SECONDS],
+    crossings: rows[at + CROSSINGS_AND_EXIT] >> 8,
+  };
 }
 
 /**
@@ -61,15 +65,9 @@ class TableSearch {
     private readonly graph: IGraph,
     private readonly profile: IProfile,
   ) {
-    const rows = graph.vertexX.length * ATMS_PER_VERTEX;
     this.table = {
       rowCount: new Uint8Array(graph.vertexX.length),
-      atm: new Uint16Array(rows),
-      cost: new Uint16Array(rows),
-      length: new Uint16Array(rows),
-      seconds: new Uint16Array(rows),
-      crossings: new Uint8Array(rows),
-      exit: new Uint8Array(rows),
+      rows: new Uint16Array(graph.vertexX.length * ATMS_PER_VERTEX * ROW_SIZE),
     };
     this.isCrossing = new Uint8Array(graph.edgeWalkway.length).map((_, edge) =>
       walkwayOf(graph, edge).crossing ? 1 : 0,
@@ -98,16 +96,17 @@ class TableSearch {
     const { graph, table } = this;
     const vertex = graph.arcEnd[offer.arc ^ 1];
     if (!this.wants(vertex, offer.atm)) return;
+    // The exit is which of the vertex's arcs the route takes.
     let exit = 0;
     while (graph.arcsOut[graph.firstArcOut[vertex] + exit] !== offer.arc) exit++;
     if (exit > LARGEST_BYTE) return;
-    const row = vertex * ATMS_PER_VERTEX + table.rowCount[vertex]++;
-    table.atm[row] = offer.atm;
-    table.cost[row] = Math.floor(offer.cost * UNITS_PER_METRE);
-    table.length[row] = Math.round(offer.metres * UNITS_PER_METRE);
-    table.seconds[row] = Math.round(offer.seconds);
-    table.crossings[row] = Math.min(LARGEST_BYTE, offer.crossings);
-    table.exit[row] = exit;
+    const { rows } = table;
+    const at = (vertex * ATMS_PER_VERTEX + table.rowCount[vertex]++) * ROW_SIZE;
+    rows[at + ATM] = offer.atm;
+    rows[at + COST] = Math.floor(offer.cost * UNITS_PER_METRE);
+    rows[at + LENGTH] = Math.round(offer.metres * UNITS_PER_METRE);
+    rows[at + SECONDS] = Math.round(offer.seconds);
+    rows[at + CROSSINGS_AND_EXIT] = (Math.min(LARGEST_BYTE, offer.crossings) << 8) | exit;
     this.spread(vertex, offer);
   }
 

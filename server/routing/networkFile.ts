@@ -24,7 +24,7 @@ export interface IStoredNetwork {
 
 const MAGIC = "WALK";
 /** Raise it whenever the stored shapes or their meaning change. */
-const FORMAT_VERSION = 4;
+const FORMAT_VERSION = 5;
 const VERSION_AT = 4;
 const CHECKSUM_AT = 8;
 const OBJECTS_START_AT = 12;

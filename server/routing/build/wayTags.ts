@@ -62,6 +62,7 @@ const HAZARD_OF_KIND: Partial<Record<TWalkwayKind, HazardKind>> = {
   lift: "lift",
   openSpace: "openSpace",
 };
+const PAVEMENT_KEYS = ["surface", "smoothness", "wheelchair", "bicycle"];
 const MAX_STEP_FREE_SLOPE_PERCENT = 8;
 const FAST_TRAFFIC_KMH = 60;
 const RAIL_HALF_WIDTH_M = 2;
@@ -141,7 +142,7 @@ export function walkwayFrom(tags: TTags, kind: TWalkwayKind, roadSide: TSide | n
 }
 
 function pavementTag(tags: TTags, side: TSide): string | undefined {
-  const own = tags[`sidewalk:${side}`] ?? tags["sidewalk:both"];
+  const own = tags[side === "left" ? "sidewalk:left" : "sidewalk:right"] ?? tags["sidewalk:both"];
   if (own) return own;
   if (tags.sidewalk === side || tags.sidewalk === "both") return "yes";
   return tags.sidewalk === oppositeSide(side) ? "no" : tags.sidewalk;
@@ -161,13 +162,14 @@ function sideKind(tags: TTags, side: TSide, isMain: boolean): TWalkwayKind | und
   return "assumedPavement";
 }
 
-/** The tags of one side's pavement, such as `sidewalk:left:surface`, without their prefix. */
-function pavementTags(tags: TTags, side: TSide): TTags {
-  const own: Record<string, string | undefined> = {};
-  const keys = Object.keys(tags).filter((key) => key.startsWith("sidewalk:"));
-  if (keys.length === 0) return own;
+/** The road's tags as they hold for one side, where `sidewalk:left:surface` overrides `surface`. */
+function tagsOfSide(tags: TTags, side: TSide, hasOwnSurface: boolean): TTags {
+  const hasPavementTags = Object.keys(tags).some((key) => key.startsWith("sidewalk:"));
+  if (!hasPavementTags && !hasOwnSurface && !tags.bicycle) return tags;
+  const own: Record<string, string | undefined> = { ...tags, bicycle: undefined };
+  if (hasOwnSurface) own.surface = own.smoothness = undefined;
   for (const prefix of ["sidewalk:", "sidewalk:both:", `sidewalk:${side}:`]) {
-    for (const key of keys) if (key.startsWith(prefix)) own[key.slice(prefix.length)] = tags[key];
+    for (const key of PAVEMENT_KEYS) own[key] = tags[prefix + key] ?? own[key];
   }
   return own;
 }
@@ -175,17 +177,9 @@ function pavementTags(tags: TTags, side: TSide): TTags {
 function sideOfRoad(tags: TTags, side: TSide, isMain: boolean): IWalkway | undefined {
   const kind = sideKind(tags, side, isMain);
   if (!kind) return undefined;
-  const own = pavementTags(tags, side);
-  // The road's surface is not the pavement's.
-  const hasOwnSurface = kind === "pavement" || kind === "doubledPavement";
-  const sideTags: TTags = {
-    ...tags,
-    name: tags.name ?? tags.ref,
-    surface: own.surface ?? (hasOwnSurface ? undefined : tags.surface),
-    smoothness: own.smoothness ?? (hasOwnSurface ? undefined : tags.smoothness),
-    wheelchair: own.wheelchair ?? tags.wheelchair,
-  };
-  const walkway = walkwayFrom(sideTags, kind, oppositeSide(side));
+  const own = tagsOfSide(tags, side, kind === "pavement" || kind === "doubledPavement");
+  const walkway = walkwayFrom(own, kind, oppositeSide(side));
+  walkway.name ||= tags.ref ?? "";
   if (has(own.bicycle, /^(yes|designated)$/)) walkway.hazards.push("sharedWithCycles");
   return walkway;
 }

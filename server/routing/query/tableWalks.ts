@@ -1,5 +1,5 @@
 import { arcBetween, metresAfter, partOf, type IGraph, type ISpot } from "../graph";
-import { ATMS_PER_VERTEX, costAt, nextArcOf, rowOf, UNITS_PER_METRE } from "../nearestTable";
+import { ATMS_PER_VERTEX, routeAt, rowOf } from "../nearestTable";
 import type { IStoredProfile } from "../networkFile";
 import type { IAtmOnFoot } from "../walkNetworkTypes";
 import { TURN_BACK_COST, turnCost } from "../weights";
@@ -56,7 +56,7 @@ export class TableWalks {
     let arc = firstArc;
     do {
       const vertex = this.graph.arcEnd[arc];
-      arc = nextArcOf(this.graph, nearest, vertex, rowOf(nearest, vertex, atmIndex));
+      arc = routeAt(this.graph, nearest, rowOf(nearest, vertex, atmIndex)).arc;
       arcs.push(arc);
     } while (arc >> 1 !== atmSpots[atmIndex]?.edge);
     return arcs;
@@ -82,14 +82,14 @@ export class TableWalks {
     const vertex = graph.arcEnd[arc];
     const metres = metresAfter(graph, start, arc);
     for (let i = 0, row = vertex * ATMS_PER_VERTEX; i < nearest.rowCount[vertex]; i++, row++) {
-      const nextArc = nextArcOf(graph, nearest, vertex, row);
-      if (nextArc === (arc ^ 1)) continue;
-      const walk = this.along(arc, metres, nearest.atm[row]);
+      const onward = routeAt(graph, nearest, row);
+      if (onward.arc === (arc ^ 1)) continue;
+      const walk = this.along(arc, metres, onward.atm);
       walk.isDirect = false;
-      walk.walkingDistanceM += nearest.length[row] / UNITS_PER_METRE;
-      walk.walkingTimeS += nearest.seconds[row];
-      walk.crossings = nearest.crossings[row];
-      walk.cost += costAt(nearest, row) + turnCost(graph, arc, nextArc);
+      walk.walkingDistanceM += onward.metres;
+      walk.walkingTimeS += onward.seconds;
+      walk.crossings = onward.crossings;
+      walk.cost += onward.cost + turnCost(graph, arc, onward.arc);
       walks.push(walk);
     }
   }
