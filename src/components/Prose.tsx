@@ -5,6 +5,8 @@ import { TEXT_STYLES, type TColor, type TTextStyle } from "@styles/tokens";
 import type { ReactElement } from "react";
 import { Platform } from "react-native";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 interface IProseProps {
   children: string;
   variant?: TTextStyle;
@@ -32,7 +34,7 @@ export default function Prose({
       lineHeight={Math.round(fontSize * leading)}
       {...(Platform.OS !== "web" && { allowFontScaling: false, accessibilityLanguage: language })}
     >
-      {children}
+      {children.replaceAll(" €", `${NO_BREAK_SPACE}€`)}
     </Text>
   );
 }

@@ -4,11 +4,19 @@ import { perform, useFeedback } from "@state/page/feedback";
 import { Column } from "@styles/primitives";
 import { usePalette } from "@styles/themes";
 import { MAX_PAGE_WIDTH, SPACE } from "@styles/tokens";
-import { useEffect, useLayoutEffect, useRef, type ReactElement, type ReactNode } from "react";
+import {
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import Dock from "./Dock";
+import Held from "./Held";
 import { offered, type IScript } from "./script";
 import { standingActions } from "./standingActions";
 import TopBar from "./TopBar";
@@ -40,6 +48,8 @@ export default function PageFrame({
   });
   useNarration(latest, script.stage, isActive);
   useCommands(latest, script, isActive);
+  // Drawing is the slow part of opening a screen, so the body waits until speech has begun.
+  const hasSpoken = useDeferredValue(isActive, false);
 
   useEffect(() => {
     if (refusal) scroller.current?.scrollTo({ y: 0, animated: false });
@@ -56,9 +66,11 @@ export default function PageFrame({
         back={script.onBack ? standing.back : undefined}
         isActive={isActive}
       />
-      {refusal && <Banner message={refusal} tone="danger" />}
-      {children}
-      {others.length > 0 && <ActionList actions={others} />}
+      <Held isHeld={!isActive || !hasSpoken}>
+        {refusal && <Banner message={refusal} tone="danger" />}
+        {children}
+        {others.length > 0 && <ActionList actions={others} />}
+      </Held>
     </Column>
   );
 
@@ -67,7 +79,7 @@ export default function PageFrame({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View
           role="main"
-          aria-busy={script.isWaiting}
+          aria-busy={script.isWaiting || !hasSpoken}
           style={styles.page}
           onAccessibilityEscape={() => void perform(standing.back.id, standing.back.run)}
         >
@@ -80,7 +92,9 @@ export default function PageFrame({
           >
             {body}
           </ScrollView>
-          <Dock script={script} standing={standing} />
+          <Held isHeld={!isActive}>
+            <Dock script={script} standing={standing} />
+          </Held>
         </View>
       </KeyboardAvoidingView>
     </SafeAreaView>
