@@ -45,6 +45,8 @@ export interface IAnnouncement<TContent extends IUtterance = IUtterance> {
 export interface IAnnouncementOutput<TContent extends IUtterance = IUtterance> {
   start(id: number, content: TContent, announcement: IAnnouncement<TContent>, nowMs: number): void;
   stop(id: number, nowMs: number): void;
+  /** While false, only an `urgent` announcement cuts in, because it would be talked over. */
+  canStop?(nowMs: number): boolean;
   /** The queue moves on after this long if `finished` never comes. */
   deadlineMs(content: TContent): number;
 }

@@ -100,6 +100,7 @@ describe("measures", () => {
     [spokenDigits("es", "0121"), "0121", "cero uno dos uno"],
     [spokenClockTime("es", "20:05"), "20:05", "ocho y cinco de la tarde"],
     [spokenClockTime("es", "10:06"), "10:06", "diez y seis minutos de la mañana"],
+    [walkingDistance("en", 0), "a few metres", "a few metres"],
     [spokenClockTime("eu", "14:00"), "14:00", "arratsaldeko ordu biak"],
     [spokenClockTime("en", "24:30"), "24:30", "12:30 at night"],
   ])("%j is shown as %s and said as %s", (measure, text, speech) => {

@@ -5,6 +5,9 @@ import { addressWords } from "./addressWords";
 import { digitWords, numberDigits, numberWords } from "./numbers/numberWords";
 import { phrase, verbatim, type IPhrase, type TPhraseKey } from "./phrase";
 
+/** A position is never sure enough for "0 metres". */
+const FEW_METRES = 5;
+
 const CONJUNCTIONS: Record<Language, { and: string; or: string }> = {
   es: { and: "y", or: "o" },
   ca: { and: "i", or: "o" },
@@ -98,6 +101,7 @@ export function euros(language: Language, cents: number): IPhrase {
 
 /** Rounded as a walker would: to the metre, then to ten metres, then to a tenth of a kilometre. */
 export function walkingDistance(language: Language, metres: number): IPhrase {
+  if (metres < FEW_METRES) return phrase(language, "measure.fewMetres");
   const rounded = metres < 100 ? Math.round(metres) : Math.round(metres / 10) * 10;
   if (rounded < 1000) return phrase(language, "measure.metres", { count: rounded });
   const kilometres = metres < 10_000 ? Math.round(metres / 100) / 10 : Math.round(metres / 1000);

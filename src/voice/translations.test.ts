@@ -112,7 +112,7 @@ it("has no text that the code never uses", () => {
     templates.some((template) => template.test(key)) ||
     isTakenByName(key.split("."));
   const unused = [...english.keys()].filter(
-    (key) => !isUsed(key) && !isUsed(key.replace(/\.(one|other)$/, "")),
+    (key) => !isUsed(key) && !isUsed(key.replace(/\.(zero|one|other)$/, "")),
   );
   expect(unused).toEqual([]);
 });

@@ -60,6 +60,8 @@ const freshRecord = () => ({
   spoken: [] as string[],
   speechOptions: [] as Pick<ISpeechOptions, "language" | "voice" | "rate">[],
   readerSaid: [] as string[],
+  /** What was announced without queueing, which cuts VoiceOver off. */
+  readerCutBy: [] as string[],
   /** The number of pulses in each vibration. */
   vibrations: [] as number[],
   vibrationArrays: [] as number[][],
@@ -245,7 +247,8 @@ const mockVibration = {
 const mockReader = {
   addEventListener: accessibility.addListener,
   isScreenReaderEnabled: async () => phone.isReaderOn,
-  announceForAccessibilityWithOptions: (text: string) => void voiceDevice.readerSaid.push(text),
+  announceForAccessibilityWithOptions: (text: string, { queue }: { queue: boolean }) =>
+    void voiceDevice[queue ? "readerSaid" : "readerCutBy"].push(text),
 };
 
 jest.mock("react-native/Libraries/Vibration/Vibration", () => ({

@@ -3,6 +3,12 @@ export async function watchScreenReader(_listener: (isOn: boolean) => void): Pro
 
 export function sayWithReader(_text: string): void {}
 
+export function canInterruptReader(): boolean {
+  return false;
+}
+
+export function interruptReader(): void {}
+
 export function onReaderFinished(_listener: (text: string) => void): void {}
 
 export function moveReaderFocus(element: object): void {

@@ -172,6 +172,44 @@ describe.each(["ios", "android"] as const)("the announcer on %s", (system) => {
   });
 });
 
+describe("with VoiceOver", () => {
+  setUpVoice("ios");
+  beforeEach(() => voiceDevice.setScreenReader(true));
+
+  it("the reader is stopped before a direction, and left alone otherwise", async () => {
+    showScreen("Guidance. Pause, repeat or cancel the trip.");
+    await pass();
+    expect(voiceDevice.readerCutBy).toEqual([]);
+    direct("Turn left");
+    await pass();
+    expect(voiceDevice).toMatchObject({ readerCutBy: [" "], spoken: ["Turn left"] });
+  });
+});
+
+describe("with TalkBack, which cannot be stopped", () => {
+  setUpVoice("android");
+  beforeEach(() => voiceDevice.setScreenReader(true));
+
+  it.each([
+    ["a short message", "Guidance. Pause or cancel.", 2000],
+    ["the start of a long one", "Pause, repeat or cancel the trip. ".repeat(10), 4500],
+  ])("a direction waits for %s", async (_name, message, waitMs) => {
+    showScreen(message);
+    direct("Turn left");
+    await pass(1000);
+    expect(voiceDevice.spoken).toEqual([]);
+    await pass(waitMs - 1000);
+    expect(voiceDevice.spoken).toEqual(["Turn left"]);
+  });
+
+  it("an urgent one does not wait", async () => {
+    showScreen("Pause, repeat or cancel the trip.");
+    direct("Stop at the kerb", {}, { priority: "urgent" });
+    await pass();
+    expect(voiceDevice.spoken).toEqual(["Stop at the kerb"]);
+  });
+});
+
 describe("a locked Android phone", () => {
   setUpVoice("android");
 

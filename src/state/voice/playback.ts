@@ -1,5 +1,9 @@
 import type { Language } from "@domain/user";
-import { sayWithReader } from "@services/assistive/screenReader";
+import {
+  canInterruptReader,
+  interruptReader,
+  sayWithReader,
+} from "@services/assistive/screenReader";
 import { isInBackground } from "@services/foreground";
 import { playPattern } from "@services/haptics";
 import { closeMicrophone } from "@services/listening/listen";
@@ -36,6 +40,7 @@ interface IPlaybackListener {
 
 interface ITurn {
   id: number;
+  startMs: number;
   announcement: IAnnouncement;
   content: IPlayable;
   voice: "preparing" | "starting" | "speaking" | "reader" | "over";
@@ -51,6 +56,8 @@ const PAUSE_AFTER_INTERRUPTION_MS = 800;
 const SLOWEST_MS_PER_CHARACTER = 140;
 /** TalkBack does not say when it has finished. */
 const READER_MS_PER_CHARACTER = 55;
+/** A direction or a prompt waits no longer than this for a reader that cannot be stopped. */
+const WAIT_FOR_READER_MS = 4000;
 const LONGEST_PATTERN_MS = 6000;
 
 /** Spanish sounds are the nearest to Basque, Catalan and Galician. The announcer says so. */
@@ -58,12 +65,12 @@ function voiceLanguage(language: Language): Language {
   return language !== "en" && voiceStatus(language) === "missing" ? "es" : language;
 }
 
+function isReaderInUse(): boolean {
+  return useAssistive.getState().isScreenReaderOn && !isInBackground();
+}
+
 export function isForReader(announcement: IAnnouncement): boolean {
-  return (
-    announcement.channel === "screen" &&
-    useAssistive.getState().isScreenReaderOn &&
-    !isInBackground()
-  );
+  return announcement.channel === "screen" && isReaderInUse();
 }
 
 /**
@@ -80,6 +87,7 @@ export class Playback implements IAnnouncementOutput<IPlayable> {
   start(id: number, content: IPlayable, announcement: IAnnouncement, nowMs: number): void {
     const turn: ITurn = {
       id,
+      startMs: nowMs,
       announcement,
       content,
       voice: "preparing",
@@ -95,6 +103,12 @@ export class Playback implements IAnnouncementOutput<IPlayable> {
     const voice = this.turn?.voice;
     this.turn = null;
     if (voice === "starting" || voice === "speaking") stopSpeaking();
+  }
+
+  canStop(nowMs: number): boolean {
+    const turn = this.turn;
+    if (turn?.voice !== "reader" || canInterruptReader()) return true;
+    return nowMs - turn.startMs >= WAIT_FOR_READER_MS;
   }
 
   deadlineMs({ phrase }: IPlayable): number {
@@ -194,6 +208,7 @@ export class Playback implements IAnnouncementOutput<IPlayable> {
     const { language, speechRate } = useSettings.getState();
     if (phrase) {
       turn.voice = "starting";
+      if (isReaderInUse()) interruptReader();
       speak({
         text: phrase.speech,
         voiceLanguage: voiceLanguage(language),

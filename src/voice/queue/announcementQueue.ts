@@ -21,9 +21,9 @@ interface ITurn<T extends IUtterance> extends IEntry<T> {
   dueMs: number;
 }
 
-function cutsShort(next: TPriority, current: TPriority): boolean {
+function cutsShort(next: TPriority, current: TPriority, canStop: boolean): boolean {
   if (next === "urgent") return current !== "urgent";
-  return next === "instruction" && current === "screen";
+  return next === "instruction" && current === "screen" && canStop;
 }
 
 /**
@@ -78,28 +78,31 @@ class AnnouncementQueue<T extends IUtterance> implements IAnnouncementQueue<T> {
     this.isAdvancing = true;
     try {
       if (this.current && nowMs >= this.current.dueMs) this.stopCurrent(nowMs);
-      for (let next = this.takeNext(); next; next = this.takeNext()) this.giveTurn(next, nowMs);
+      for (let next = this.takeNext(nowMs); next; next = this.takeNext(nowMs)) {
+        this.giveTurn(next, nowMs);
+      }
     } finally {
       this.isAdvancing = false;
     }
   }
 
   /** The oldest of the highest priority, if it may start now. */
-  private takeNext(): IEntry<T> | null {
+  private takeNext(nowMs: number): IEntry<T> | null {
     let best: IEntry<T> | null = null;
     for (const entry of this.waiting) {
       if (!best || RANK[entry.announcement.priority] > RANK[best.announcement.priority]) {
         best = entry;
       }
     }
-    if (!best || !this.mayStart(best.announcement.priority)) return null;
+    if (!best || !this.mayStart(best.announcement.priority, nowMs)) return null;
     this.waiting.splice(this.waiting.indexOf(best), 1);
     return best;
   }
 
-  private mayStart(priority: TPriority): boolean {
-    if (this.current) return cutsShort(priority, this.current.announcement.priority);
-    return priority !== "ambient" || !this.isAmbientDeferred;
+  private mayStart(priority: TPriority, nowMs: number): boolean {
+    if (!this.current) return priority !== "ambient" || !this.isAmbientDeferred;
+    const canStop = this.output.canStop?.(nowMs) ?? true;
+    return cutsShort(priority, this.current.announcement.priority, canStop);
   }
 
   /** Composes before cutting, so that an announcement with nothing to say cuts nothing. */
