@@ -111,7 +111,7 @@ describe("the demo town", () => {
     await openNearby(phone);
     await phone.hears(/saved \d minutes ago.*Calle Mayor 14/);
     await tap(phone, "choose");
-    await phone.hears(spoken("en", "reserve.offline"));
+    await phone.hears(spoken("en", "refusal.offline"));
   });
 
   test("acceptance check 12: after choosing Galician, prompts are in Galician", async () => {

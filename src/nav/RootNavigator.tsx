@@ -22,7 +22,7 @@ import { useSession } from "@state/account/session";
 import { localize } from "@state/localize";
 import { queryClient } from "@state/queryClient";
 import { useSettings } from "@state/settings";
-import { useTrip } from "@state/trip/tripStore";
+import { takeNextDestination, useTrip } from "@state/trip/tripStore";
 import { navigationTheme, useScheme } from "@styles/themes";
 import { useEffect, useLayoutEffect, useRef, type ReactElement } from "react";
 
@@ -67,12 +67,9 @@ export default function RootNavigator(): ReactElement {
   }, [reservationState]);
 
   useEffect(() => {
-    // "Reserve again" has opened the list by the time that the ended trip is put away.
-    const isReservingAgain =
-      shown.current.includes("Summary") &&
-      routes.at(-1)?.name === "Home" &&
-      navigation.getCurrentRoute()?.name === "Nearby";
-    if (shown.current !== calledFor && !isReservingAgain) navigation.reset({ routes });
+    if (shown.current === calledFor) return;
+    const onward = takeNextDestination() === "nearby" ? [{ name: "Nearby" }] : [];
+    navigation.reset({ routes: [...routes, ...onward] });
     shown.current = calledFor;
   });
 

@@ -3,9 +3,8 @@ import Figure from "@components/Figure";
 import Page from "@components/page/Page";
 import Prose from "@components/Prose";
 import type { TScreenProps } from "@nav/routes";
-import { useConnection } from "@state/connection";
 import { useLocalize } from "@state/localize";
-import { refuse } from "@state/page/feedback";
+import { explainOrigin } from "@state/nearby/explainOrigin";
 import { useSettings } from "@state/settings";
 import { reserveCash } from "@state/trip/tripActions";
 import { Panel } from "@styles/primitives";
@@ -28,12 +27,9 @@ export default function ConfirmReservation({
   // A repeated withdrawal skips the list, so what the list would have said is said here.
   const address = isRepeat ? describeAtm(settings, atm) : atmAddress(language, atm);
   const machine = say("reserve.machine", { address });
-  const warnings = isRepeat ? atmWarnings(settings, atm) : [];
-
-  const reserve = (): unknown =>
-    useConnection.getState().isOnline
-      ? reserveCash({ atmId: atm.id, cardId: card.id, amountCents })
-      : refuse(say("reserve.offline"));
+  const warnings = isRepeat
+    ? [explainOrigin(), ...atmWarnings(settings, atm)].filter((warning) => warning !== null)
+    : [];
 
   return (
     <Page
@@ -47,7 +43,7 @@ export default function ConfirmReservation({
           icon: "check",
           commands: ["yes"],
           isConfirmation: true,
-          run: reserve,
+          run: () => reserveCash({ atmId: atm.id, cardId: card.id, amountCents }),
         },
         others: [
           {
@@ -56,6 +52,15 @@ export default function ConfirmReservation({
             icon: "close",
             commands: ["no", "cancel"],
             run: navigation.goBack,
+          },
+          // The machine may have stopped working since it was chosen, and the refusal asks for another.
+          {
+            id: "otherAtm",
+            label: say("offer.title"),
+            icon: "map-marker-off",
+            commands: ["cannotUseAtm"],
+            mention: "help",
+            run: () => navigation.popTo("Nearby"),
           },
         ],
         onBack: navigation.goBack,

@@ -1,6 +1,7 @@
 import { CENTS_PER_EURO } from "@domain/amount";
 import type { TScreenProps } from "@nav/routes";
 import { useLocalize } from "@state/localize";
+import { refuse } from "@state/page/feedback";
 import { useSettings } from "@state/settings";
 import {
   eligibleCardsQuery,
@@ -31,7 +32,9 @@ export function useAmountEntry({
       : null,
     submit: async (amountEuros) => {
       const amountCents = Math.round(amountEuros * CENTS_PER_EURO);
-      requireCovered(amountCents, await loadEligibleCards());
+      const eligible = await loadEligibleCards();
+      if (eligible.length === 0) return refuse(say("card.none"));
+      requireCovered(amountCents, eligible);
       if (navigation.isFocused()) navigation.navigate("Card", { ...route.params, amountCents });
     },
   };

@@ -1,6 +1,8 @@
 import type { NearbyAtm } from "@domain/atm";
 import type { TScreenProps } from "@nav/routes";
+import { OfflineError } from "@services/bank/bankApi";
 import { useConnection } from "@state/connection";
+import { describeFailure } from "@state/failure";
 import { localize } from "@state/localize";
 import type { INearbyList } from "@state/nearby/useNearby";
 import { refuse } from "@state/page/feedback";
@@ -22,7 +24,7 @@ export function chooseAtm(
   navigation: TScreenProps<"Nearby">["navigation"],
 ): void {
   const settings = useSettings.getState();
-  if (!useConnection.getState().isOnline) return refuse(localize("reserve.offline"));
+  if (!useConnection.getState().isOnline) return refuse(describeFailure(new OfflineError()));
   if (list.isLoading) return refuse(localize("nearby.stillSearching"));
   if (atm.status === "available") {
     const hasWarnings = atmWarnings(settings, atm).length > 0;

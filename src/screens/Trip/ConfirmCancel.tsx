@@ -1,16 +1,25 @@
 import QuestionPage from "@components/page/QuestionPage";
 import type { TScreenProps } from "@nav/routes";
+import { useFocusEffect } from "@react-navigation/native";
 import { useLocalize } from "@state/localize";
-import { cancelTrip } from "@state/trip/tripActions";
-import type { ReactElement } from "react";
+import { openCancelQuestion } from "@state/trip/cancelQuestion";
+import { cancelTrip, returnToTrip } from "@state/trip/tripActions";
+import { useCallback, type ReactElement } from "react";
 
 export default function ConfirmCancel({ navigation }: TScreenProps<"ConfirmCancel">): ReactElement {
   const say = useLocalize();
 
-  async function cancel(): Promise<void> {
-    await cancelTrip();
-    // With the card still in the machine, the trip goes on until the card is back.
+  const close = useCallback(() => {
     if (navigation.isFocused()) navigation.goBack();
+  }, [navigation]);
+  useFocusEffect(useCallback(() => openCancelQuestion(close), [close]));
+
+  // With the card still in the machine, the trip goes on until the card is back.
+  const cancel = (): Promise<void> => cancelTrip().then(close);
+
+  function keep(): void {
+    close();
+    returnToTrip();
   }
 
   return (
@@ -23,8 +32,8 @@ export default function ConfirmCancel({ navigation }: TScreenProps<"ConfirmCance
       no={{
         label: say("cancel.no"),
         icon: "arrow-u-left-top",
-        commands: ["no", "resume"],
-        run: navigation.goBack,
+        commands: ["no", "resume", "keepWaiting"],
+        run: keep,
       }}
     />
   );

@@ -6,10 +6,11 @@ import { offered, type IAction } from "@components/page/script";
 import type { Route } from "@domain/route";
 import type { TScreenProps } from "@nav/routes";
 import { useIsFocused } from "@react-navigation/native";
-import { describeFailure } from "@state/failure";
+import { searchAddressAction } from "@screens/Nearby/originActions";
+import { describeFailure, NoPositionError } from "@state/failure";
 import { localize, useLocalize } from "@state/localize";
 import { useSettings } from "@state/settings";
-import { isRouteLongerThanTimeLeft, startGuidance } from "@state/trip/tripActions";
+import { isRouteLongerThanTimeLeft, secondsLeft, startGuidance } from "@state/trip/tripActions";
 import { useTrip } from "@state/trip/tripStore";
 import { useRouteOption } from "@state/withdrawal/useRouteOption";
 import { describeRoute } from "@voice/describe/route";
@@ -38,19 +39,21 @@ function routeAction(route: Route): IAction {
 export default function RouteChoice({ navigation }: TScreenProps<"RouteChoice">): ReactElement {
   const say = useLocalize();
   const language = useSettings((settings) => settings.language);
-  const remainingS = useTrip(({ reservation }) => reservation?.remainingS ?? 0);
+  // Each answer from the bank draws the time left again.
+  useTrip(({ reservation }) => reservation);
   const isFocused = useIsFocused();
   const walk = useRouteOption("walk", isFocused);
   const transit = useRouteOption("transit", isFocused);
   const isWaiting = walk.isPending || transit.isPending;
 
-  const reserved = say("route.reserved", { time: duration(language, remainingS) });
-  const routes = offered([walk, transit].map(({ data }) => data && routeAction(data)));
-  const [noWalk, noTransit] = [walk, transit].map(({ data, error }) =>
-    error && !data ? describeFailure(error) : null,
+  const reserved = say("route.reserved", { time: duration(language, secondsLeft()) });
+  const routes = offered([walk, transit].map(({ data }) => data?.route && routeAction(data.route)));
+  const [noWalk, noTransit] = [walk, transit].map(({ data }) =>
+    data && !data.route ? describeFailure(data.obstacle) : null,
   );
   const obstacles = sentences(noWalk, noTransit?.text !== noWalk?.text && noTransit);
-  const hasNoWalk = !isWaiting && !walk.data;
+  const hasNoWalk = !isWaiting && !walk.data?.route;
+  const departure = transit.data?.route?.legs.find((leg) => leg.transit)?.transit?.at;
   const described = routes.map(({ label, detail }) => sentences(label, detail));
 
   return (
@@ -58,12 +61,13 @@ export default function RouteChoice({ navigation }: TScreenProps<"RouteChoice">)
       script={{
         title: say("route.title"),
         message: isWaiting ? say("route.planning") : sentences(reserved, ...described, obstacles),
-        stage: String(isWaiting),
+        stage: isWaiting ? "planning" : [...routes.map(({ id }) => id), departure].join(),
         isWaiting,
         help: say("route.help"),
         inline: routes,
         others: [
           hasNoWalk && retryAction(() => Promise.all([walk.refetch(), transit.refetch()])),
+          walk.data?.obstacle instanceof NoPositionError && searchAddressAction(navigation),
           controlAction("atMachine", "help"),
           otherAtmAction(hasNoWalk ? "intro" : "help"),
           cancelAction(navigation),

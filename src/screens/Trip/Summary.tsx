@@ -1,8 +1,7 @@
 import Page from "@components/page/Page";
 import Statement from "@components/Statement";
-import type { TScreenProps } from "@nav/routes";
 import { useLocalize } from "@state/localize";
-import { callBank, dismissSummary, repeatTripMessage } from "@state/trip/tripActions";
+import { callBank, dismissSummary, repeatTripMessage, reserveAgain } from "@state/trip/tripActions";
 import { useTrip } from "@state/trip/tripStore";
 import type { ReactElement } from "react";
 
@@ -13,16 +12,11 @@ const LOOKS = {
   failed: { icon: "alert", tone: "danger" },
 } as const;
 
-export default function Summary({ navigation }: TScreenProps<"Summary">): ReactElement | null {
+export default function Summary(): ReactElement | null {
   const say = useLocalize();
   const summary = useTrip((trip) => trip.summary);
   if (!summary) return null;
   const { outcome, message, offersBankCall } = summary;
-
-  function reserveAgain(): void {
-    navigation.replace("Nearby");
-    dismissSummary();
-  }
 
   return (
     <Page

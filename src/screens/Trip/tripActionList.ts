@@ -14,8 +14,10 @@ const CONTROL_ICONS = {
   atMachine: "map-marker-check",
 } as const satisfies Partial<Record<TGuideControl, IAction["icon"]>>;
 
+export type TTripControl = keyof typeof CONTROL_ICONS;
+
 export function controlAction(
-  control: keyof typeof CONTROL_ICONS,
+  control: TTripControl,
   mention: IAction["mention"] = "intro",
 ): IAction {
   return {

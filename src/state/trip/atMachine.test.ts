@@ -27,7 +27,7 @@ describe("at the machine", () => {
       "Enter your PIN on the machine. Do not say it aloud.",
       "Take your card.",
       "Take your cash.",
-      "Withdrawal complete. The bank confirms that the cash was taken. The bank says that your card is not in the machine.",
+      "Withdrawal complete. The bank confirms that the cash was taken. The bank says that the machine is not holding your card. Make sure that you have it before you leave.",
     ]);
     expect(trip()).toMatchObject({
       reservation: { state: "completed" },

@@ -5,7 +5,7 @@ import { sentences, type IPhrase } from "@voice/phrase";
 import { isSignedIn } from "../account/sessionStore";
 import { localize } from "../localize";
 import { reachMachine, stopGuide } from "./guiding";
-import { describeCurrent, describeReport, describeStep } from "./rules/machinePhrases";
+import { describeCurrent, describeIdle, describeReport } from "./rules/machinePhrases";
 import { afterEvent, eventsInOrder, toReport } from "./rules/machineSession";
 import { hasTurnsLeft, isInCrossing, type ITrip } from "./trip";
 import { currentLanguage, say, sayAside, unsay } from "./tripVoice";
@@ -23,11 +23,11 @@ const BACKLOG_MS = 12_000;
 /** How long after the machine's last word the summary waits for the card or the cash. */
 export const HOLD_MS = 60_000;
 
-export function sayCurrentStep(trip: ITrip): void {
+export function sayCurrentStep(trip: ITrip, speak = say): void {
   const { machine } = trip;
   if (machine.latest?.kind === "error") trip.wasErrorSaid = true;
   trip.reminderDueMs = Date.now() + REMINDER_MS;
-  say(
+  speak(
     "machine.current",
     () =>
       trip.machine === machine
@@ -100,7 +100,7 @@ export function sayOutage(trip: ITrip): void {
 function saySilence(trip: ITrip, nowMs: number): void {
   trip.wait = "silent";
   trip.quietSinceMs = nowMs;
-  const mayCancel = isActive(trip.reservation.state);
+  const mayCancel = isActive(trip.reservation.state) && !trip.machine.wasCashOffered;
   sayAside("machine.silent", () =>
     sentences(localize("machine.waiting"), mayCancel && localize("machine.waitOrCancel")),
   );
@@ -108,12 +108,10 @@ function saySilence(trip: ITrip, nowMs: number): void {
 
 /** A machine says nothing until it has a card. Where there is a guide, the guide asks for it. */
 export function inviteCard(trip: ITrip): void {
-  trip.wasCardInvited = true;
-  say("machine.invitation", () => {
-    const { machine, reservation } = trip;
-    const isReady = !machine.latest && reservation.atm.status === "available";
-    return isReady ? describeStep(currentLanguage(), "insertCard", reservation) : null;
-  });
+  trip.wasCardInvited = trip.reservation.atm.status === "available";
+  say("machine.invitation", () =>
+    trip.machine.latest ? null : describeIdle(currentLanguage(), trip.reservation),
+  );
 }
 
 function greet(trip: ITrip, nowMs: number): void {
@@ -141,5 +139,6 @@ export function watchMachine(trip: ITrip, nowMs: number): void {
   if (isQuiet && !trip.offer) saySilence(trip, nowMs);
   const { step } = trip.machine;
   const isOwed = step === "takeCard" || step === "takeCash";
-  if (isOwed && nowMs >= trip.reminderDueMs) sayCurrentStep(trip);
+  // A reminder waits its turn. If it cut in, anything longer than the interval would never end.
+  if (isOwed && nowMs >= trip.reminderDueMs) sayCurrentStep(trip, sayAside);
 }

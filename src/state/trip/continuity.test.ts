@@ -6,6 +6,7 @@ import {
   local,
   lockAndFreezeTimers,
   phone,
+  reserve,
   restartApp,
   session,
   setOff,
@@ -103,6 +104,15 @@ describe("with the screen locked", () => {
 });
 
 describe("after the app is killed", () => {
+  it("plans from the searched address when location is denied", async () => {
+    phone.locationPermission = "denied";
+    await reserve();
+    app.choosePlace((await app.bank().searchAddresses("arenal"))[0]);
+    await wait(1);
+    await restartApp();
+    expect((await app.planRoute("walk")).distanceM).toBe(98);
+  });
+
   it("is woken by the location task and guides on from where the user is, offline", async () => {
     await setOff();
     await walkTo(0, 28);

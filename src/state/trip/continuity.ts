@@ -1,7 +1,6 @@
 import { useSession } from "../account/sessionStore";
 import { localize } from "../localize";
-import { usePosition } from "../position";
-
+import { choosePlace, usePosition } from "../position";
 import { isLongPast } from "./ending";
 import { followRoute, stopGuide } from "./guiding";
 import { sayOffer } from "./offers";
@@ -31,12 +30,13 @@ export async function restoreTrip(): Promise<void> {
   const record = await readTrip();
   const isTheirs = record?.reservation.userId === useSession.getState().ownerId;
   if (record && isTheirs && !isLongPast(record, Date.now())) {
-    const { progress, ...facts } = record;
+    const { progress, chosenPlace, ...facts } = record;
     const trip: ITrip = { ...newTrip(record.reservation, Date.now()), ...facts };
     setCurrentTrip(trip);
     if (trip.ending) {
       trip.holdUntilMs = 0;
     } else {
+      choosePlace(chosenPlace);
       trip.owesCurrentStep = true;
       trip.wasToldNotToLock = trip.stage === "atAtm";
       if (trip.stage !== "reserved") resumeGuide(trip, progress);
@@ -71,9 +71,11 @@ export function welcomeBack(): void {
 /** On sign-out. The reservation stays with the bank, and is found again at the next sign-in. */
 export function forgetTrip(): void {
   const trip = currentTrip();
+  const wasGuiding = Boolean(trip?.guide);
   if (trip) stopGuide(trip);
   setCurrentTrip(null);
   stopSeeking();
   unsay("trip.", "machine.");
+  if (wasGuiding) say("trip.stopped", () => localize("summary.guidanceStopped"));
   tick(Date.now());
 }

@@ -150,7 +150,7 @@ describe("cancelling", () => {
     expect(heard()).toBe("Take your card.");
     local.emit({ kind: "prompt", text: "Goodbye", card: "withCustomer" });
     await wait(3);
-    expect(summary()).toMatch(/cancelled.*not in the machine.*no cash paid out/);
+    expect(summary()).toMatch(/cancelled.*not holding your card.*no cash paid out/);
   });
 
   it("does not wait for ever, and then says where the card was last", async () => {
@@ -209,7 +209,7 @@ describe("a failed withdrawal", () => {
     expect(heard().match(/Incorrect PIN/g)).toHaveLength(1);
     expect(trip().reservation?.state).toBe("failed");
     expect(summary()).toBe(
-      "The withdrawal failed. Incorrect PIN. The bank says that your card is not in the machine. The bank reports no cash paid out. You can call the bank from here.",
+      "The withdrawal failed. Incorrect PIN. The bank says that the machine is not holding your card. Make sure that you have it before you leave. The bank reports no cash paid out. You can call the bank from here.",
     );
   });
 
@@ -231,6 +231,6 @@ describe("a failed withdrawal", () => {
     expect(summary()).toMatch(
       /Make sure that you have your card.*has not confirmed that it was taken/,
     );
-    expect(summary() + heard()).not.toMatch(/50|no cash paid out|not in the machine/);
+    expect(summary() + heard()).not.toMatch(/50|no cash paid out|not holding your card/);
   });
 });

@@ -60,6 +60,11 @@ export function closeOffer(trip: ITrip): void {
   unsay("trip.offer");
 }
 
+export function postponeOffer(trip: ITrip): void {
+  trip.offerDueMs = Date.now() + OFFER_REPEAT_MS;
+  unsay("trip.offer");
+}
+
 const mayMove = (trip: ITrip): boolean =>
   isOngoing(trip) && isActive(trip.reservation.state) && !holdsCardOrCash(trip.machine);
 

@@ -21,7 +21,7 @@ function promptOf({ machine, reservation }: ITrip): IMachineView["prompt"] {
   if (!prompts.has(machine)) {
     const describe = (): IPhrase =>
       sentences(describeCurrent(currentLanguage(), machine, reservation));
-    prompts.set(machine, describe().text ? describe : null);
+    prompts.set(machine, machine.latest && describe);
   }
   return prompts.get(machine) ?? null;
 }

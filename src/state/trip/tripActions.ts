@@ -28,6 +28,7 @@ import { describeHelp } from "./rules/machinePhrases";
 import { holdsCardOrCash } from "./rules/machineSession";
 import { tick } from "./tick";
 import { currentTrip, isOngoing, type ITrip } from "./trip";
+import { goNextTo } from "./tripStore";
 import { currentLanguage, say, sayAside, unsay } from "./tripVoice";
 
 export { reserveCash } from "./reserving";
@@ -58,6 +59,11 @@ async function thenTick(work: Promise<void>): Promise<void> {
 export async function planRoute(mode: TravelMode): Promise<Route> {
   const trip = ongoingTrip();
   return requestRoute(trip, mode, await whereUserIs(trip));
+}
+
+/** By the phone's clock, so that it also runs down without a connection. */
+export function secondsLeft(): number {
+  return Math.max(0, ((currentTrip()?.expiresAtMs ?? 0) - Date.now()) / 1000);
 }
 
 export function isRouteLongerThanTimeLeft(route: Route): boolean {
@@ -105,17 +111,19 @@ async function cancelOnServer(trip: ITrip): Promise<void> {
 /** Nothing changes, and nothing is called cancelled, until the server says so. */
 export async function cancelTrip(): Promise<void> {
   const trip = ongoingTrip();
-  if (trip.isCancelling) return;
-  if (!isActive(trip.reservation.state)) {
-    // It is over already, and the user is tired of waiting for the machine.
-    trip.holdUntilMs = 0;
-    return tick(Date.now());
-  }
+  if (trip.isCancelling || !isActive(trip.reservation.state)) return;
   trip.isCancelling = true;
   publish();
   await thenTick(
     whileChanging(trip, () => cancelOnServer(trip)).finally(() => (trip.isCancelling = false)),
   );
+}
+
+/** The reservation is over, and the user will not wait for the machine to say that the card is back. */
+export function stopWaiting(): void {
+  withTrip((trip) => {
+    if (trip.holdUntilMs !== null) trip.holdUntilMs = 0;
+  });
 }
 
 export async function requestOtherAtm(): Promise<void> {
@@ -144,7 +152,8 @@ export function keepWaiting(): void {
     trip.quietSinceMs = Date.now();
     if (trip.wait === "silent") trip.wait = "none";
     unsay("machine.silent");
-    sayAside("machine.keepWaiting", () => localize("machine.keepWaiting"));
+    const answer = trip.wait === "offline" ? "machine.keepTrying" : "machine.keepWaiting";
+    sayAside("machine.keepWaiting", () => localize(answer));
   });
 }
 
@@ -160,6 +169,12 @@ export function repeatTripMessage(): void {
     else if (trip.machine.latest) sayCurrentStep(trip);
     else if (!trip.guide) inviteCard(trip);
   });
+}
+
+/** Back from another screen, the user hears where the trip stands. Route choice says so itself. */
+export function returnToTrip(): void {
+  const trip = currentTrip();
+  if (trip && (trip.offer || trip.stage !== "reserved")) repeatTripMessage();
 }
 
 export function sayMachineHelp(): void {
@@ -189,4 +204,9 @@ export function dismissSummary(): void {
     trip.summary = null;
     unsay("trip.summary");
   });
+}
+
+export function reserveAgain(): void {
+  goNextTo("nearby");
+  dismissSummary();
 }

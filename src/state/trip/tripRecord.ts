@@ -1,9 +1,11 @@
 import { positionSchema } from "@domain/geometry";
+import { placeSchema } from "@domain/place";
 import { reservationSchema } from "@domain/reservation";
 import { routeSchema } from "@domain/route";
 import { storedValue } from "@storage/storedValue";
 import { z } from "zod";
 
+import { usePosition } from "../position";
 import { machineSessionSchema } from "./rules/machineSession";
 import type { ITrip } from "./trip";
 
@@ -13,6 +15,8 @@ const tripRecordSchema = z.object({
   stage: z.enum(["reserved", "guiding", "atAtm"]),
   route: routeSchema.nullable(),
   isByHand: z.boolean(),
+  /** Without location, it is the only place that a route can start from. */
+  chosenPlace: placeSchema.nullable(),
   machine: machineSessionSchema,
   leftAtmIds: z.array(z.string()),
   ending: z.object({ key: z.string(), atMs: z.number() }).nullable(),
@@ -40,10 +44,11 @@ export function readTrip(): Promise<TTripRecord | null> {
 export function saveTrip(trip: ITrip | null): void {
   const progress = trip?.guide?.progress();
   const alongM = progress?.alongM ?? 0;
+  const { chosenPlace } = usePosition.getState();
   const signature = JSON.stringify(
     trip && [
       [trip.reservation.id, trip.reservation.state, trip.reservation.atmId],
-      [trip.stage, trip.route?.id, trip.machine.lastSeq, trip.ending],
+      [trip.stage, trip.route?.id, trip.machine.lastSeq, trip.ending, chosenPlace],
       { ...progress, alongM: trip.isByHand ? alongM : Math.round(alongM / PROGRESS_SAVED_EVERY_M) },
     ],
   );
@@ -57,6 +62,7 @@ export function saveTrip(trip: ITrip | null): void {
     stage,
     route,
     isByHand,
+    chosenPlace,
     machine,
     leftAtmIds,
     ending,

@@ -54,3 +54,18 @@ export const NO_TRIP: ITripView = {
 };
 
 export const useTrip = create<ITripView>(() => NO_TRIP);
+
+type TAfterTrip = "home" | "nearby";
+
+let next: TAfterTrip = "home";
+
+export function goNextTo(destination: TAfterTrip): void {
+  next = destination;
+}
+
+/** Where the user goes now that the summary is put away. It holds for that one move. */
+export function takeNextDestination(): TAfterTrip {
+  const destination = next;
+  next = "home";
+  return destination;
+}

@@ -52,11 +52,20 @@ export function describeCurrent(
     describeReport(language, latest, visit),
     isOwed && latest.kind !== "step" && describeStep(language, step, visit),
   );
-  return message.text ? message : null;
+  return message.text ? message : phrase(language, "machine.waiting");
+}
+
+/** Before the machine has spoken: it waits for the card, unless it is known not to work. */
+export function describeIdle(language: Language, visit: TVisit): IPhrase {
+  const { status } = visit.atm;
+  return status === "available"
+    ? describeStep(language, "insertCard", visit)
+    : phrase(language, `trip.offer.${status}`);
 }
 
 /** What to do now, and where the part is as far as the bank has said. */
 export function describeHelp(language: Language, session: TMachineSession, visit: TVisit): IPhrase {
+  if (!session.latest && visit.atm.status !== "available") return describeIdle(language, visit);
   const step = session.step ?? (session.card === "inMachine" ? null : "insertCard");
   if (step === null || session.error) {
     return sentences(
