@@ -36,17 +36,20 @@ describe.each(Object.keys(DISPLAYS))("every screen is accessible: %s", (display)
     await phone.page.addInitScript(rememberFocusedHeading);
     await phone.reload();
     let lastTitle = "";
+    let saidBefore = 0;
 
     const look: IVisit["look"] = async (name, awaited = "talk") => {
       await control(phone, awaited).waitFor();
       await phone.idle();
       const title = (await heading(phone).getAttribute("aria-label"))!;
       if (title !== lastTitle) {
-        await phone.hears(title);
+        const saidSince = () => phone.spoken().slice(saidBefore);
+        await expect.poll(saidSince, { message: `${name}: the title is said` }).toContain(title);
         const focused = () => phone.page.evaluate(() => document.body.dataset.focusedHeading);
         await expect.poll(focused, { message: `${name}: the heading takes focus` }).toBe(title);
       }
       lastTitle = title;
+      saidBefore = phone.spoken().length;
       await phone.screenshot(`${display}-${name}`);
       // Polled, because the screen can change in the middle of an inspection.
       await expect.poll(() => faultsOn(phone), { message: name }).toEqual([]);

@@ -1,5 +1,6 @@
 /** Visits to every screen and error state, in any language. Each starts on a new phone. */
 import type { Language } from "@domain/user";
+import { onTestFinished } from "vitest";
 
 import { control, finishSetup, spoken, tap } from "./customer";
 import type { IDemo } from "./support/demo";
@@ -106,10 +107,10 @@ async function reserving(visit: IVisit): Promise<void> {
   await phone.setOffline(true);
   await visitEach({ "confirm-offline": ["yes"] });
   await phone.reload();
-  await visitEach({ "nearby-offline": ["withdraw"] });
+  await visitEach({ "nearby-offline": ["withdraw"], "map-offline": ["map"] });
   await phone.setOffline(false);
   await phone.moveTo({ lat: 0, lon: 0 });
-  await tap(phone, "back", "withdraw");
+  await tap(phone, "back", "back", "withdraw");
   await look("nearby-not-covered");
 }
 
@@ -171,6 +172,41 @@ async function atTheMachine(visit: IVisit): Promise<void> {
   await look("history", /^reservation\./);
 }
 
+async function inTrouble(visit: IVisit): Promise<void> {
+  const { demo, phone, language, look } = visit;
+  await goHome(visit);
+  await phone.setOffline(true);
+  await tap(phone, "withdraw");
+  await look("nearby-offline-unsaved", "retry");
+  await tap(phone, "back", "settings", "history");
+  await look("history-offline", "retry");
+  await tap(phone, "back", "back");
+  await phone.setOffline(false);
+
+  await reserveAt(visit, "mayor");
+  await look("route-no-transit", "walk");
+  await tap(phone, "walk");
+  await phone.walk({ metres: 20 });
+  await phone.setOffline(true);
+  await phone.jumpOffRoute(40);
+  await phone.hears(spoken(language, "guide.astray.offRoute"));
+  await look("guidance-off-route");
+  await phone.setOffline(false);
+  await phone.breakAtm();
+  await look("offer-out-of-service", "yes");
+  await tap(phone, "yes", "atMachine");
+  await phone.machine("insertCard");
+  await phone.machine("enterWrongPin");
+  await look("summary-wrong-pin", "done");
+
+  await tap(phone, "done");
+  await reserveAt(visit, "fleming");
+  await control(phone, "walk").waitFor();
+  onTestFinished(() => demo.setClock(new Date()));
+  await demo.setClock(new Date(Date.now() + 61 * 60_000));
+  await look("summary-expired", "reserveAgain");
+}
+
 export const TOURS: Record<string, ITour> = {
   "the first run and the settings": { run: firstRun },
   "refused permissions": {
@@ -180,4 +216,5 @@ export const TOURS: Record<string, ITour> = {
   reserving: { run: reserving },
   "the way there": { run: onTheWay },
   "the machine": { run: atTheMachine },
+  "things going wrong": { run: inTrouble },
 };

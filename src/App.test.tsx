@@ -4,6 +4,7 @@ import { platformDevice } from "@test/fakes/platform";
 import { voiceDevice } from "@test/fakes/voice";
 import { bank, openHome, pass, showScreensInEachTest, tap, title, words } from "@test/screens";
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 
 showScreensInEachTest();
 
@@ -56,4 +57,15 @@ test("a refresh keeps the rows in place, and speaks only of the row that the use
   bank.setAtmStatus("atm_1", "outOfService");
   await pass(60_000);
   expect(voiceDevice.readerSaid).toEqual([words("nearby.statusChanged.outOfService")]);
+});
+
+test("the screen reader is moved to the heading of each screen that comes to the front", async () => {
+  await openHome();
+  const moveFocus = jest.mocked(AccessibilityInfo.sendAccessibilityEvent);
+  for (const id of ["withdraw", "choose", "back", "back", "settings", "language", "back"]) {
+    moveFocus.mockClear();
+    await tap(id);
+    const focused = moveFocus.mock.calls.map(([{ props }, event]) => [props["aria-label"], event]);
+    expect(focused).toEqual([[title(), "focus"]]);
+  }
 });
