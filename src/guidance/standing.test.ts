@@ -2,9 +2,12 @@ import type { IFix } from "@guidance/guideTypes";
 import { GuidedWalk } from "@test/guidedWalk";
 import {
   fixesOf,
+  lineOf,
   OPEN_SKY,
+  randomRoute,
   rightTurn,
   routeOf,
+  seededRandom,
   standing,
   straying,
   TOWN,
@@ -117,5 +120,35 @@ describe("waiting", () => {
     walk.guide.replanFailed(walk.nowMs);
     walk.go([...[...out].reverse(), onRoute, ...out]);
     expect(walk.heard("offRoute")).toHaveLength(2);
+  });
+});
+
+describe("walking so slowly that it looks like standing", () => {
+  const PACE_MPS = 0.35;
+
+  test("every turn is called before it", () => {
+    for (const seed of SEEDS) {
+      const route = randomRoute(seededRandom(seed), 6);
+      const { endsM } = lineOf(route);
+      const walk = new GuidedWalk(route)
+        .start()
+        .go(walking(route, 0, undefined, PACE_MPS), OPEN_SKY, seed);
+      const calls = walk.heard("turn", "crossing");
+      const isMissed = (endM: number, leg: number) =>
+        !calls.some(({ legs, alongM }) => legs?.[0] === leg && alongM <= endM);
+      expect(endsM.slice(0, -1).filter(isMissed)).toEqual([]);
+    }
+  });
+
+  test("leaving the route is noticed on vague fixes too", () => {
+    const route = rightTurn(200);
+    const away = Array.from({ length: 110 }, (_, second) => ({
+      x: -PACE_MPS * second,
+      y: 30,
+      alongM: 30,
+    }));
+    const truth = [...walking(route, 0, 30, PACE_MPS), ...away];
+    const walk = new GuidedWalk(route).start().go(truth, { deviationM: 0, accuracyM: 12 });
+    expect(walk.heard("offRoute")).toHaveLength(1);
   });
 });

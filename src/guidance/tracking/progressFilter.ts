@@ -28,6 +28,7 @@ export interface IStride {
   distanceM: number;
   spreadM: number;
   speedMps: number | null;
+  briskness: number;
   headingDeg: number | null;
   /** Null when there is no position to go by. */
   sighting: ISighting | null;
@@ -122,7 +123,7 @@ export class ProgressFilter {
         next[to] += chance * move.weights[i] * fit;
       }
     }
-    const paceFit = speedFit(stride.speedMps, gait === STILL);
+    const paceFit = speedFit(stride, gait === STILL);
     for (let i = 0; i < next.length; i++) {
       if (next[i] > 0)
         next[i] *= paceFit * this.courseFit(gait, this.firstCell - reach + i, stride);
@@ -208,8 +209,9 @@ function heavyTailedFit(squaredError: number, variance: number): number {
   return (root * root * root * root) / variance;
 }
 
-function speedFit(speedMps: number | null, isStill: boolean): number {
-  if (speedMps === null) return 1;
+function speedFit(stride: IStride, isStill: boolean): number {
+  if (stride.speedMps === null) return 1;
+  const speedMps = stride.speedMps * stride.briskness;
   if (isStill) return 0.002 + 2.6 * Math.exp(-0.5 * (speedMps / 0.28) ** 2);
   return clamp(2 * (speedMps - 0.25), 0.02, 0.8);
 }

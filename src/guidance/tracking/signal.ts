@@ -16,6 +16,8 @@ export interface IReading {
   isSettled: boolean;
   /** How far the user has walked in all, which a wandering fix does not add to. */
   walkedM: number;
+  /** Scales a slow walker's speed, which would look like standing, to a usual one. Otherwise 1. */
+  briskness: number;
 }
 
 export const ACCURATE_M = 8;
@@ -34,6 +36,11 @@ const TURNING_MS = 5000;
 /** A fix this sharp comes from satellites, and has a speed. */
 const SATELLITE_M = 15;
 const BEYOND_DRIFT_M = 25;
+/** Kept up for long, a speed between these is a slow walker's, and not the noise of standing. */
+const SLOW_WALK_MPS = { min: 0.23, max: 0.7 };
+const MEAN_SPEED_S = 20;
+/** Fixes further apart than this come from a phone at rest. */
+const SPARSE_S = 3;
 
 /** Standing still with a wandering fix is not moving. */
 export function hasMoved(from: IReading, to: IReading, metres: number): boolean {
@@ -55,6 +62,7 @@ export class Signal {
   /** Where the user was when last told that they were off a route. */
   strayedAt: IReading | null = null;
   private hasGivenSpeed = false;
+  private meanSpeedMps = 0;
   private jump: { sinceMs: number; leap: IPoint } | null = null;
   private sharpAtMs: number | null = null;
   private sharpSinceMs = -Infinity;
@@ -72,7 +80,7 @@ export class Signal {
     const reading = toReading(fix, this.plane, this.hasGivenSpeed);
     this.hasGivenSpeed ||= reading.speedMps !== null;
     reading.isBelieved = reading.accuracyM <= USELESS_M && !this.isJump(reading);
-    if (previous) reading.walkedM = previous.walkedM + strideM(previous, reading);
+    if (previous) this.measureStride(previous, reading);
     this.keep(reading);
     return reading;
   }
@@ -144,6 +152,18 @@ export class Signal {
     if (reading.headingDeg !== null) this.travel(reading.headingDeg, reading.atMs);
   }
 
+  private measureStride(previous: IReading, reading: IReading): void {
+    const seconds = (reading.atMs - previous.atMs) / 1000;
+    const speedMps = reading.speedMps ?? 0;
+    const seenMps = seconds > SPARSE_S ? 0 : speedMps;
+    this.meanSpeedMps += (seenMps - this.meanSpeedMps) * Math.min(1, seconds / MEAN_SPEED_S);
+    const isSlow = this.meanSpeedMps > SLOW_WALK_MPS.min && this.meanSpeedMps < SLOW_WALK_MPS.max;
+    if (isSlow) reading.briskness = SLOW_WALK_MPS.max / this.meanSpeedMps;
+    // One speed alone may be noise.
+    const isWalking = isSlow || (speedMps >= STANDING_MPS && !isStanding(previous));
+    reading.walkedM = previous.walkedM + (isWalking ? speedMps * seconds : 0);
+  }
+
   private travel(deg: number, atMs: number): void {
     if (atMs >= this.turningUntilMs) this.direction = { deg, atMs };
   }
@@ -188,13 +208,6 @@ function isWithinReach(from: IReading, to: IReading): boolean {
   return metresApart(from.point, to.point) <= travelM + slackM;
 }
 
-/** One speed alone may be noise. */
-function strideM(from: IReading, to: IReading): number {
-  const speedMps = to.speedMps ?? 0;
-  if (speedMps < STANDING_MPS || isStanding(from)) return 0;
-  return (speedMps * (to.atMs - from.atMs)) / 1000;
-}
-
 function toReading(fix: IFix, plane: IPlane, hasGivenSpeed: boolean): IReading {
   // iOS gives -1 for what it does not know, and Android gives 0 for both, as it does at rest.
   const known = (value?: number | null): number | null =>
@@ -212,5 +225,6 @@ function toReading(fix: IFix, plane: IPlane, hasGivenSpeed: boolean): IReading {
     isBelieved: true,
     isSettled: false,
     walkedM: 0,
+    briskness: 1,
   };
 }

@@ -1,7 +1,7 @@
 import { deviationOf, ErrorModel } from "./errorModel";
 import { ProgressFilter, type IEstimate, type IStride, type TGait } from "./progressFilter";
 import { clamp, metresApart, type INearest, type RouteLine } from "./routeLine";
-import { ACCURATE_M, isStanding, STANDING_MPS, type IReading } from "./signal";
+import { ACCURATE_M, STANDING_MPS, type IReading } from "./signal";
 
 const USUAL_PACE_MPS = 1.1;
 const START_DEVIATION_M = 2.5;
@@ -9,6 +9,7 @@ const MIN_INTERVAL_S = 0.7;
 const GAP_S = 8;
 /** A few steps may go unseen between two fixes at rest. */
 const REST_DOUBT_M = 0.5;
+const RESTING_MPS = 0.35;
 const MAX_STRIDE_M = 15;
 /** How long the fixes must fit another part of the route before the user is placed there. */
 const RELOCATION_MS = 4000;
@@ -126,6 +127,7 @@ export class Tracker {
       distanceM,
       spreadM: Math.max(0.3 * seconds, (speedMps === null ? 0.35 : 0.2) * distanceM),
       speedMps,
+      briskness: reading.briskness,
       headingDeg: reading.headingDeg,
       sighting: hasPositions && seconds <= GAP_S ? this.errors.sighting(previous, reading) : null,
     };
@@ -145,10 +147,9 @@ export class Tracker {
   /** A phone at rest sends a fix only now and then, and what differs between them is drift. */
   private hasRested(previous: IReading, reading: IReading): boolean {
     const driftM = metresApart(reading.point, this.line.pointAt(this.estimate.alongM));
-    const hasSlowEnd = isStanding(previous) || isStanding(reading);
-    const isSlow = ({ speedMps }: IReading): boolean => (speedMps ?? Infinity) < 2 * STANDING_MPS;
+    const meanMps = ((previous.speedMps ?? Infinity) + (reading.speedMps ?? Infinity)) / 2;
     const isNear = !reading.isBelieved || driftM <= misfitLimitM(reading);
-    return hasSlowEnd && isSlow(previous) && isSlow(reading) && isNear;
+    return meanMps < RESTING_MPS && isNear;
   }
 
   private rest(reading: IReading): void {
