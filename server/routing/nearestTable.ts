@@ -52,6 +52,10 @@ export function routeAt(graph: IGraph, table: INearestTable, row: number): IOffe
   };
 }
 
+function bitOf(atm: number): number {
+  return 1 << (atm % 32);
+}
+
 /**
  * One search outwards from all ATMs at once, in which a vertex accepts only its first few.
  * It keeps one route per vertex and ATM, whatever the way in, so turns are weighed nearly, not exactly.
@@ -60,6 +64,8 @@ class TableSearch {
   readonly table: INearestTable;
   private readonly offers = new OfferQueue(HIGHEST_TABLE_COST);
   private readonly isCrossing: Uint8Array;
+  /** By vertex: a clear bit shows that an ATM has no row there, without reading the rows. */
+  private readonly atmBits: Int32Array;
 
   constructor(
     private readonly graph: IGraph,
@@ -69,6 +75,7 @@ class TableSearch {
       rowCount: new Uint8Array(graph.vertexX.length),
       rows: new Uint16Array(graph.vertexX.length * ATMS_PER_VERTEX * ROW_SIZE),
     };
+    this.atmBits = new Int32Array(graph.vertexX.length);
     this.isCrossing = new Uint8Array(graph.edgeWalkway.length).map((_, edge) =>
       walkwayOf(graph, edge).crossing ? 1 : 0,
     );
@@ -89,7 +96,8 @@ class TableSearch {
   }
 
   private wants(vertex: number, atm: number): boolean {
-    return this.table.rowCount[vertex] < ATMS_PER_VERTEX && rowOf(this.table, vertex, atm) < 0;
+    if (this.table.rowCount[vertex] === ATMS_PER_VERTEX) return false;
+    return !(this.atmBits[vertex] & bitOf(atm)) || rowOf(this.table, vertex, atm) < 0;
   }
 
   private accept(offer: IOffer): void {
@@ -100,6 +108,7 @@ class TableSearch {
     let exit = 0;
     while (graph.arcsOut[graph.firstArcOut[vertex] + exit] !== offer.arc) exit++;
     if (exit > LARGEST_BYTE) return;
+    this.atmBits[vertex] |= bitOf(offer.atm);
     const { rows } = table;
     const at = (vertex * ATMS_PER_VERTEX + table.rowCount[vertex]++) * ROW_SIZE;
     rows[at + ATM] = offer.atm;

@@ -1,6 +1,7 @@
 import type { Crossing, HazardKind } from "@domain/route";
 
-export type TSide = "left" | "right";
+export const SIDES = ["left", "right"] as const;
+export type TSide = (typeof SIDES)[number];
 
 export type TWalkwayKind =
   /** A pavement or footway that the map shows. */

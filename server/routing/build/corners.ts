@@ -1,6 +1,7 @@
 import type { IPoint } from "@domain/geometry";
 
 import { distance, pointBetween, pointFrom } from "../plane";
+import { SIDES } from "../walkway";
 import {
   firstCut,
   footingAt,
@@ -15,7 +16,6 @@ import {
 import { isCrossingWay, isRoad } from "./wayTags";
 
 const FULL_TURN = 2 * Math.PI;
-const SIDES = ["left", "right"] as const;
 /** A wedge wider than this has no corner to speak of. */
 const WIDEST_CORNER = (5 * Math.PI) / 6;
 const LONGEST_MITRE_IN_WIDTHS = 2.5;
@@ -71,6 +71,8 @@ function standOn(arms: readonly IArm[], footing: IFooting): void {
 }
 
 function placeWedges(streets: IStreets, node: INode, paths: IArm[]): void {
+  // Roads that lie on top of each other leave no wedge for a path.
+  if (paths.length > 0) standOn(paths, footingAt(node));
   node.dividers.forEach((first, i) => {
     const second = node.dividers[(i + 1) % node.dividers.length];
     const opening = anticlockwise(first, second);
@@ -98,10 +100,10 @@ function placeRoadEnd(streets: IStreets, node: INode, paths: IArm[]): void {
 
 function placeAround(streets: IStreets, node: INode): void {
   const paths = node.arms.filter((arm) => arm.segment.way.path);
-  standOn(node.arms, footingAt(node));
-  if (!node.arms.some(({ segment }) => segment.way.path || isRoad(segment.way))) return;
-  if (node.dividers.length > 1) placeWedges(streets, node, paths);
-  else if (node.dividers.some((arm) => isRoad(arm.segment.way))) placeRoadEnd(streets, node, paths);
+  const hasRoad = node.dividers.some((arm) => isRoad(arm.segment.way));
+  if (node.dividers.length > 1 && (hasRoad || paths.length > 0)) placeWedges(streets, node, paths);
+  else if (hasRoad) placeRoadEnd(streets, node, paths);
+  else standOn(node.arms, footingAt(node));
 }
 
 function moveTo(footing: IFooting, { x, y }: IPoint): void {

@@ -1,5 +1,5 @@
 import { pointBetween, pointFrom } from "../plane";
-import type { IWalkway, TSide } from "../walkway";
+import { SIDES, type IWalkway, type TSide } from "../walkway";
 import { addWalk, type ILink } from "./links";
 import { firstCut, footingAt, sideEnds, type INode, type ISegment, type IStreets } from "./streets";
 import { asMedian, isCrossingWay, isRoad } from "./wayTags";
@@ -77,8 +77,8 @@ function addRoadEnd(streets: IStreets, links: ILink[], node: INode): void {
 }
 
 export function addPavements(streets: IStreets, links: ILink[]): void {
-  for (const side of ["left", "right"] as const) {
-    for (const road of streets.segments) {
+  for (const road of streets.segments) {
+    for (const side of SIDES) {
       const walkway = walkwayBeside(streets, road, side);
       if (!walkway) continue;
       const [from, to] = sideEnds(road, side);

@@ -1,5 +1,7 @@
 import type { IPlane, IPoint } from "@domain/geometry";
+import { cellOf } from "@server/region/gridCells";
 import { groupBy } from "@server/region/groupBy";
+import { positionOf } from "@server/region/osm/features";
 import type { IMapArea, IMapWay, IStreetMap, TTags } from "@server/region/osm/streetMap";
 
 import { cutShare, distance } from "../plane";
@@ -58,6 +60,8 @@ export interface ICut {
   share: number;
 }
 
+/** About 300 m. */
+const NEIGHBOURHOOD_DEGREES = 0.003;
 export const NO_TAGS: TTags = {};
 const UNPLACED = footingAt({ x: NaN, y: NaN });
 const NO_ARM = {} as IArm;
@@ -82,6 +86,19 @@ function rankOf(way: IWayFacts): number {
   if (way.path?.flight) return 1;
   if (way.carriageway) return 3;
   return way.tags.area === "yes" ? 4 : 2;
+}
+
+/** Neighbours come together, in this list and so in memory, which saves much waiting for it. */
+function highwaysByPlace(map: IStreetMap): IMapWay[] {
+  const ways = map.ways.filter(({ tags }) => tags.highway ?? tags.railway);
+  const byCell = groupBy(ways, ({ nodes }) =>
+    cellOf(positionOf(map, nodes[0]), NEIGHBOURHOOD_DEGREES),
+  );
+  return inKeyOrder(byCell);
+}
+
+function inKeyOrder<T>(groups: Map<number, T[]>): T[] {
+  return [...groups].sort(([p], [q]) => p - q).flatMap(([, group]) => group);
 }
 
 function squaresOf(map: IStreetMap): IMapArea[] {
@@ -111,8 +128,7 @@ function dividersOf({ arms }: INode): readonly IArm[] {
 
 function joinWays(ways: { pairs: [INode, INode][]; facts: IWayFacts }[]): ISegment[] {
   const segments: ISegment[] = [];
-  const byRank = groupBy(ways, ({ facts }) => rankOf(facts));
-  for (const { pairs, facts } of [...byRank].sort(([p], [q]) => p - q).flatMap(([, all]) => all)) {
+  for (const { pairs, facts } of inKeyOrder(groupBy(ways, (way) => rankOf(way.facts)))) {
     for (const [a, b] of pairs) {
       if (a.arms.some((arm) => arm.to === b)) continue;
       const segment = segmentBetween(a, b, facts);
@@ -137,17 +153,19 @@ export function readStreets(map: IStreetMap, plane: IPlane): IStreets {
     nodes.push(node);
     return node;
   }
-  const pairsOf = (way: IMapWay): [INode, INode][] =>
-    way.nodes
-      .slice(1)
-      .map((index, i): [INode, INode] => [nodeAt(way.nodes[i]), nodeAt(index)])
-      .filter(([a, b]) => a !== b);
+  function pairsOf({ nodes: indices }: IMapWay): [INode, INode][] {
+    const pairs: [INode, INode][] = [];
+    for (let i = 1; i < indices.length; i++) {
+      if (indices[i - 1] !== indices[i]) pairs.push([nodeAt(indices[i - 1]), nodeAt(indices[i])]);
+    }
+    return pairs;
+  }
 
   const squares = squaresOf(map).map(({ tags, outerWays, innerWays }) => ({
     tags,
     outline: [...outerWays, ...innerWays].flatMap(pairsOf),
   }));
-  const ways = map.ways.flatMap((way, id) => {
+  const ways = highwaysByPlace(map).flatMap((way, id) => {
     const facts = readWay(way.tags, id);
     return facts ? [{ pairs: pairsOf(way), facts }] : [];
   });

@@ -168,6 +168,7 @@ function tagsOfSide(tags: TTags, side: TSide, hasOwnSurface: boolean): TTags {
   if (!hasPavementTags && !hasOwnSurface && !tags.bicycle) return tags;
   const own: Record<string, string | undefined> = { ...tags, bicycle: undefined };
   if (hasOwnSurface) own.surface = own.smoothness = undefined;
+  if (!hasPavementTags) return own;
   for (const prefix of ["sidewalk:", "sidewalk:both:", `sidewalk:${side}:`]) {
     for (const key of PAVEMENT_KEYS) own[key] = tags[prefix + key] ?? own[key];
   }
