@@ -12,12 +12,10 @@ import type { ReactElement } from "react";
 import StreetPlan from "./components/StreetPlan";
 import { tilesIn, viewportAround } from "./viewport";
 
-const ATMS_IN_VIEW = 4;
-
 export default function AtmMap({ navigation, route }: TScreenProps<"Map">): ReactElement {
   const say = useLocalize();
   const { centre, atms } = route.params;
-  const viewport = viewportAround(centre, atms.slice(0, ATMS_IN_VIEW));
+  const viewport = viewportAround(centre, atms);
   const { tiles, isIncomplete, reload } = useTiles(tilesIn(viewport));
   const warning = isIncomplete && say("map.noStreets");
   const legend = say("map.legend");

@@ -10,17 +10,21 @@ export interface IViewport extends IPoint {
   side: number;
 }
 
-/** Centred on the user, and wide enough for the given places within a few kilometres. */
-export function viewportAround(centre: Position, places: readonly Position[]): IViewport {
-  const middle = toTileSpace(centre);
-  const reaches = places
-    .map(toTileSpace)
-    .map(({ x, y }) => Math.max(Math.abs(x - middle.x), Math.abs(y - middle.y)));
-  const side = Math.min(
-    MAX_SIDE_TILES,
-    Math.max(MIN_SIDE_TILES, ...reaches.map((reach) => 2 * MARGIN * reach)),
-  );
-  return { x: middle.x - side / 2, y: middle.y - side / 2, side };
+function squareAround(points: readonly IPoint[]): IViewport {
+  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
+  const [west, east] = [Math.min(...xs), Math.max(...xs)];
+  const [north, south] = [Math.min(...ys), Math.max(...ys)];
+  const side = Math.max(MIN_SIDE_TILES, MARGIN * (east - west), MARGIN * (south - north));
+  return { x: (west + east - side) / 2, y: (north + south - side) / 2, side };
+}
+
+/** Holds the user and each place in turn, except those that would widen it past a few kilometres. */
+export function viewportAround(user: Position, places: readonly Position[]): IViewport {
+  const held = [toTileSpace(user)];
+  for (const place of places.map(toTileSpace)) {
+    if (squareAround([...held, place]).side <= MAX_SIDE_TILES) held.push(place);
+  }
+  return squareAround(held);
 }
 
 export function tilesIn({ x, y, side }: IViewport): IPoint[] {

@@ -3,17 +3,17 @@ import type { IPoint, Position } from "@domain/geometry";
 import { TILE_EXTENT, toTileSpace, type MapTile } from "@domain/mapTile";
 import type { IPlacedTile } from "@state/nearby/useTiles";
 import { usePalette } from "@styles/themes";
-import { FONTS } from "@styles/tokens";
 import type { ReactElement } from "react";
-import Svg, { Circle, G, Path, Text } from "react-native-svg";
+import Svg, { Circle, G, Path } from "react-native-svg";
 
 import type { IViewport } from "../viewport";
+import AtmMarker from "./AtmMarker";
 
 const CANVAS = 360;
 const LINE_WIDTHS: [keyof MapTile, number][] = [
-  ["paths", 1],
-  ["streets", 3],
-  ["mainRoads", 6],
+  ["paths", 0.6],
+  ["streets", 1.6],
+  ["mainRoads", 4],
 ];
 
 interface IStreetPlanProps {
@@ -34,6 +34,11 @@ export default function StreetPlan({
   const tileScale = zoom / TILE_EXTENT;
   const moveTo = ({ x, y }: IPoint): string =>
     `translate(${(x - viewport.x) * zoom} ${(y - viewport.y) * zoom})`;
+  const markers = atms.map((atm, index) => (
+    <G key={atm.id} testID="map.atm" transform={moveTo(toTileSpace(atm))}>
+      <AtmMarker place={index + 1} isAvailable={atm.status === "available"} />
+    </G>
+  ));
 
   return (
     <Svg testID="map.plan" width="100%" height="100%" viewBox={`0 0 ${CANVAS} ${CANVAS}`}>
@@ -48,30 +53,15 @@ export default function StreetPlan({
               key={layer}
               testID={`map.${layer}`}
               d={tile.drawing[layer]}
-              stroke={palette.line}
+              stroke={palette.inkSoft}
               strokeWidth={width / tileScale}
               strokeLinecap="round"
             />
           ))}
         </G>
       ))}
-      {atms.map((atm, index) => (
-        <G key={atm.id} testID="map.atm" transform={moveTo(toTileSpace(atm))}>
-          {atm.status !== "available" && (
-            <Path d="M-21 21L21-21M-21-21L21 21" stroke={palette.danger} strokeWidth={5} />
-          )}
-          <Circle r={17} fill={atm.status === "available" ? palette.accent : palette.danger} />
-          <Text
-            y={7}
-            fontSize={20}
-            fontFamily={FONTS.bold}
-            textAnchor="middle"
-            fill={palette.onAccent}
-          >
-            {index + 1}
-          </Text>
-        </G>
-      ))}
+      {/* Drawn last, the nearest machine is never covered by another. */}
+      {markers.reverse()}
       <G testID="map.start" transform={moveTo(toTileSpace(centre))}>
         <Circle r={10} fill={palette.panel} stroke={palette.ink} strokeWidth={6} />
       </G>
