@@ -1,5 +1,6 @@
 import { platformDevice } from "@test/fakes/platform";
 import {
+  bank,
   heard,
   openApp,
   openHome,
@@ -69,6 +70,16 @@ describe("a shortcut for another customer", () => {
     expect(title()).toBe(words("guidance.title"));
     await tap("back");
     expect(screen.getByText("Hello, Ana")).toBeTruthy();
+  });
+
+  test("after a no, still tells a customer whose session had ended to sign in", async () => {
+    await openHome();
+    await setOff();
+    bank.revokeTokens();
+    await pass(5000);
+    await openShortcut(platformDevice.newCode("Berta"));
+    await tap("no");
+    expect(heard()).toContain(words("account.directionsGoOn"));
   });
 
   test("stops the guidance and the location on a yes", async () => {

@@ -158,7 +158,7 @@ export async function followLink(url: string): Promise<void> {
   const code = shortcutCode(url);
   if (code === null || code === lastShortcutCode) return;
   lastShortcutCode = code;
-  if (!isSignedIn()) useSession.setState({ status: "signingIn", notice: null });
+  if (!isSignedIn()) useSession.setState({ status: "signingIn" });
   try {
     const session = await bank().signIn({ code });
     const { ownerId } = useSession.getState();
