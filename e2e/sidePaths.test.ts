@@ -52,6 +52,7 @@ describe("beside the main journey", () => {
   test("the last withdrawal is repeated in three touches, and a cancellation frees its hold", async () => {
     const phone = await customerAtHome(demo);
     await startWalking(phone);
+    await phone.hears(/\d+ steps/);
     await tap(phone, "atMachine");
     await withdraw(phone);
     await tap(phone, "done", "repeatLast", "yes", "walk");
@@ -61,13 +62,15 @@ describe("beside the main journey", () => {
     await phone.hears(spoken("en", "summary.cancelled"));
     await tap(phone, "done");
     await control(phone, "withdraw").waitFor();
-    expect((await demo.holds()).map((hold) => hold.reservationId)).not.toContain(id);
+    const heldIds = async () => (await demo.holds()).map((hold) => hold.reservationId);
+    await expect.poll(heldIds).not.toContain(id);
   });
 
   // Last, because the server's clock stays moved.
   test("acceptance check 11: at 61 minutes it expires, and offers to reserve again", async () => {
     const phone = await customerAtHome(demo);
     await startWalking(phone);
+    await phone.hears(/\d+ steps/);
     await demo.setClock(new Date(Date.now() + 61 * 60_000));
     await phone.hears(spoken("en", "summary.guidanceStopped"));
     expect((await phone.reservation()).state).toBe("expired");

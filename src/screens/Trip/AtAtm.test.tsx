@@ -56,6 +56,20 @@ describe.each(WAYS)("by %s", (_way, choose) => {
     expect([title(), await reservationState()]).toEqual([words("home.title"), "failed"]);
   });
 
+  test("a mistaken arrival leads back to the directions, and they end at the machine", async () => {
+    await standAtMachine();
+    await choose("guideMe", "guide me there");
+    await pass(2 * POLL_MS);
+    await choose("walk", "walk");
+    await walk(28, 0);
+    expect([title(), heard()]).toEqual([
+      words("guidance.title"),
+      expect.stringMatching(/turn right/),
+    ]);
+    await machine("enterPin");
+    expect([title(), isOffered("guideMe")]).toEqual([words("atAtm.title"), false]);
+  });
+
   test("in the last metres the user can ask the way, and say that they have found it", async () => {
     await openGuidance();
     await walk(28, 0);

@@ -8,6 +8,7 @@ import { useSettings } from "@state/settings";
 import { describeIdle } from "@state/trip/rules/machinePhrases";
 import {
   keepWaiting,
+  leaveMachine,
   readHiddenText,
   repeatTripMessage,
   sayMachineHelp,
@@ -30,6 +31,7 @@ export default function AtAtm({ navigation }: TScreenProps<"AtAtm">): ReactEleme
   if (!reservation) return null;
   const isMoneyInMotion = isCardInside || step === "takeCash";
   const isOpen = isActive(reservation.state);
+  const mayLeave = isOpen && !isMoneyInMotion;
   return (
     <Page
       script={{
@@ -52,7 +54,15 @@ export default function AtAtm({ navigation }: TScreenProps<"AtAtm">): ReactEleme
           },
           lastMetres && controlAction("atMachine"),
           lastMetres && controlAction("whereAmI", "help"),
-          isOpen && !isMoneyInMotion && otherAtmAction("intro"),
+          mayLeave &&
+            !lastMetres && {
+              id: "guideMe",
+              label: say("atAtm.guideMe"),
+              icon: "navigation-variant",
+              commands: ["walk"],
+              run: leaveMachine,
+            },
+          mayLeave && otherAtmAction("intro"),
           isOpen &&
             !isCancelling &&
             cancelAction(navigation, step === "takeCash" ? "help" : "intro"),

@@ -11,6 +11,7 @@ import { canBeFollowed, locate } from "../position";
 import { useSettings } from "../settings";
 import { announce } from "../voice/announcer";
 import { inBackground } from "./publish";
+import { newMachineSession } from "./rules/machineSession";
 import { startTracking } from "./tracking";
 import { isOngoing, type ITrip } from "./trip";
 import { say, sayAside, unsay } from "./tripVoice";
@@ -84,6 +85,21 @@ export function reachMachine(trip: ITrip, nowMs: number): void {
   trip.stage = "atAtm";
   trip.quietSinceMs = nowMs;
   trip.poll.dueMs = nowMs;
+}
+
+/** Back to Route choice, with nothing left of the way so far or of what a machine has said. */
+export function chooseRouteAgain(trip: ITrip): void {
+  stopGuide(trip);
+  unsay("machine.", "trip.stayUnlocked");
+  Object.assign(trip, {
+    stage: "reserved",
+    route: null,
+    machine: newMachineSession(trip.machine.lastSeq),
+    hiddenText: null,
+    wasCardInvited: false,
+    wasToldNotToLock: false,
+    wait: "none",
+  } satisfies Partial<ITrip>);
 }
 
 export function followRoute(trip: ITrip, route: Route, progress?: IGuideProgress): void {

@@ -9,8 +9,7 @@ import { bank } from "../account/bank";
 import { isSignedIn } from "../account/sessionStore";
 import { localize } from "../localize";
 import { receiveEvents } from "./atMachine";
-import { reachMachine, stopGuide } from "./guiding";
-import { newMachineSession } from "./rules/machineSession";
+import { chooseRouteAgain, reachMachine, stopGuide } from "./guiding";
 import { currentTrip, expiryByPhoneClock, type ITrip } from "./trip";
 import { currentLanguage, say, unsay } from "./tripVoice";
 
@@ -33,15 +32,7 @@ function leaveAtm(trip: ITrip, moved: Reservation): void {
   unsay("trip.offer");
   const isAtNeighbour = moved.state === "atAtm" || !isActive(moved.state);
   if (isAtNeighbour) return;
-  unsay("machine.");
-  Object.assign(trip, {
-    stage: "reserved",
-    route: null,
-    machine: newMachineSession(trip.machine.lastSeq),
-    hiddenText: null,
-    wasCardInvited: false,
-    wait: "none",
-  } satisfies Partial<ITrip>);
+  chooseRouteAgain(trip);
   say("trip.moved", () =>
     sentences(localize("trip.moved"), atmAddress(currentLanguage(), moved.atm)),
   );
@@ -52,11 +43,13 @@ export function adoptReservation(trip: ITrip, reservation: Reservation): void {
   const isStale = !isActive(trip.reservation.state) && reservation.state !== "completed";
   if (trip !== currentTrip() || isStale) return;
   if (reservation.atmId !== trip.reservation.atmId) leaveAtm(trip, reservation);
+  // Only as news: the user may since have said that they are not there after all.
+  if (reservation.state === "atAtm" && trip.reservation.state !== "atAtm")
+    reachMachine(trip, Date.now());
   trip.reservation = reservation;
   trip.expiresAtMs = isActive(reservation.state)
     ? expiryByPhoneClock(reservation, Date.now())
     : trip.expiresAtMs;
-  if (reservation.state === "atAtm") reachMachine(trip, Date.now());
 }
 
 /** An ending is told together with all that the machine said before it: the card may be inside. */

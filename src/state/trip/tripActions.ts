@@ -14,6 +14,7 @@ import { canBeFollowed, fixWithin } from "../position";
 import { inviteCard, sayCurrentStep, sayOutage } from "./atMachine";
 import { sayTimeLeft } from "./ending";
 import {
+  chooseRouteAgain,
   freshFix,
   outlastsReservation,
   reachMachine,
@@ -88,6 +89,13 @@ export function controlGuidance(control: TGuideControl): void {
     trip.wasCardInvited = trip.guide !== null;
     trip.guide = null;
     reachMachine(trip, Date.now());
+  });
+}
+
+/** For a user who is not at the machine after all, or cannot find it. */
+export function leaveMachine(): void {
+  withTrip((trip) => {
+    if (isOngoing(trip) && !holdsCardOrCash(trip.machine)) chooseRouteAgain(trip);
   });
 }
 

@@ -9,7 +9,7 @@ import type { TMachineReport, TMachineSession } from "./machineSession";
 type TVisit = Pick<Reservation, "atm" | "cardType">;
 
 /** The card is named by its kind alone: its digits are not for a loudspeaker in the street. */
-export function describeStep(language: Language, step: AtmStep, { cardType }: TVisit): IPhrase {
+function describeStep(language: Language, step: AtmStep, { cardType }: TVisit): IPhrase {
   return phrase(
     language,
     step === "insertCard" ? `machine.insertCard.${cardType}` : `machine.${step}`,
