@@ -4,7 +4,7 @@ import { LOCAL_START } from "@services/bank/localTown";
 import { act } from "@testing-library/react-native";
 
 import { platformDevice } from "./fakes/platform";
-import { bank, heard, pass, tap } from "./screens";
+import { bank, pass, tap } from "./screens";
 
 /** The point so many metres east and north of the start. */
 export const metresFromStart = (x: number, y: number) =>
@@ -37,15 +37,4 @@ export async function withdrawOnce(...choice: string[]): Promise<void> {
   bank.playWithdrawal();
   await pass(20_000);
   await tap("done");
-}
-
-/** Walks north from the start at a metre a second, and returns what was said on the way. */
-export async function walkNorth(fromM: number, toM: number): Promise<string> {
-  heard();
-  for (let y = fromM; y <= toM; y++) {
-    const fix = { ...metresFromStart(0, y), speedMps: 1, headingDeg: 360 };
-    await act(async () => void platformDevice.moveTo(fix));
-    await pass(1000);
-  }
-  return heard();
 }

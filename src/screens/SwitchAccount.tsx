@@ -1,10 +1,16 @@
 import QuestionPage from "@components/page/QuestionPage";
 import { acceptShortcut, declineShortcut, useSession } from "@state/account/session";
 import { useLocalize } from "@state/localize";
+import { returnToTrip } from "@state/trip/tripActions";
 import { sentences } from "@voice/phrase";
 import type { ReactElement } from "react";
 
 import { useHasOpenTrip } from "./useHasOpenTrip";
+
+function keepAccount(): void {
+  declineShortcut();
+  returnToTrip();
+}
 
 export default function SwitchAccount(): ReactElement {
   const say = useLocalize();
@@ -18,7 +24,7 @@ export default function SwitchAccount(): ReactElement {
       icon="account-switch"
       tone="caution"
       yes={{ label: say("switchAccount.yes"), isConfirmation: true, run: acceptShortcut }}
-      no={{ label: say("switchAccount.no"), run: declineShortcut }}
+      no={{ label: say("switchAccount.no"), run: keepAccount }}
     />
   );
 }

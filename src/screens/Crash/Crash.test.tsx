@@ -9,13 +9,13 @@ import {
   heard,
   openHome,
   pass,
-  say,
   showScreensInEachTest,
   tap,
   title,
   words,
 } from "@test/screens";
-import { setOff, walkNorth } from "@test/screenSteps";
+import { setOff } from "@test/screenSteps";
+import { answer, walk } from "@test/tripScreens";
 import { act } from "@testing-library/react-native";
 import { NativeModules } from "react-native";
 
@@ -96,8 +96,11 @@ test("without a DSN nothing is sent, and the trip goes on through a crash and a 
   await setOff();
   await crash();
   expect(heard()).toContain(`${words("crash.message")} Option: Restart.`);
-  expect(await walkNorth(0, 26)).toMatch(/turn right/i);
-  await say("restart");
+  await walk(26, 0);
+  expect(heard()).toMatch(/turn right/i);
+  await answer("restart");
+  await pass(3000);
+  expect(heard()).toMatch(/turn right/i);
   expect(title()).toBe(words("guidance.title"));
   expect([dsn, received]).toEqual([undefined, []]);
 });
@@ -112,7 +115,7 @@ test("crashes on the way and at the PIN are reported, with nothing about the cus
   startCrashReports();
 
   await setOff();
-  await walkNorth(0, 5);
+  await walk(5, 0);
   const onTheWay = await crash();
   await tap("restart");
   bank.emitStep("enterPin");

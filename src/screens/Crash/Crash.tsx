@@ -1,6 +1,7 @@
 import PageFrame from "@components/page/PageFrame";
 import Statement from "@components/Statement";
 import { useLocalize } from "@state/localize";
+import { returnToTrip } from "@state/trip/tripActions";
 import type { ReactElement } from "react";
 
 interface ICrashProps {
@@ -21,7 +22,10 @@ export default function Crash({ onRestart }: ICrashProps): ReactElement {
           label: say("crash.restart"),
           icon: "restart",
           commands: ["retry", "yes"],
-          run: onRestart,
+          run: () => {
+            onRestart();
+            returnToTrip();
+          },
         },
       }}
     >

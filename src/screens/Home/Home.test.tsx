@@ -38,7 +38,9 @@ test("a trip is resumed from Home, which does not say its amount", async () => {
   expect(said).toContain(`${words("home.hasTrip")} Options: Resume the trip or Settings.`);
   expect(said).not.toContain("euros");
   await say("resume the trip");
+  await pass(3000);
   expect(title()).toBe(words("guidance.title"));
+  expect(heard()).toContain("In 40 steps, turn right");
 });
 
 describe("repeating the last withdrawal", () => {
@@ -64,6 +66,14 @@ describe("repeating the last withdrawal", () => {
     expect(title()).toBe(words("route.title"));
     const [newest] = await bank.reservations();
     expect(newest).toMatchObject({ state: "reserved", atmId: "atm_2", amountCents: 5000 });
+  });
+
+  test("warns of an approximate position, as the list does", async () => {
+    await openHome();
+    await withdrawOnce();
+    await setLocationPermission("approximate");
+    await tap("repeatLast");
+    expect(heard()).toContain(words("nearby.approximate"));
   });
 
   test.each([

@@ -10,6 +10,7 @@ import { useSession } from "@state/account/session";
 import { describeFailure } from "@state/failure";
 import { useLocalize } from "@state/localize";
 import { refuse } from "@state/page/feedback";
+import { returnToTrip } from "@state/trip/tripActions";
 import { useTrip } from "@state/trip/tripStore";
 import { historyQuery } from "@state/withdrawal/history";
 import { planRepeat } from "@state/withdrawal/repeat";
@@ -44,7 +45,10 @@ export default function Home({ navigation }: TScreenProps<"Home">): ReactElement
         label: say("home.resume"),
         icon: "navigation-variant",
         commands: ["resume", "withdraw"],
-        run: () => navigation.navigate(tripScreen),
+        run: () => {
+          navigation.navigate(tripScreen);
+          returnToTrip();
+        },
       }
     : {
         id: "withdraw",

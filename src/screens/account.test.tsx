@@ -11,7 +11,8 @@ import {
   title,
   words,
 } from "@test/screens";
-import { setOff, walkNorth, withdrawOnce } from "@test/screenSteps";
+import { setOff, withdrawOnce } from "@test/screenSteps";
+import { answer, walk } from "@test/tripScreens";
 import { act, screen } from "@testing-library/react-native";
 
 showScreensInEachTest();
@@ -64,10 +65,13 @@ describe("a shortcut for another customer", () => {
     await setOff();
     await openShortcut(platformDevice.newCode("Berta"));
     expect(heard()).toContain(words("switchAccount.endsGuidance"));
-    expect(await walkNorth(0, 26)).toMatch(/turn right/i);
+    await walk(26, 0);
+    expect(heard()).toMatch(/turn right/i);
     expect(title()).toBe(words("switchAccount.title"));
-    await say("no");
+    await answer("no");
+    await pass(3000);
     expect(title()).toBe(words("guidance.title"));
+    expect(heard()).toMatch(/turn right/i);
     await tap("back");
     expect(screen.getByText("Hello, Ana")).toBeTruthy();
   });
@@ -87,7 +91,9 @@ describe("a shortcut for another customer", () => {
     await setOff();
     await openShortcut(platformDevice.newCode("Berta"));
     await tap("yes");
-    expect(await walkNorth(0, 26)).not.toMatch(/turn right/i);
+    heard();
+    await walk(26, 0);
+    expect(heard()).not.toMatch(/turn right/i);
     expect([title(), platformDevice.tracking]).toEqual([words("home.title"), null]);
   });
 });
@@ -108,4 +114,15 @@ test("signing out asks first, and the trip is found again at the next sign-in", 
   await tap("signIn");
   expect(heard()).toContain(words("trip.found"));
   expect(title()).toBe(words("route.title"));
+});
+
+test("Repeat on Sign-in gives the direction too, when the session ends on the way", async () => {
+  await openHome();
+  await setOff();
+  bank.revokeTokens();
+  await pass(5000);
+  heard();
+  await tap("repeat");
+  await pass(3000);
+  expect(heard()).toMatch(/In 40 steps, turn right.*Your session has ended/);
 });
