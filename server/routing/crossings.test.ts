@@ -198,3 +198,22 @@ describe("crossing legs", () => {
     expect(route.legs).toMatchObject([{ hazards: [{ kind: "bridge", atM: 85, lengthM: 30 }] }]);
   });
 });
+
+describe("dead ends", () => {
+  const withDeadEnd = (lengthM: number) =>
+    new Sketch()
+      .way({ highway: "primary" }, ...eastwards(0, -2000, 0, 2000))
+      .street("Callejón", [0, 0], [0, lengthM])
+      .open()
+      .route(at(-100, 6), at(100, 6), {});
+
+  it("are crossed at the mouth, not walked round, when they are long", () => {
+    expect(instructionsOf(withDeadEnd(150))).toEqual(["cross", "arrive"]);
+  });
+
+  it("are walked round with a turn at each corner, so that no turn points over the road", () => {
+    const route = withDeadEnd(30);
+    expect(instructionsOf(route)).toEqual(["left", "right", "right", "left", "arrive"]);
+    expect(route.legs[2].distanceM).toBe(8);
+  });
+});

@@ -31,7 +31,7 @@ export type TCrossingPlace = "mapped" | "nearSignals" | "corner" | "midBlock";
 
 export interface ICrossingFacts extends Pick<Crossing, "control" | "kerb" | "tactile" | "over"> {
   place: TCrossingPlace;
-  traffic: "oneWay" | "twoWay";
+  traffic: "deadEnd" | "oneWay" | "twoWay";
 }
 
 /** What a stretch is like. Sides and directions are those of walking it from its first point. */

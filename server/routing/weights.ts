@@ -56,8 +56,9 @@ const UNPROTECTED_PLACE_FACTOR: Record<TCrossingPlace, number> = {
   midBlock: 1.25,
 };
 
-/** So does the traffic, which is easier to judge by ear when it comes from one side. */
+/** So does the traffic: it is easier to judge by ear from one side, and rare in a dead end. */
 const UNPROTECTED_TRAFFIC_FACTOR: Record<ICrossingFacts["traffic"], number> = {
+  deadEnd: 0.55,
   oneWay: 0.55,
   twoWay: 1,
 };
@@ -65,7 +66,7 @@ const UNPROTECTED_TRAFFIC_FACTOR: Record<ICrossingFacts["traffic"], number> = {
 const STEP_FREE_UNKNOWN_KERB_COST = 15;
 
 /** Every turn is an instruction to hear and a chance to go wrong. It counts in full from `fullDeg`. */
-const TURN = { cost: 20, freeDeg: 35, fullDeg: 65 };
+const TURN = { cost: 25, freeDeg: 35, fullDeg: 65 };
 
 /** Setting off against the direction of travel, on a re-plan. */
 export const TURN_BACK_COST = 40;

@@ -81,6 +81,11 @@ describe("importing a timetable", () => {
       }),
       /headway_secs is "0"/,
     ],
+    [
+      feed([TRIP], { calendar: [{ ...feedTables([]).calendar[0], monday: "yes" }] }),
+      /monday is "yes", which is not 0 or 1/,
+    ],
+    [zipSync({ "agency.txt": Buffer.from("agency_name;agency_timezone") }), /needs commas/],
   ])("refuses broken feed %# with its cause", async (zip, message) => {
     await expect(imported(zip)).rejects.toThrow(message);
   });

@@ -31,6 +31,11 @@ export class AtmRowReader {
     return answerSpelled(this.cell("hasAtm")) === "no";
   }
 
+  /** The sums that a spreadsheet adds below a table could pass for a position. */
+  get isTotal(): boolean {
+    return /^(total|totales|totals|guztira|suma)$/i.test(this.cell("id"));
+  }
+
   toAtm(): TListedAtm {
     this.checkShape();
     const hours = this.cell("hours");

@@ -36,6 +36,7 @@ describe("the bank's ATM list", () => {
     ["Windows-1252", Buffer.from(SEMICOLONS, "latin1")],
     ["Excel's Unicode text", Buffer.from(`\uFEFF${CLEAN.replaceAll(",", "\t")}`, "utf16le")],
     ["a title and empty rows", `sep=;\n"Cajeros, 2025" (borrador)\n;;;\n\n${SEMICOLONS};;;;;;\n\n`],
+    ["a row of totals", `${CLEAN}Total,40.4168,-3.7038,,,,`],
     ["a repeated header", CLEAN + HEADER],
     [
       "another order and case",

@@ -48,7 +48,8 @@ export function parseAtmList(bytes: Uint8Array): IAtmList {
   for (const row of table.rows) {
     try {
       const reader = new AtmRowReader(table, row);
-      if (reader.saysNoAtm) withoutAtm++;
+      if (reader.isTotal) notes.push(`Row ${row.number}: a total, left out.`);
+      else if (reader.saysNoAtm) withoutAtm++;
       else add(reader.toAtm(), row.number);
     } catch (error) {
       if (!(error instanceof InputError)) throw error;

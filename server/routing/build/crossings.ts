@@ -11,6 +11,7 @@ import { isCrossingWay, isRoad } from "./wayTags";
 const MAPPED_CROSSING_REACH_M = 15;
 const SIGNALS_REACH_M = 12;
 const FURTHEST_KERB_M = 15;
+const LONGEST_DEAD_END_M = 200;
 /** A long road with no junction can be crossed about this often. */
 const MID_BLOCK_SPACING_M = 150;
 
@@ -128,12 +129,23 @@ function nodesDueACrossing(streets: IStreets): Set<INode> {
   return due;
 }
 
+/** Whether a side street soon ends, with no way on for cars. */
+function isDeadEnd(node: INode, arm: IArm): boolean {
+  if (arm.segment.way.carriageway?.over !== "street") return false;
+  const end = nodesAhead(node, arm, LONGEST_DEAD_END_M).at(-1);
+  return (
+    end?.dividers.length === 1 &&
+    end.arms.every(({ segment }) => !segment.way.path?.hazards.includes("sharedWithCars"))
+  );
+}
+
 function addCrossing(links: ILink[], node: INode, arm: IArm, isDue: boolean): void {
   const { way } = arm.segment;
   if (arm.left === arm.right) return;
   const place = isRoad(way) ? placeToCross(node, arm, isDue) : "mapped";
   if (!place) return;
   const walkway = crossingOf(way, factsOf(node, arm, place), node.tags.wheelchair !== "no");
+  if (walkway.crossing && place === "corner" && isDeadEnd(node, arm)) walkway.crossing.traffic = "deadEnd";
   links.push({ from: arm.left, to: arm.right, walkway });
 }
 

@@ -1,6 +1,6 @@
-import { turnBetween } from "@domain/geometry";
+import { bearingDeg, turnBetween } from "@domain/geometry";
 
-import { leftness } from "../plane";
+import { distance, leftness } from "../plane";
 import type { IStride } from "./strides";
 import { bendAt, type IStretch, type ITrailPoint } from "./trail";
 
@@ -125,6 +125,19 @@ function turnCall(
   };
 }
 
+/** A wide hairpin, as round the end of a road, is two turns: one sharp turn would cut across it. */
+function splitHairpin(points: ITrailPoint[], into: IStride, outOf: IStride, { turnDeg }: ICall): ICall[] | undefined {
+  const [from, to] = [points[into.last], points[outOf.first]];
+  if (Math.abs(turnDeg) < TURN_BACK_DEG || distance(from, to) < SHORTEST_STRIDE_M) return undefined;
+  const acrossDeg = bearingDeg(from, to);
+  const halves = [
+    { point: into.last, turnDeg: turnBetween(into.bearingDeg, acrossDeg) },
+    { point: outOf.first, turnDeg: turnBetween(acrossDeg, outOf.bearingDeg) },
+  ];
+  const areTurns = halves.every((half) => half.turnDeg * Math.sign(turnDeg) >= SMALLEST_TURN_DEG);
+  return areTurns ? halves : undefined;
+}
+
 function crossCall(points: ITrailPoint[], stride: IStride, approach?: IStride): ICall {
   const { first: point, crossing } = stride;
   if (!approach) return { point, turnDeg: 0, crossing };
@@ -140,10 +153,11 @@ export function callsAlong(points: ITrailPoint[], strides: IStride[]): ICall[] {
   const calls: ICall[] = [];
   let before = -1;
   for (const i of mainStrides(strides)) {
-    const call = strides[i].crossing
-      ? crossCall(points, strides[i], strides[before])
-      : before >= 0 && turnCall(points, strides, before, i);
-    if (call) calls.push(call);
+    if (strides[i].crossing) calls.push(crossCall(points, strides[i], strides[before]));
+    else if (before >= 0) {
+      const turn = turnCall(points, strides, before, i);
+      if (turn) calls.push(...(splitHairpin(points, strides[before], strides[i], turn) ?? [turn]));
+    }
     before = i;
   }
   return calls;

@@ -23,7 +23,10 @@ function withPlace(place: string, read: () => void): void {
 }
 
 function readHeader(names: string[], required: string[]): Map<string, number> {
-  const columns = new Map(names.map((name, index) => [name.trim(), index]));
+  const columns = new Map(names.map((name, index) => [name.trim().toLowerCase(), index]));
+  if (names.length === 1 && /[;\t]/.test(names[0])) {
+    throw new InputError("GTFS needs commas between the columns.");
+  }
   const missing = required.find((column) => !columns.has(column));
   if (missing) throw new InputError(`the column ${missing} is missing.`);
   return columns;

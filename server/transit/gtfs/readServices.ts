@@ -1,10 +1,15 @@
 import type { IService } from "../timetable";
 import { dayIn } from "./cells";
-import { badCell, type FeedTables } from "./feedTables";
+import { badCell, type FeedTables, type TRow } from "./feedTables";
 
 const WEEKDAYS = ["monday", "tuesday", "wednesday", "thursday", "friday", "saturday", "sunday"];
 const ADDED = "1";
 const REMOVED = "2";
+
+function runsOnWeekday(row: TRow, weekday: string): boolean {
+  if (!/^[01]$/.test(row(weekday))) throw badCell(row, weekday, "0 or 1");
+  return row(weekday) === "1";
+}
 
 export function readServices(feed: FeedTables): Map<string, IService> {
   const services = new Map<string, IService>();
@@ -23,7 +28,7 @@ export function readServices(feed: FeedTables): Map<string, IService> {
 
   feed.forEachRow("calendar.txt", ["service_id", ...WEEKDAYS, "start_date", "end_date"], (row) => {
     const service = serviceOf(row("service_id"));
-    service.weekdays = WEEKDAYS.map((weekday) => row(weekday) === "1");
+    service.weekdays = WEEKDAYS.map((weekday) => runsOnWeekday(row, weekday));
     service.firstDay = dayIn(row, "start_date");
     service.lastDay = dayIn(row, "end_date");
   });
