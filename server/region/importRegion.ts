@@ -1,21 +1,26 @@
 import type { Position } from "@domain/geometry";
-import { buildWalkNetwork, openWalkNetwork } from "@server/routing/walkNetwork";
-import { moveStopsToDoorSide } from "@server/transit/doorSide";
-import { importTimetables } from "@server/transit/importTimetables";
+import { buildNearestTable } from "@server/routing/nearestTable";
+import {
+  buildWalkNetwork,
+  draftWalkNetwork,
+  finishWalkNetwork,
+  openWalkNetwork,
+  type IBuiltNetwork,
+} from "@server/routing/walkNetwork";
 
-import { buildGazetteer } from "./addresses/gazetteer";
 import { createAddressLookup } from "./atms/atmAddresses";
 import { atmsInRegion } from "./atms/atmsInRegion";
 import type { TListedAtm } from "./atms/listedAtm";
 import { findMapAtms } from "./atms/mapAtms";
 import { readAtmList } from "./atms/readAtmList";
 import { createCoverage } from "./coverage";
+import type { HelperThread } from "./helperThread";
 import { readStreetMap } from "./osm/readStreetMap";
 import type { IStreetMap } from "./osm/streetMap";
 import type { TRegionAtms } from "./region";
 import { checkRegionFolder, toJsonPart, writeRegionFile } from "./regionFile";
+import { buildSideParts } from "./sideParts";
 import { counted } from "./text";
-import { buildTiles } from "./tiles";
 
 export interface IImportOptions {
   osmFile: string;
@@ -23,6 +28,8 @@ export interface IImportOptions {
   atmsFile?: string;
   outDir: string;
   isDemoTown?: boolean;
+  /** Shares the work. Without it the import is slower, and the same. */
+  helper?: HelperThread;
   /** Gets each line of progress, and then of the summary. */
   report?(line: string): void;
 }
@@ -43,24 +50,35 @@ function fillAddresses(
   return { atms: filled, summary: `${taken} taken from the map; ${blank} without one.` };
 }
 
+async function buildWalkWith(
+  helper: HelperThread,
+  map: IStreetMap,
+  atms: Position[],
+): Promise<IBuiltNetwork> {
+  const draft = draftWalkNetwork(map, atms);
+  const stepFreeTable = helper.start("buildNearestTable", draft.graph, draft.stepFree);
+  return finishWalkNetwork(
+    draft,
+    buildNearestTable(draft.graph, draft.ordinary),
+    await stepFreeTable(),
+  );
+}
+
 /** Nothing is written until every input has been read, so a failure leaves `outDir` as it was. */
 export async function importRegion(options: IImportOptions): Promise<void> {
-  const { osmFile, gtfsFiles = [], atmsFile, outDir, isDemoTown = false, report } = options;
+  const { osmFile, gtfsFiles = [], atmsFile, outDir, isDemoTown = false, helper, report } = options;
   await checkRegionFolder(outDir);
   const bankList = atmsFile === undefined ? undefined : await readAtmList(atmsFile);
 
-  report?.(`Reading ${osmFile}`);
+  const sideJob = helper?.start("buildSideParts", osmFile, gtfsFiles);
+  report?.(`Reading ${[osmFile, ...gtfsFiles].join(", ")}`);
   const map = await readStreetMap(osmFile);
   const covers = createCoverage(map);
   const list = bankList ?? findMapAtms(map);
   const inside = bankList ? atmsInRegion(list.atms, covers) : list.atms.filter(covers);
 
-  if (gtfsFiles.length > 0) report?.(`Reading ${gtfsFiles.join(", ")}`);
-  const transit = await importTimetables(gtfsFiles, covers, new Date());
-  const movedStopCount = moveStopsToDoorSide(transit.timetable, map);
-
   report?.("Building pavements and crossings");
-  const walk = buildWalkNetwork(map, inside);
+  const walk = helper ? await buildWalkWith(helper, map, inside) : buildWalkNetwork(map, inside);
 
   report?.("Indexing addresses and drawing the map");
   const network = openWalkNetwork(walk.bytes);
@@ -72,30 +90,22 @@ export async function importRegion(options: IImportOptions): Promise<void> {
     atmSource: bankList ? "bankList" : "map",
     atms: addressed.atms.map((atm) => ({ ...atm, updatedAt })),
   };
-  const gazetteer = buildGazetteer(map);
-  const tiles = buildTiles(map);
+  const side = await (sideJob?.() ?? buildSideParts(map, gtfsFiles));
 
   const size = await writeRegionFile(outDir, {
     atms: toJsonPart(regionAtms),
     walk: walk.bytes,
-    timetable: toJsonPart(transit.timetable),
-    addresses: toJsonPart(gazetteer),
-    tiles: toJsonPart(tiles),
+    ...side.parts,
   });
 
   const outside = (list.atms.length - inside.length).toLocaleString("en");
-  const doorCount = gazetteer.reduce((sum, { doors }) => sum + doors.length, 0);
   const summary = [
     describeMap(map),
     ...walk.summary,
     `ATMs: ${inside.length.toLocaleString("en")} in the region; ${outside} outside it, left out.`,
     ...[addressed.summary, ...list.notes].map((line) => `  ${line}`),
-    ...transit.summary,
-    ...(movedStopCount > 0
-      ? [`Moved ${counted(movedStopCount, "bus stop")} to the pavement that the doors open on.`]
-      : []),
-    `Search: ${counted(gazetteer.length, "name")} and ${counted(doorCount, "house number")}.`,
-    `Wrote ${outDir}: ${(size / 1e6).toFixed(1)} MB, with ${counted(Object.keys(tiles).length, "map tile")}.`,
+    ...side.summary,
+    `Wrote ${outDir}: ${(size / 1e6).toFixed(1)} MB.`,
   ];
   for (const line of ["", ...summary]) report?.(line);
 }

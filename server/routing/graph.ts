@@ -37,6 +37,11 @@ export interface IProfile {
   isFragment: Uint8Array;
 }
 
+export interface IProfileWithAtms extends IProfile {
+  /** By ATM; undefined where this walker cannot get near it. */
+  atmSpots: (ISpot | undefined)[];
+}
+
 /** A place on an edge. */
 export interface ISpot extends IPoint {
   edge: number;

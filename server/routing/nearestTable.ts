@@ -1,4 +1,4 @@
-import { metresAfter, partOf, walkwayOf, type IGraph, type IProfile, type ISpot } from "./graph";
+import { metresAfter, partOf, walkwayOf, type IGraph, type IProfileWithAtms } from "./graph";
 import { OfferQueue, type IOffer } from "./offerQueue";
 import { turnCost } from "./weights";
 
@@ -69,7 +69,7 @@ class TableSearch {
 
   constructor(
     private readonly graph: IGraph,
-    private readonly profile: IProfile,
+    private readonly profile: IProfileWithAtms,
   ) {
     this.table = {
       rowCount: new Uint8Array(graph.vertexX.length),
@@ -81,9 +81,9 @@ class TableSearch {
     );
   }
 
-  run(spots: readonly (ISpot | undefined)[]): void {
+  run(): void {
     const { graph, profile, offers } = this;
-    spots.forEach((spot, atm) => {
+    profile.atmSpots.forEach((spot, atm) => {
       if (!spot) return;
       for (const arc of [2 * spot.edge, 2 * spot.edge + 1]) {
         const metres = metresAfter(graph, spot, arc ^ 1);
@@ -136,12 +136,8 @@ class TableSearch {
   }
 }
 
-export function buildNearestTable(
-  graph: IGraph,
-  profile: IProfile,
-  atmSpots: readonly (ISpot | undefined)[],
-): INearestTable {
+export function buildNearestTable(graph: IGraph, profile: IProfileWithAtms): INearestTable {
   const search = new TableSearch(graph, profile);
-  search.run(atmSpots);
+  search.run();
   return search.table;
 }

@@ -4,13 +4,11 @@ import { crc32 } from "node:zlib";
 import type { Position } from "@domain/geometry";
 import { InputError } from "@domain/inputError";
 
-import type { IGraph, IProfile, ISpot } from "./graph";
+import type { IGraph, IProfileWithAtms } from "./graph";
 import type { INearestTable } from "./nearestTable";
 import type { IPieceIndex } from "./pieceIndex";
 
-export interface IStoredProfile extends IProfile {
-  /** By ATM; undefined where this walker cannot get near it. */
-  atmSpots: (ISpot | undefined)[];
+export interface IStoredProfile extends IProfileWithAtms {
   nearest: INearestTable;
 }
 

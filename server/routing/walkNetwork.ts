@@ -5,19 +5,28 @@ import type { IStreetMap } from "@server/region/osm/streetMap";
 import { buildGraph } from "./build/buildGraph";
 import { buildProfile } from "./build/profile";
 import { summarise } from "./build/summary";
-import type { IProfile } from "./graph";
-import { buildNearestTable, MOST_ATMS } from "./nearestTable";
-import { packNetwork, unpackNetwork, type IStoredProfile } from "./networkFile";
+import type { IProfile, IProfileWithAtms } from "./graph";
+import { buildNearestTable, MOST_ATMS, type INearestTable } from "./nearestTable";
+import { packNetwork, unpackNetwork, type IStoredNetwork } from "./networkFile";
 import { indexPieces } from "./pieceIndex";
 import { Router } from "./query/router";
 import { Snapper } from "./query/snap";
 import type { IWalkNetwork } from "./walkNetworkTypes";
 
-/** `summary` is lines for the operator on what was read and left out. */
-export function buildWalkNetwork(
-  map: IStreetMap,
-  atms: readonly Position[],
-): { bytes: Uint8Array; summary: string[] } {
+export interface IBuiltNetwork {
+  bytes: Uint8Array;
+  /** Lines for the operator on what was read and left out. */
+  summary: string[];
+}
+
+/** A network without its two tables of nearest ATMs, which can then be built side by side. */
+interface IDraft extends Pick<IStoredNetwork, "graph" | "pieces" | "atms"> {
+  ordinary: IProfileWithAtms;
+  stepFree: IProfileWithAtms;
+  closedWayCount: number;
+}
+
+export function draftWalkNetwork(map: IStreetMap, atms: readonly Position[]): IDraft {
   if (atms.length > MOST_ATMS) {
     throw new InputError(`A region holds at most ${MOST_ATMS} ATMs; this one has ${atms.length}.`);
   }
@@ -26,18 +35,41 @@ export function buildWalkNetwork(
   const pieces = indexPieces(graph);
   const ordinary = buildProfile(graph, false);
   const snapper = new Snapper(graph, pieces, ordinary);
-  const withAtms = (profile: IProfile): IStoredProfile => {
-    const atmSpots = atms.map((atm) => snapper.snap(plane.toPoint(atm), profile));
-    return { ...profile, atmSpots, nearest: buildNearestTable(graph, profile, atmSpots) };
-  };
-  const network = {
+  const withAtms = (profile: IProfile): IProfileWithAtms => ({
+    ...profile,
+    atmSpots: atms.map((atm) => snapper.snap(plane.toPoint(atm), profile)),
+  });
+  return {
     graph,
     pieces,
     atms: atms.map(({ lat, lon }) => ({ lat, lon })),
     ordinary: withAtms(ordinary),
     stepFree: withAtms(buildProfile(graph, true)),
+    closedWayCount,
+  };
+}
+
+export function finishWalkNetwork(
+  { closedWayCount, ...draft }: IDraft,
+  ordinaryTable: INearestTable,
+  stepFreeTable: INearestTable,
+): IBuiltNetwork {
+  const network = {
+    ...draft,
+    ordinary: { ...draft.ordinary, nearest: ordinaryTable },
+    stepFree: { ...draft.stepFree, nearest: stepFreeTable },
   };
   return { bytes: packNetwork(network), summary: summarise(network, closedWayCount) };
+}
+
+export function buildWalkNetwork(map: IStreetMap, atms: readonly Position[]): IBuiltNetwork {
+  const draft = draftWalkNetwork(map, atms);
+  const { graph, ordinary, stepFree } = draft;
+  return finishWalkNetwork(
+    draft,
+    buildNearestTable(graph, ordinary),
+    buildNearestTable(graph, stepFree),
+  );
 }
 
 export function openWalkNetwork(bytes: Uint8Array): IWalkNetwork {

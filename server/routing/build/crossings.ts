@@ -145,7 +145,8 @@ function addCrossing(links: ILink[], node: INode, arm: IArm, isDue: boolean): vo
   const place = isRoad(way) ? placeToCross(node, arm, isDue) : "mapped";
   if (!place) return;
   const walkway = crossingOf(way, factsOf(node, arm, place), node.tags.wheelchair !== "no");
-  if (walkway.crossing && place === "corner" && isDeadEnd(node, arm)) walkway.crossing.traffic = "deadEnd";
+  if (walkway.crossing && place === "corner" && isDeadEnd(node, arm))
+    walkway.crossing.traffic = "deadEnd";
   links.push({ from: arm.left, to: arm.right, walkway });
 }
 

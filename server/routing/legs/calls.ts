@@ -126,7 +126,12 @@ function turnCall(
 }
 
 /** A wide hairpin, as round the end of a road, is two turns: one sharp turn would cut across it. */
-function splitHairpin(points: ITrailPoint[], into: IStride, outOf: IStride, { turnDeg }: ICall): ICall[] | undefined {
+function splitHairpin(
+  points: ITrailPoint[],
+  into: IStride,
+  outOf: IStride,
+  { turnDeg }: ICall,
+): ICall[] | undefined {
   const [from, to] = [points[into.last], points[outOf.first]];
   if (Math.abs(turnDeg) < TURN_BACK_DEG || distance(from, to) < SHORTEST_STRIDE_M) return undefined;
   const acrossDeg = bearingDeg(from, to);
