@@ -48,7 +48,14 @@ async function firstRun(visit: IVisit): Promise<void> {
   await look("home");
   await tap(phone, "settings");
   await look("settings");
-  for (const id of ["hapticStrength", "distanceUnit", "stepLengthM", "history", "signOut"]) {
+  for (const id of [
+    "commands",
+    "hapticStrength",
+    "distanceUnit",
+    "stepLengthM",
+    "history",
+    "signOut",
+  ]) {
     await tap(phone, id);
     await look(`settings-${id}`);
     await tap(phone, "back");
