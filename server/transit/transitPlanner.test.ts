@@ -1,62 +1,12 @@
 import { metresBetween, type Position } from "@domain/geometry";
-import { RefusedError } from "@domain/refusal";
 import { legSchema } from "@domain/route";
-import { buildWalkNetwork, openWalkNetwork } from "@server/routing/walkNetwork";
-import type { IWalkNetwork, TPlannedRoute } from "@server/routing/walkNetworkTypes";
-import { at, drawStreet, scratchFiles } from "@test/regionFixtures";
+import { at } from "@test/regionFixtures";
 import { feed, feedTables, stop, type TTestTrip } from "@test/transitFixtures";
+import { ATM, calls, DIRECT, HOME, MORNING, network, plannerFor } from "@test/transitPlanning";
 import fc from "fast-check";
-import { beforeAll, describe, expect, it } from "vitest";
+import { describe, expect, it } from "vitest";
 
-import { importTimetables } from "./importTimetables";
-import { createTransitPlanner } from "./transitPlanner";
-
-const files = scratchFiles();
-const HOME = at(0, -6);
-const ATM = at(4100, -6);
-/** A Wednesday. */
-const MORNING = "2025-01-15T09:50+01:00";
-const DIRECT: TTestTrip = ["1", "A 10:00, C 10:05, E 10:10"];
 const STOPS = feedTables([]).stops;
-let network: IWalkNetwork;
-
-beforeAll(async () => {
-  const streetMap = await files.streetMap((map) => {
-    drawStreet(map, "Calle Larga", -500, 4500);
-    // Near the start by air, and a long way round on foot.
-    drawStreet(map, "Calle de Atrás", -500, 500, 60);
-    map.way(
-      [
-        { x: 500, y: 0 },
-        { x: 500, y: 60 },
-      ],
-      { highway: "residential", name: "Callejón" },
-    );
-  });
-  network = openWalkNetwork(buildWalkNetwork(streetMap, []).bytes);
-});
-
-async function plannerFor(...zips: Uint8Array[]) {
-  const paths = zips.map((zip) => files.write("feed.zip", zip));
-  const { timetable } = await importTimetables(paths, () => true, new Date(MORNING));
-  const plan = createTransitPlanner(timetable, network);
-  const route = ({ when = MORNING, from = HOME, to = ATM, stepFree = false } = {}) =>
-    plan(from, to, new Date(when), { stepFree });
-  /** The journey in a few words, or the code that it is refused with. */
-  const says = (request?: Parameters<typeof route>[0]) => {
-    try {
-      return calls(route(request))
-        .map((call) => `${call.line} ${call.stopName} ${call.clockTime}`)
-        .join(", ");
-    } catch (error) {
-      if (error instanceof RefusedError) return error.code;
-      throw error;
-    }
-  };
-  return { route, says };
-}
-
-const calls = ({ legs }: TPlannedRoute) => legs.flatMap((leg) => leg.transit ?? []);
 const position = ([lon, lat]: number[]): Position => ({ lat, lon });
 
 describe("planning by timetable", () => {
@@ -201,99 +151,6 @@ describe("planning by timetable", () => {
         expect(times[0]).toBeGreaterThan(Date.parse(MORNING) + walkS * 1000);
       }),
       { seed: 1, numRuns: 60 },
-    );
-  });
-});
-
-describe("calendars and clocks", () => {
-  it("honours weekdays, holidays and extra days", async () => {
-    const exceptions = [
-      { service_id: "weekdays", date: 20250106, exception_type: 2 },
-      { service_id: "weekdays", date: 20250118, exception_type: 1 },
-    ];
-    const { says } = await plannerFor(feed([DIRECT], { calendar_dates: exceptions }));
-    const runsOn = (day: string) =>
-      says({ when: `2025-01-${day}T09:50+01:00` }) !== "noTransitRoute";
-    expect(["06", "07", "11", "12", "13", "18"].filter(runsOn)).toEqual(["07", "13", "18"]);
-  });
-
-  it("finds Friday's last bus after midnight, and Monday's first before it", async () => {
-    const { says } = await plannerFor(
-      feed([
-        ["N", "A 24:30, E 24:40"],
-        ["1", "A 00:05, E 00:15"],
-      ]),
-    );
-    expect(says({ when: "2025-01-18T00:20+01:00" })).toBe("N A 00:30, N E 00:40");
-    expect(says({ when: "2025-01-19T23:55+01:00" })).toBe("1 A 00:05, 1 E 00:15");
-    expect(says({ when: "2025-01-19T00:20+01:00" })).toBe("noTransitRoute");
-  });
-
-  it.each([
-    ["Europe/Madrid", "2025-03-30", "08:00"],
-    ["Europe/Madrid", "2025-10-26", "09:00"],
-    ["Atlantic/Canary", "2025-01-15", "10:00"],
-    ["America/Los_Angeles", "2025-01-15", "18:00"],
-  ])("keeps the operator's clock in %s on %s", async (zone, date, utc) => {
-    const { route } = await plannerFor(
-      feed([DIRECT], {
-        agency: [{ agency_timezone: zone }],
-        calendar: [],
-        calendar_dates: [
-          { service_id: "weekdays", date: date.replaceAll("-", ""), exception_type: 1 },
-        ],
-      }),
-    );
-    const leaves = new Date(`${date}T${utc}Z`);
-    const [board] = calls(route({ when: new Date(+leaves - 600_000).toISOString() }));
-    expect(board).toMatchObject({ clockTime: "10:00", at: leaves.toISOString() });
-  });
-
-  it("repeats a trip by its frequency, up to but not at the end time", async () => {
-    const frequencies = [
-      { trip_id: 0, start_time: "6:00:00", end_time: "10:20:00", headway_secs: 1200 },
-    ];
-    const { says } = await plannerFor(feed([["1", "A 03:00, E 03:10"]], { frequencies }));
-    expect(says()).toBe("1 A 10:00, 1 E 10:10");
-    expect(says({ when: "2025-01-15T10:05+01:00" })).toBe("noTransitRoute");
-  });
-
-  it("times an untimed stop by its distance", async () => {
-    const { says } = await plannerFor(feed([["1", "A 10:00, B, E 10:22"]]));
-    expect(says({ from: at(1000, -6) })).toBe("1 B 10:05, 1 E 10:22");
-  });
-
-  it("marks as estimates the times that the operator does not publish", async () => {
-    const estimates = async (zip: Uint8Array, from = HOME) =>
-      calls((await plannerFor(zip)).route({ from })).map(({ isEstimate }) => isEstimate);
-    const repeated = (exact: number) => ({
-      frequencies: [
-        {
-          trip_id: 0,
-          start_time: "6:00:00",
-          end_time: "22:00:00",
-          headway_secs: 600,
-          exact_times: exact,
-        },
-      ],
-    });
-    const approximate = feedTables([DIRECT]);
-    approximate.stop_times.forEach((row, call) => (row.timepoint = call === 2 ? 0 : 1));
-
-    expect(await estimates(feed([DIRECT]))).toEqual([false, false]);
-    expect(await estimates(feed([DIRECT], repeated(1)))).toEqual([false, false]);
-    expect(await estimates(feed([DIRECT], repeated(0)))).toEqual([true, true]);
-    expect(await estimates(feed([DIRECT], approximate))).toEqual([false, true]);
-    expect(await estimates(feed([["1", "A 10:00, B, E 10:22"]]), at(1000, -6))).toEqual([
-      true,
-      false,
-    ]);
-  });
-
-  it("says why when there is no timetable, or it has expired", async () => {
-    expect((await plannerFor()).says()).toBe("noTimetable");
-    expect((await plannerFor(feed([DIRECT]))).says({ when: "2026-01-14T09:50+01:00" })).toBe(
-      "timetableExpired",
     );
   });
 });
