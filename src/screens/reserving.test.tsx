@@ -43,7 +43,8 @@ describe("another amount", () => {
     await tap("otherAmount");
     for (const [digits, utterance, reason] of REFUSED) {
       await enter(digits, utterance);
-      expect(heard()).toContain(`${words(reason)} You can withdraw today: maximum 300 euros.`);
+      const maximum = words("refusal.maximum", { amount: "300 euros" });
+      expect(heard()).toContain(`${words(reason)} ${maximum}`);
       if (way === "keypad") await tap(...keys(digits).map(() => "delete"));
     }
     await enter("70", "seventy");
