@@ -27,8 +27,8 @@ const ATMS: [IPoint, TCsvRow][] = [
     },
   ],
   [
-    { x: 167, y: 247 },
-    { id: "alta", address: "Calle Alta 7", ...IN_THE_STREET, hasPhysicalKeypad: false },
+    { x: 604, y: 247 },
+    { id: "alta", address: "Calle Alta 23", ...IN_THE_STREET, hasPhysicalKeypad: false },
   ],
   [
     { x: 407, y: 36 },
