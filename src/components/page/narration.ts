@@ -24,5 +24,6 @@ export function helpFor(script: IScript): IPhrase {
     script.help,
     describeOptions(actionsOf(script).filter(({ mention }) => mention !== "never")),
     localize(hasCommands ? "page.helpByVoice" : "page.helpByTouch"),
+    !hasCommands && script.main && localize("page.mainButton"),
   );
 }
