@@ -253,6 +253,17 @@ describe("names along the way", () => {
     expect(legs).toMatchObject([{ alongName: "Calle Sol", roadSide: null }]);
   });
 
+  it("carries a name on to a short unnamed piece of the street, but not into a side street", () => {
+    const unnamed = { highway: "residential" };
+    const network = new Sketch()
+      .street("Calle Sol", [-900, 0], [-500, 0], [0, 0])
+      .way(unnamed, [0, 0], [100, 0])
+      .way(unnamed, [-500, 0], [-420, 60])
+      .open();
+    expect(network.route(at(20, 4), at(90, 4), {}).legs[0].alongName).toBe("Calle Sol");
+    expect(network.route(at(-462, 33), at(-430, 57), {}).legs[0].alongName).toBe("");
+  });
+
   it("knows the street on a leg that only crosses it", () => {
     const { legs } = new Sketch()
       .street("Calle Sol", ...eastwards(0, -900, 0, 900))

@@ -42,8 +42,8 @@ const COST_TO_ENTER: Partial<Record<TWalkwayKind, number>> = {
 };
 
 const COST_TO_CROSS: Record<Crossing["over"], Record<CrossingControl, number>> = {
-  street: { sound: 5, signals: 15, marked: 22, unmarked: 500, unknown: 500 },
-  mainRoad: { sound: 8, signals: 25, marked: 40, unmarked: 950, unknown: 950 },
+  street: { sound: 5, signals: 15, marked: 22, unmarked: 550, unknown: 550 },
+  mainRoad: { sound: 8, signals: 25, marked: 40, unmarked: 1000, unknown: 1000 },
   tram: { sound: 8, signals: 20, marked: 35, unmarked: 60, unknown: 60 },
   railway: { sound: 40, signals: 60, marked: 100, unmarked: 150, unknown: 150 },
 };
