@@ -48,12 +48,16 @@ test("the panel takes the app through the whole journey", async () => {
 
   await operate(page, "Insert card");
   await transcriptLine(page, "Enter your PIN on the machine");
+  await page.getByLabel("Type what the user says").fill("1234");
+  await page.keyboard.press("Enter");
+  await page.getByText("The app was not listening.").waitFor();
   await operate(page, "Enter PIN");
   await transcriptLine(page, "Take your card");
   await operate(page, "Take card");
   await transcriptLine(page, "Take your cash");
   await operate(page, "Take cash");
   await transcriptLine(page, spoken("en", "summary.completed"));
+  expect(await page.getByRole("log").innerText()).not.toContain("1234");
   expect(missing).toEqual([]);
 });
 
@@ -132,7 +136,7 @@ test.for([
 ] as const)(
   "the $colorScheme page is accessible $width px wide",
   async ({ colorScheme, width }) => {
-    const page = await demo.openDemoPage({ colorScheme, viewport: { width, height: 900 } });
+    const page = await demo.openDemoPage({ colorScheme, viewport: { width, height: 720 } });
     await transcriptLine(page, spoken("en", "signIn.action"));
     expect(await page.getByRole("heading", { level: 1 }).textContent()).toContain("Demo");
     expect(await axeViolations(page, "iframe")).toEqual([]);

@@ -1,9 +1,8 @@
 // Draws assets/images from the app's mark: `npx tsx scripts/drawIcons.ts`, with Chromium on PATH.
-import { execFileSync } from "node:child_process";
-
 import { EMBLEM } from "@styles/emblemShapes";
 import { PALETTES } from "@styles/tokens";
-import { chromium } from "playwright-core";
+
+import { launchChromium } from "../e2e/support/chromium";
 
 interface IIcon {
   name: string;
@@ -35,8 +34,7 @@ function draw({ pixels, cornerRadius, margin = 0 }: IIcon): string {
     </svg>`;
 }
 
-const executablePath = execFileSync("which", ["chromium"]).toString().trim();
-const browser = await chromium.launch({ executablePath });
+const browser = await launchChromium();
 for (const icon of ICONS) {
   const page = await browser.newPage({ viewport: { width: icon.pixels, height: icon.pixels } });
   await page.setContent(draw(icon));

@@ -42,7 +42,7 @@ test("a refresh keeps the rows in place, and speaks only of the row that the use
   voiceDevice.setScreenReader(true);
   await openHome();
   await tapAndListen("withdraw");
-  const rows = () => screen.getAllByRole("button", { name: /^\d+ metres\. / });
+  const rows = () => screen.getAllByTestId(/^atm\./);
   const rowIds = () => rows().map(({ props }) => props.testID);
   expect(rowIds()).toEqual(["atm.atm_1", "atm.atm_2", "atm.atm_3"]);
 

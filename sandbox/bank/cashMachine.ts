@@ -73,9 +73,9 @@ const ACTIONS: Record<TMachineAction, IAction> = {
 };
 
 const VISITS: Record<TVisitOutcome, TMachineAction[]> = {
-  cash: ["insertCard", "enterPin", "takeCard", "takeCash"],
-  wrongPin: ["insertCard", "enterWrongPin"],
-  cardKept: ["insertCard", "enterPin", "keepCard"],
+  cash: ["wake", "insertCard", "enterPin", "takeCard", "takeCash"],
+  wrongPin: ["wake", "insertCard", "enterWrongPin"],
+  cardKept: ["wake", "insertCard", "enterPin", "keepCard"],
 };
 
 function givenUp(hold: TPlacedHold): TPlacedHold {
@@ -98,11 +98,10 @@ function wake(hold: TPlacedHold, { now }: IVisit): TPlacedHold {
 
 function insertCard(hold: TPlacedHold, visit: IVisit): TPlacedHold {
   const { ledger, atmId, now } = visit;
-  const woken = wake(hold, visit);
   const here =
     atmId === hold.atmId
-      ? woken
-      : tell({ ...woken, atmId }, "prompt", "movedHere", "inMachine", visit);
+      ? hold
+      : tell({ ...hold, atmId }, "prompt", "movedHere", "inMachine", visit);
   const { enterPinHelp, enterPinOnScreenHelp } = bankTexts(hold.terms.language);
   const help = ledger.atm(atmId).hasPhysicalKeypad ? enterPinHelp : enterPinOnScreenHelp;
   return withStep(here, "enterPin", now, help);

@@ -159,7 +159,7 @@ describe("webhooks", () => {
 
   it("refuses a report with a gap in its events", async () => {
     const { id } = await rig.reserved();
-    await rig.work(id, "insertCard");
+    await rig.work(id, "wake", "insertCard");
     const hold = rig.ledger.hold(id);
     const data = { ...hold, version: 99, events: hold.events.slice(1) };
     expect((await rig.deliver({ type: "hold", data })).status).toBe(400);

@@ -142,7 +142,7 @@ describe("on the way", () => {
 describe("at the machine", () => {
   it("acceptance check 9: serves the four steps in order, and only the result completes", async () => {
     const { id, read, events, act } = await rig.reserved();
-    await rig.work(id, "insertCard", "enterPin", "takeCard");
+    await rig.work(id, "wake", "insertCard", "enterPin", "takeCard");
     expect((await act("cancel")).body.code).toBe("cashAlreadyTaken");
     expect((await read()).state).toBe("atAtm");
     await rig.work(id, "takeCash");
@@ -203,7 +203,7 @@ describe("at the machine", () => {
 
   it("keeps a completion that overtakes the bank's slow answer to a routine check", async () => {
     const { id, read, events } = await rig.reserved();
-    await rig.work(id, "insertCard");
+    await rig.work(id, "wake", "insertCard");
     rig.link = async (_call, pass) => {
       const answer = await pass();
       await rig.work(id, "enterPin", "takeCard", "takeCash");

@@ -7,6 +7,9 @@ import { describeActivity, mendAtms, STREET_CONTROLS } from "./streetControls";
 import { addToTranscript } from "./transcript";
 
 const REFRESH_MS = 100;
+const LISTENING_PATIENCE_MS = 3000;
+
+let unheardTimer: number | undefined;
 
 async function openFromBankingApp(): Promise<void> {
   frame.src = await sandbox.shortcutLink();
@@ -24,8 +27,13 @@ async function startOver(): Promise<void> {
 function sayTypedText(submission: SubmitEvent): void {
   submission.preventDefault();
   const field = byId<HTMLInputElement>("utterance");
-  if (findPhone()?.interrupt(field.value)) field.value = "";
-  else showNotice("Voice commands are off in the app.");
+  if (!findPhone()?.interrupt(field.value)) return;
+  field.value = "";
+  // Words that the app would not listen to must not be heard at its next question.
+  clearTimeout(unheardTimer);
+  unheardTimer = window.setTimeout(() => {
+    if (findPhone()?.takeBack()) showNotice("The app was not listening.");
+  }, LISTENING_PATIENCE_MS);
 }
 
 function describeVoice({ isSpeaking, isListening }: IStandInState): string {

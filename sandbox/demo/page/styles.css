@@ -8,7 +8,7 @@ body {
   gap: 16px 28px;
   max-width: 1600px;
   height: 100vh;
-  min-height: 760px;
+  min-height: 880px;
   margin: 0 auto;
   padding: 20px 28px;
 }
@@ -45,7 +45,11 @@ header p,
 }
 
 .phone {
+  position: sticky;
+  top: 20px;
   grid-area: phone;
+  height: calc(100vh - 40px);
+  min-height: 568px;
   width: 410px;
   max-width: 100%;
   max-height: 864px;
@@ -136,13 +140,6 @@ header p,
 @media (max-width: 1240px) {
   body {
     height: auto;
-  }
-
-  .phone {
-    position: sticky;
-    top: 20px;
-    height: calc(100vh - 40px);
-    min-height: 568px;
   }
 
   .panel {

@@ -90,6 +90,7 @@ window.standIn = {
   jumpOffRoute: (metres) => walkerOnRoute().jumpOffRoute(metres),
   moveTo: (position) => walker.moveTo(position),
   say: microphone.say,
+  takeBack: microphone.takeBack,
   interrupt(text) {
     const buttons = [...document.querySelectorAll<HTMLElement>("[data-testid=talk]")];
     // Screens lower in the stack stay in the page, hidden.

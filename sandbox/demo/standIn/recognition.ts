@@ -9,6 +9,8 @@ interface IMicrophone {
   isListening(): boolean;
   /** Resolves once the app has heard it. Replaces anything that is still waiting to be said. */
   say(text: string): Promise<void>;
+  /** Drops what is still waiting to be said. False if nothing was. */
+  takeBack(): boolean;
 }
 
 export function installRecognition(clock: IClock, permissions: TPermissions): IMicrophone {
@@ -69,6 +71,11 @@ export function installRecognition(clock: IClock, permissions: TPermissions): IM
   override(window, "webkitSpeechRecognition", Recogniser);
   return {
     isListening: () => listener !== null,
+    takeBack() {
+      if (!waiting || listener) return false;
+      waiting = null;
+      return true;
+    },
     say: (text) =>
       new Promise((onHeard) => {
         waiting = { text, onHeard };

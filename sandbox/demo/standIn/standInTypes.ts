@@ -59,6 +59,8 @@ export interface IStandIn {
   say(text: string): Promise<void>;
   /** Presses the talk button first, unless the app is listening. False if there is no button. */
   interrupt(text: string): boolean;
+  /** Drops words that the app has not listened to. False if there were none. */
+  takeBack(): boolean;
   setOffline(isOffline: boolean): void;
   setClockSpeed(speed: number): void;
   skipTime(ms: number): void;
