@@ -163,10 +163,12 @@ describe("wording", () => {
         .go(walking(route))
         .heard("turn", "crossing");
       expect(calls).toHaveLength(5);
-      for (const { speech } of calls) {
+      const [toCrossing, atKerb] = calls[4].speech!.split(". ");
+      for (const speech of [...calls.slice(0, 4).map((call) => call.speech), toCrossing]) {
         expect(speech).toMatch(SIDES[language][side]);
         expect(speech).not.toMatch(SIDES[language][1 - side]);
       }
+      expect(atKerb).toMatch(SIDES[language][1 - side]);
     }
   });
 });
@@ -222,10 +224,28 @@ describe("crossings and hazards", () => {
     expect(walk.heard("turn")[0].alongM).toBeLessThan(68);
   });
 
-  test("a crossing that is set back is called before the corner, with its side", () => {
-    const [call] = heardFor({ asideM: -7 }).heard("crossing");
-    expect(call.speech).toContain("At the corner, the crossing is 10 steps to the left.");
-    expect(call.alongM).toBeLessThan(70 - 7 - 4);
+  test("a crossing that is set back is called before the corner, with the way to it", () => {
+    const calls = heardFor({ asideM: -7 }).heard("crossing", "kerb");
+    expect(calls).toMatchObject([
+      {
+        speech:
+          "At the corner, turn left and walk 10 steps. Then, turn right and stop at the kerb.",
+        pattern: "left",
+      },
+      { speech: "Zebra crossing.", pattern: "kerb" },
+    ]);
+    expect(calls[0].alongM).toBeLessThan(70 - 7 - 4);
+  });
+
+  test("the kerb pattern of a crossing at the side does not wait for its description", () => {
+    const route = routeOf([
+      { metres: 60, crossing: {} },
+      { metres: 14, turnDeg: -90, crossing: { over: "mainRoad" }, streetName: "Paseo de Lugo" },
+      { metres: 100 },
+    ]);
+    const [stop] = new GuidedWalk(route).start().go(walking(route)).heard("kerb");
+    expect(stop.speech).toBe("Zebra crossing. Paseo de Lugo. Main road. 11 steps across.");
+    expect(stop.alongM).toBeLessThan(73);
   });
 
   test("stairs are called ahead, and a stretch with no pavement once for all its legs", () => {

@@ -174,3 +174,21 @@ describe("by hand", () => {
     expect(new GuidedWalk(route, { isByHand: true, progress }).view().legIndex).toBe(1);
   });
 });
+
+describe("what is left on arriving", () => {
+  const arrivalOn = (plans: Parameters<typeof routeOf>[0]) => {
+    const route = routeOf(plans);
+    return new GuidedWalk(route).start().go(walking(route)).heard("arrived")[0].speech;
+  };
+
+  test("on a clear way, the user is told to keep walking, and how far", () => {
+    expect(arrivalOn([{ metres: 60 }])).toMatch(/machine. Keep walking for about 2[01] steps.$/);
+  });
+
+  test("with a kerb or stairs still ahead, only the distance is given", () => {
+    const stairs = { kind: "stairs", atM: 55, lengthM: 3 } as const;
+    const onlyDistance = /machine. There are still about \d+ steps to go.$/;
+    expect(arrivalOn([{ metres: 60, crossing: {} }, { metres: 10 }])).toMatch(onlyDistance);
+    expect(arrivalOn([{ metres: 60, hazards: [stairs] }])).toMatch(onlyDistance);
+  });
+});

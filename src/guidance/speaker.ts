@@ -10,6 +10,7 @@ const DIRECTIONS = new Set([
   "ahead",
   "turn",
   "crossing",
+  "kerb",
   "offRoute",
   "wrongWay",
   "missedTurn",

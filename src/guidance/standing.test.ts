@@ -45,9 +45,9 @@ describe("before setting off", () => {
     ]);
   });
 
-  test("the side of the traffic is said even on a short first stretch", () => {
+  test("the side of the traffic follows the way to face, even on a short first stretch", () => {
     const route = routeOf([{ metres: 15, instruction: "left", roadSide: "right" }, { metres: 50 }]);
-    expect(new GuidedWalk(route).start().said()).toContain("Traffic on your right.");
+    expect(new GuidedWalk(route).start().said()).toMatch(/^Face north. Traffic on your right. In /);
   });
 });
 
@@ -86,6 +86,34 @@ describe("waiting", () => {
   test("Android's zero speed and heading are rest, from a phone that has given speeds", () => {
     const walks = SEEDS.map((seed) => waitAtKerb(seed, 1, { speedMps: 0, headingDeg: 0 }));
     expect(walks.flatMap((walk) => walk.heard("turn", "wrongWay"))).toEqual([]);
+  });
+
+  test("on an island, drift brings no go-on pulse, even from a phone that gives no speed", () => {
+    const twoParts = routeOf([
+      { metres: 60, crossing: { lengthM: 10 } },
+      { metres: 12, turnDeg: -90, crossing: { lengthM: 3 } },
+      { metres: 130 },
+    ]);
+    const toIsland = walking(twoParts, 0, 71.5);
+    const truth = [...toIsland, ...standing(toIsland[toIsland.length - 1], 45)];
+    for (const seed of SEEDS) {
+      const walk = new GuidedWalk(twoParts).start();
+      walk.go(truth, { ...OPEN_SKY, speedScale: null }, seed);
+      expect(walk.heard().at(-1)?.pattern).toBe("kerb");
+    }
+  });
+
+  test("at a narrow lane, the turn on its far side is not called at the kerb", () => {
+    const lane = routeOf([
+      { metres: 60, crossing: { lengthM: 3 } },
+      { metres: 3, instruction: "left" },
+      { metres: 100 },
+    ]);
+    const toLane = walking(lane, 0, 60.3);
+    const walk = new GuidedWalk(lane).start();
+    walk.go([...toLane, ...standing(toLane[toLane.length - 1], 45)]);
+    expect(walk.heard("turn")).toEqual([]);
+    expect(walk.go(walking(lane, 61, 63)).heard("turn")).toHaveLength(1);
   });
 
   test("the turn is still called when the user crosses after the wait", () => {

@@ -117,7 +117,7 @@ describe("off route", () => {
     expect(walk.replans).toHaveLength(1);
     expect(walk.heard("start")[1]).toMatchObject({
       speech: expect.stringMatching(
-        /^You are on the route. Turn to your left. In 8\d steps, turn right./,
+        /^You are on the route. Turn to your left. Traffic on your left. In 8\d steps, turn right./,
       ),
       pattern: "left",
     });
@@ -179,7 +179,7 @@ describe("turning back", () => {
     const walk = new GuidedWalk(route);
     walk.guide.compass(180, 0);
     expect(walk.start().heard()[0]).toMatchObject({
-      speech: "Turn round. In 143 steps, turn right. Calle Mayor. Traffic on your left.",
+      speech: "Turn round. Traffic on your left. In 143 steps, turn right. Calle Mayor.",
       pattern: "offRoute",
     });
   });
@@ -213,7 +213,9 @@ describe("signal", () => {
     expect(walk.heard("weakSignal")).toHaveLength(1);
     expect(walk.view()).toMatchObject({ status: "weakSignal", figure: null });
     walk.go(standing(at(0, 72), 8));
-    expect(walk.said()).toMatch(/The signal is back. In 40 steps, turn right. Calle Mayor./);
+    expect(walk.said()).toMatch(
+      /The signal is back. Traffic on your left. In 40 steps, turn right./,
+    );
     expect(walk.said().match(/In 40 steps/g)).toHaveLength(1);
   });
 

@@ -6,7 +6,7 @@ import { digitWords, numberDigits, numberWords } from "./numbers/numberWords";
 import { phrase, verbatim, type IPhrase, type TPhraseKey } from "./phrase";
 
 /** A position is never sure enough for "0 metres". */
-const FEW_METRES = 5;
+export const FEW_METRES = 5;
 
 const CONJUNCTIONS: Record<Language, { and: string; or: string }> = {
   es: { and: "y", or: "o" },

@@ -74,3 +74,9 @@ export function sentences(...parts: (IPhrase | null | undefined | false)[]): IPh
       .join(" ");
   return { text: join("text"), speech: join("speech") };
 }
+
+/** For a sentence that opens with a number word or a noun that is also used inside others. */
+export function capitalised({ text, speech }: IPhrase): IPhrase {
+  const raise = (form: string): string => form.charAt(0).toUpperCase() + form.slice(1);
+  return { text: raise(text), speech: raise(speech) };
+}

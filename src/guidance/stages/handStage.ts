@@ -1,5 +1,5 @@
 import type { Leg } from "@domain/route";
-import { phrase, sentences, type IPhrase } from "@voice/phrase";
+import { capitalised, phrase, sentences, type IPhrase } from "@voice/phrase";
 
 import type { ICue, IGuideView } from "../guideTypes";
 import { announceArrival } from "../walking/approach";
@@ -7,16 +7,18 @@ import type { IMoment } from "../walking/callPlanner";
 import { pointToMachine } from "../walking/pointing";
 import { Walk } from "../walking/walk";
 import { howToFace } from "../wording/bearings";
-import { capitalised, placeName } from "../wording/counts";
+import { placeName } from "../wording/counts";
 import { describeHazard } from "../wording/hazards";
 import {
   clockPosition,
   crossingFacts,
+  crossingSide,
   kerbAction,
   patternOf,
   setBack,
   sidestep,
   trafficSide,
+  wayToKerb,
 } from "../wording/manoeuvres";
 import { nameStop, serviceDetails, stopsToGo, whatToTake } from "../wording/transit";
 import type { IFooting, ISection, IStage, IStageContext } from "./stage";
@@ -128,8 +130,9 @@ export class HandStage implements IStage {
       instruction,
       clockPosition(language, leg),
       detail,
-      setBack(settings, leg),
-      leg.crossing && capitalised(kerbAction(language, leg)),
+      leg.crossing &&
+        (wayToKerb(settings, leg, "atCorner") ??
+          sentences(setBack(settings, leg), capitalised(kerbAction(language, crossingSide(leg))))),
       leg.crossing && crossingFacts(settings, leg.crossing, true),
       sidestep(settings, waypoints[this.index].sidestepM),
       boards && sentences(whatToTake(settings, boards), serviceDetails(settings, boards)),

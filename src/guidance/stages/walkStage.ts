@@ -56,7 +56,9 @@ export class WalkStage implements IStage {
     this.deviation = new Deviation(line, waypoints, this.tracker, context.signal);
     this.detour = new Detour(line, this.tracker, this.deviation, context);
     this.signalNews = new SignalNews(context);
-    this.approach = end.leg.instruction === "board" ? null : new Approach(this.walk, context);
+    const momentAt = (atMs: number): IMoment => this.moment(atMs);
+    this.approach =
+      end.leg.instruction === "board" ? null : new Approach(this.walk, context, momentAt);
   }
 
   begin(nowMs: number, opening?: () => IPhrase): void {
@@ -96,7 +98,7 @@ export class WalkStage implements IStage {
     if (isBack && !isCalled && this.deviation.course === "onRoute") this.repeat(nowMs);
     if (this.deviation.course !== "onRoute") {
       if (!this.approach || !this.context.hasArrived()) return this.detour.update(nowMs);
-      return this.approach.updateAstray(this.moment(nowMs), nowMs);
+      return this.approach.updateAstray(nowMs);
     }
     if (this.deviation.isInDoubt || this.isAwaitingFix) return;
 
@@ -115,7 +117,7 @@ export class WalkStage implements IStage {
 
   repeat(nowMs: number): void {
     if (this.followCourse(nowMs)) return;
-    if (this.isPointing(nowMs)) return this.approach?.point((at) => this.moment(at), true, nowMs);
+    if (this.isPointing(nowMs)) return this.approach?.point(true, nowMs);
     if (this.deviation.course !== "onRoute") return this.detour.repeat(nowMs);
     const { outset } = this;
     const { alongM, isUnsure } = this.moment(nowMs);
@@ -247,7 +249,7 @@ export class WalkStage implements IStage {
       const moment = this.moment(atMs);
       chosen = chosen ? this.stillUseful(chosen, moment) : this.walk.planner.due(moment);
       if (!chosen) return null;
-      const cue = this.walk.tell(chosen, moment);
+      const cue = this.walk.tellDue(chosen, moment);
       this.lastCall = { type: chosen.type, alongM: moment.alongM };
       this.offerCall(atMs);
       return cue;
@@ -260,7 +262,7 @@ export class WalkStage implements IStage {
   private stillUseful(call: TCall, moment: IMoment): TCall | null {
     const { atM } = call.type === "hazard" ? call.hazard : this.walk.waypoints[call.index];
     if (atM < moment.alongM - 1) return null;
-    if (call.type === "hazard" || call.type === "jog" || call.type === "last") return call;
+    if (call.type !== "begin" && call.type !== "reassure" && call.type !== "ahead") return call;
     return this.walk.planner.current(moment, call.index).type === "last" ? null : call;
   }
 

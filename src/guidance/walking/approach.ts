@@ -1,5 +1,5 @@
 import type { IPoint } from "@domain/geometry";
-import { phrase } from "@voice/phrase";
+import { phrase, sentences, type IPhrase } from "@voice/phrase";
 
 import type { ICue } from "../guideTypes";
 import type { IStageContext } from "../stages/stage";
@@ -26,6 +26,7 @@ export class Approach {
   constructor(
     private readonly walk: Walk,
     private readonly context: IStageContext,
+    private readonly momentAt: (atMs: number) => IMoment,
   ) {
     this.machine = context.plane.toPoint(walk.end.leg);
   }
@@ -40,27 +41,35 @@ export class Approach {
       const isNear = walk.line.lengthM - moment.alongM <= ARRIVAL_M;
       const isInRoad = !this.isAtEnd(moment) && crossingAt(walk.waypoints, moment.alongM - 1.5);
       if (!isNear || isInRoad) return;
-      announceArrival(context, nowMs);
+      announceArrival(context, nowMs, (atMs) => this.whatIsLeft(this.momentAt(atMs)));
     }
     if (this.pointed ? this.hasStrayed(nowMs) : this.isAtEnd(moment)) {
-      this.point(() => moment, !this.pointed, nowMs);
+      this.point(!this.pointed, nowMs);
     }
   }
 
   /** After arriving there is no new route: the user is pointed at the machine instead. */
-  updateAstray(moment: IMoment, nowMs: number): void {
-    if (!this.pointed || this.hasStrayed(nowMs)) this.point(() => moment, !this.pointed, nowMs);
+  updateAstray(nowMs: number): void {
+    if (!this.pointed || this.hasStrayed(nowMs)) this.point(!this.pointed, nowMs);
   }
 
-  point(momentAt: (atMs: number) => IMoment, isDescribed: boolean, nowMs: number): void {
+  point(isDescribed: boolean, nowMs: number): void {
     this.pointed = { atMs: nowMs, walkedM: this.context.signal.latest?.walkedM ?? 0 };
-    const compose = (atMs: number): ICue => this.cue(momentAt(atMs), isDescribed, atMs);
+    const compose = (atMs: number): ICue => this.cue(this.momentAt(atMs), isDescribed, atMs);
     this.context.speaker.say("machine", nowMs, compose);
   }
 
   cue(moment: IMoment, isDescribed: boolean, nowMs: number): ICue {
     const stance = moment.isUnsure ? null : this.stance(moment, nowMs);
     return pointToMachine(this.context, stance, this.machine, isDescribed);
+  }
+
+  /** "Keep walking" would be taken literally at a kerb, so it needs a clear way. */
+  private whatIsLeft(moment: IMoment): IPhrase | null {
+    const { walk } = this;
+    const count = this.isAtEnd(moment) ? null : walk.writer.countTo(walk.end, moment);
+    const key = walk.isClearToEnd(moment) ? "guide.machine.keepWalking" : "guide.machine.notYet";
+    return count && phrase(this.context.settings().language, key, { distance: count.phrase });
   }
 
   /** Near the route, the place along it is far better known than the fix. */
@@ -90,12 +99,17 @@ export class Approach {
 }
 
 /** Said before the app is told, so that it comes ahead of whatever the app says next. */
-export function announceArrival(context: IStageContext, nowMs: number): void {
+export function announceArrival(
+  context: IStageContext,
+  nowMs: number,
+  whatIsLeft?: (atMs: number) => IPhrase | null,
+): void {
   let isSaid = false;
-  const compose = (): ICue | null => {
+  const compose = (atMs: number): ICue | null => {
     if (isSaid) return null;
     isSaid = true;
-    const words = phrase(context.settings().language, "guide.machine.arrived");
+    const arriving = phrase(context.settings().language, "guide.machine.arrived");
+    const words = sentences(arriving, whatIsLeft?.(atMs));
     return { kind: "arrived", phrase: words, pattern: "arrival", sound: "success" };
   };
   context.speaker.say("arrived", nowMs, compose);

@@ -1,5 +1,6 @@
 import type { Hazard } from "@domain/route";
 
+import type { ICue } from "../guideTypes";
 import { clamp } from "../tracking/routeLine";
 import { crossingSide } from "../wording/manoeuvres";
 import { jogBefore, jogsAfter, legAsTold, type IJog } from "./jogs";
@@ -16,9 +17,12 @@ export interface IMoment {
   isByPulses: boolean;
 }
 
+export type TRest = Pick<ICue, "phrase" | "legs">;
+
 export type TCall =
-  /** `stop` is the kerb pattern that follows the pulses for a crossing at the side. */
-  | { type: "begin" | "reassure" | "ahead" | "last" | "stop"; index: number }
+  | { type: "begin" | "reassure" | "ahead" | "last"; index: number }
+  /** The kerb pattern that follows the pulses for a crossing's side, with what is left to say. */
+  | { type: "stop"; index: number; rest?: TRest }
   | { type: "hazard"; index: number; hazard: Hazard }
   | { type: "jog"; index: number; jog: IJog };
 
@@ -33,10 +37,11 @@ const BREATH_M = 8;
 /** Manoeuvres under about 13 s apart share a sentence. */
 const CHAIN_M = 14;
 /**
- * The last call comes no later than this, even in the last metres of a crossing: a turn said after
+ * The last call comes no later than this, even in the far half of a crossing: a turn said after
  * the user has made it would be made twice.
  */
 const LATEST_M = 3;
+const MOST_DOUBT_M = 15;
 
 /** Decides which call is due along a walk, and remembers what has been told. */
 export class CallPlanner {
@@ -44,14 +49,14 @@ export class CallPlanner {
   private readonly toldHazards = new Set<Hazard>();
   private lastCallM = 0;
   private lastJogM = -Infinity;
-  private owedStop: number | null = null;
+  private owedStop: TCall | null = null;
 
   constructor(private readonly waypoints: readonly IWaypoint[]) {
     this.told = waypoints.map(() => UNTOLD);
   }
 
   due(moment: IMoment): TCall | null {
-    if (this.owedStop !== null) return { type: "stop", index: this.owedStop };
+    if (this.owedStop) return this.owedStop;
     const index = this.nextIndex(moment.alongM);
     const obstacle = this.dueHazard(index, moment, true);
     if (obstacle) return obstacle;
@@ -60,9 +65,10 @@ export class CallPlanner {
     const untilLastM = this.lastCallAtM(index, moment) - moment.alongM;
     if (untilLastM <= 0) return { type: "last", index };
     const before = this.waypoints[index - 1];
+    const mayBeAtKerb = before?.leg.crossing && moment.alongM < before.atM + doubtM(moment);
     const sidestepM = before && moment.isByPulses ? Math.abs(before.sidestepM) : 0;
     const isBusy = before && moment.alongM < before.clearM + sidestepM + 1;
-    if (isBusy || crossingAt(this.waypoints, moment.alongM)) return null;
+    if (isBusy || mayBeAtKerb || crossingAt(this.waypoints, moment.alongM)) return null;
     return this.dueOnStretch(index, untilLastM, moment);
   }
 
@@ -97,8 +103,8 @@ export class CallPlanner {
     return this.told[currentIndex(this.waypoints, alongM)] === CALLED;
   }
 
-  oweStop(index: number): void {
-    this.owedStop = index;
+  oweStop(index: number, rest?: TRest): void {
+    this.owedStop = { type: "stop", index, rest };
   }
 
   /** After a detour or a jump, whatever lies ahead is called again. */
@@ -139,8 +145,11 @@ export class CallPlanner {
 
   /** A call is held back until the manoeuvre before it is over, if there is room. */
   private afterPrevious(index: number, atM: number, aheadM: number): number {
-    const clearM = this.waypoints[index - 1]?.clearM ?? -Infinity;
-    return Math.max(atM - aheadM, Math.min(clearM - 0.5, atM - LATEST_M));
+    const before = this.waypoints[index - 1];
+    if (!before) return atM - aheadM;
+    // Across a narrow lane, the usual place for the call is where the user waits.
+    const offKerbM = before.leg.crossing ? (before.atM + before.clearM) / 2 : -Infinity;
+    return Math.max(atM - aheadM, offKerbM, Math.min(before.clearM - 0.5, atM - LATEST_M));
   }
 
   private dueJog(index: number, moment: IMoment): IJog | null {
@@ -181,6 +190,11 @@ export class CallPlanner {
       this.waypoints[index - 1]?.hazards.find(isDue) ?? this.waypoints[index].hazards.find(isDue);
     return hazard ? { type: "hazard", index, hazard } : null;
   }
+}
+
+/** Somebody who seems to be this far past a kerb may still be waiting at it. */
+export function doubtM({ errorM }: IMoment): number {
+  return Math.min(1.5 * errorM, MOST_DOUBT_M);
 }
 
 /** The last call comes 6 to 12 m ahead: further when the position is vague or the pace is fast. */

@@ -1,8 +1,8 @@
 import type { Hazard, Leg } from "@domain/route";
-import { phrase, sentences, type IPhrase } from "@voice/phrase";
+import { capitalised, phrase, sentences, type IPhrase } from "@voice/phrase";
 
 import type { ICue, TGuideSettings } from "../guideTypes";
-import { capitalised, countOf, placeName, stepsIn, type ICount } from "../wording/counts";
+import { countOf, placeName, stepsIn, type ICount } from "../wording/counts";
 import { describeHazard } from "../wording/hazards";
 import {
   actionOf,
@@ -18,9 +18,10 @@ import {
   patternOf,
   stretchTo,
   trafficSide,
+  wayToKerb,
 } from "../wording/manoeuvres";
-import type { CallPlanner, IMoment, TCall } from "./callPlanner";
-import { legAsTold } from "./jogs";
+import type { CallPlanner, IMoment, TCall, TRest } from "./callPlanner";
+import { sideFelt } from "./jogs";
 import { isEndOfWalk, isObstacle, type IWaypoint } from "./waypoints";
 
 /** Any nearer, and a count would be smaller than its own error. */
@@ -29,6 +30,16 @@ const NEAR_M = 15;
 /** A manoeuvre within this of the far kerb happens on reaching the pavement. */
 const AT_FAR_KERB_M = 4;
 const TRAFFIC_WORTH_SAYING_M = 25;
+
+interface ILastCall {
+  order: ICue;
+  rest: TRest;
+}
+
+function joined({ order, rest }: ILastCall): ICue {
+  const legs = [...(order.legs ?? []), ...(rest.legs ?? [])];
+  return { ...order, phrase: sentences(order.phrase, rest.phrase), legs };
+}
 
 /** Puts calls into words and pulses. It leaves out the names and sides that it has just said. */
 export class CallWriter {
@@ -48,13 +59,13 @@ export class CallWriter {
     const waypoint = this.waypoints[call.index];
     switch (call.type) {
       case "stop":
-        return { kind: "kerb", pattern: "kerb" };
+        return { kind: "kerb", pattern: "kerb", ...call.rest };
       case "jog":
         return { kind: "turn", pattern: call.jog.side };
       case "hazard":
         return this.hazard(call.hazard, moment);
       case "last":
-        return this.last(call.index, moment, isInFull);
+        return joined(this.last(call.index, moment, isInFull));
       case "ahead":
         return this.ahead(waypoint, moment, isInFull);
       default:
@@ -90,6 +101,28 @@ export class CallWriter {
     return phrase(language, "guide.call.atCorner", { action });
   }
 
+  /** What to do, and then what is found there and what follows it. */
+  last(index: number, moment: IMoment, isInFull: boolean): ILastCall {
+    const waypoint = this.waypoints[index];
+    const { leg } = waypoint;
+    const chained = moment.isByPulses ? null : this.planner.chainedTo(index);
+    const { words, count } = leg.crossing
+      ? this.atKerb(index, moment)
+      : { words: this.atTurn(index, moment), count: null };
+    const order: ICue = {
+      kind: leg.instruction === "cross" ? "crossing" : "turn",
+      phrase: words,
+      pattern: sideFelt(leg, moment) ?? patternOf(leg),
+      legs: [waypoint.legIndex],
+      steps: stepsIn(count),
+    };
+    const rest = sentences(
+      leg.crossing && this.crossing(leg, isInFull),
+      chained ? this.followedBy(index, chained) : sidestep(this.settings(), waypoint.sidestepM),
+    );
+    return { order, rest: { phrase: rest, legs: chained ? [chained.legIndex] : undefined } };
+  }
+
   private stretch(kind: string, waypoint: IWaypoint, moment: IMoment): ICue {
     const settings = this.settings();
     if (moment.isUnsure) {
@@ -110,12 +143,13 @@ export class CallWriter {
     const needsLandmark = count && !name && !leg.crossing && !isEndOfWalk(leg);
     const values = { distance: count?.phrase ?? "", action: actionOf(language, leg) };
     const words = sentences(
+      // After a street's name, it would seem to be about that street.
+      this.traffic(waypoint, moment),
       needsLandmark
         ? capitalised(phrase(language, "guide.call.inAtCorner", values))
         : this.headline(waypoint, moment),
       name,
       this.facts(leg, isInFull),
-      this.traffic(waypoint, moment),
     );
     // Pulses are taken at once, so a turn's own come only with its last call.
     const isClear = moment.isByPulses && !moment.isUnsure;
@@ -124,25 +158,6 @@ export class CallWriter {
       phrase: words,
       pattern: isClear ? "straight" : undefined,
       legs: moment.isByPulses ? undefined : [waypoint.legIndex],
-      steps: stepsIn(count),
-    };
-  }
-
-  private last(index: number, moment: IMoment, isInFull: boolean): ICue {
-    const waypoint = this.waypoints[index];
-    const { leg } = waypoint;
-    const chained = moment.isByPulses ? null : this.planner.chainedTo(index);
-    const { words, count } = leg.crossing
-      ? this.atKerb(index, moment, isInFull)
-      : { words: this.atTurn(index, moment), count: null };
-    return {
-      kind: leg.instruction === "cross" ? "crossing" : "turn",
-      phrase: sentences(
-        words,
-        chained ? this.followedBy(index, chained) : sidestep(this.settings(), waypoint.sidestepM),
-      ),
-      pattern: patternOf(legAsTold(leg, moment)),
-      legs: chained ? [waypoint.legIndex, chained.legIndex] : [waypoint.legIndex],
       steps: stepsIn(count),
     };
   }
@@ -159,36 +174,36 @@ export class CallWriter {
     );
   }
 
-  private atKerb(
-    index: number,
-    moment: IMoment,
-    isInFull: boolean,
-  ): { words: IPhrase; count: ICount | null } {
+  private atKerb(index: number, moment: IMoment): { words: IPhrase; count: ICount | null } {
     const settings = this.settings();
     const { language } = settings;
     const waypoint = this.waypoints[index];
     const { leg } = waypoint;
-    const action = kerbAction(language, leg);
-    // A kerb ahead is found by the cane. One at the side needs a count.
     const isAtFarKerb = this.followsCrossing(index);
-    const count = crossingSide(leg) && !isAtFarKerb ? this.countTo(waypoint, moment) : null;
+    const isInRoad = isAtFarKerb && moment.alongM < this.waypoints[index - 1].clearM;
+    const roadPlace = isInRoad ? "afterCrossing" : null;
+    const place = moment.isUnsure ? "nearHere" : roadPlace;
+    const way = wayToKerb(settings, leg, place ?? "atCorner");
+    if (way) return { words: way, count: null };
+    const side = crossingSide(leg);
+    const action = kerbAction(language, side);
+    // A kerb ahead is found by the cane. One at the side needs a count.
+    const count = side && !isAtFarKerb ? this.countTo(waypoint, moment) : null;
     let order = capitalised(action);
     if (count) order = inDistance(language, count.phrase, action);
-    else if (moment.isUnsure) order = phrase(language, "guide.call.nearHere", { action });
-    else if (isAtFarKerb && moment.alongM < this.waypoints[index - 1].clearM) {
-      order = phrase(language, "guide.call.afterCrossing", { action });
-    }
-    const facts = this.facts(leg, isInFull);
+    else if (place) order = phrase(language, `guide.call.${place}`, { action });
+    return { words: sentences(setBack(settings, leg), order), count };
+  }
+
+  private crossing(leg: Leg, isInFull: boolean): IPhrase {
+    const { language } = this.settings();
     // A cane finds no edge at a flush kerb, so that is said every time.
     const flush = leg.crossing?.kerb === "flush" && phrase(language, "guide.crossing.flush");
-    const words = sentences(
-      setBack(settings, leg),
-      order,
+    return sentences(
       capitalised(crossingKind(language, leg)),
       this.name(leg),
-      facts ?? flush,
+      this.facts(leg, isInFull) ?? flush,
     );
-    return { words, count };
   }
 
   private facts({ crossing }: Leg, isInFull: boolean): IPhrase | null {

@@ -1,6 +1,6 @@
 import type { Leg } from "@domain/route";
 
-import { asideM } from "../wording/manoeuvres";
+import { asideM, crossingSide, sideOf, type TSide } from "../wording/manoeuvres";
 import type { IWaypoint } from "./waypoints";
 
 /**
@@ -9,13 +9,11 @@ import type { IWaypoint } from "./waypoints";
  */
 export interface IJog {
   atM: number;
-  side: "left" | "right";
+  side: TSide;
 }
 
 /** Any less is within the width of the crossing. */
 const SHORTEST_JOG_M = 5;
-
-const sideOf = (rightM: number): IJog["side"] => (rightM < 0 ? "left" : "right");
 
 /** The turn at the corner, towards the crossing. */
 export function jogBefore({ leg, atM }: IWaypoint): IJog | null {
@@ -39,4 +37,11 @@ export function legAsTold(leg: Leg, { isByPulses }: { isByPulses: boolean }): Le
   if (!isByPulses || !leg.crossing || Math.abs(rightM) < SHORTEST_JOG_M) return leg;
   const crossing = { ...leg.crossing, asideM: undefined };
   return { ...leg, turnDeg: -90 * Math.sign(rightM), crossing };
+}
+
+/** The side whose pulses come before a crossing's kerb pattern. */
+export function sideFelt(leg: Leg, mode: { isByPulses: boolean }): TSide | null {
+  if (leg.instruction !== "cross") return null;
+  const rightM = mode.isByPulses ? 0 : asideM(leg);
+  return crossingSide(legAsTold(leg, mode)) ?? (rightM === 0 ? null : sideOf(rightM));
 }

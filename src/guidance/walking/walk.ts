@@ -1,3 +1,4 @@
+import type { Hazard } from "@domain/route";
 import { phrase, sentences, type IPhrase } from "@voice/phrase";
 
 import type { ICue, IGuideView } from "../guideTypes";
@@ -5,11 +6,18 @@ import type { IFooting, ISection, IStageContext } from "../stages/stage";
 import { clamp, firstIndexWhere, RouteLine } from "../tracking/routeLine";
 import { howToFace } from "../wording/bearings";
 import { placeName } from "../wording/counts";
-import { crossingSide, landmarkName, symbolOf } from "../wording/manoeuvres";
-import { CallPlanner, type IMoment, type TCall } from "./callPlanner";
+import { landmarkName, symbolOf } from "../wording/manoeuvres";
+import { CallPlanner, doubtM, type IMoment, type TCall } from "./callPlanner";
 import { CallWriter } from "./callWriter";
-import { legAsTold } from "./jogs";
-import { crossingAt, currentIndex, isEndOfWalk, placeWaypoints, type IWaypoint } from "./waypoints";
+import { sideFelt } from "./jogs";
+import {
+  crossingAt,
+  currentIndex,
+  isEndOfWalk,
+  isObstacle,
+  placeWaypoints,
+  type IWaypoint,
+} from "./waypoints";
 
 const BLOCKAGE_AHEAD_M = 6;
 /** The direction to face is that of this much of the route. */
@@ -42,15 +50,28 @@ export class Walk {
     return alongM >= Math.max(this.line.lengthM - withinM, lastManoeuvreM - 1.5);
   }
 
+  /** No turn, kerb or obstacle can be left between the user and the end. */
+  isClearToEnd(moment: IMoment): boolean {
+    const behindM = moment.alongM - doubtM(moment);
+    const isInTheWay = ({ kind, atM, lengthM }: Hazard): boolean =>
+      isObstacle(kind) && atM + lengthM > behindM;
+    return this.isAtEnd(behindM, Infinity) && !this.end.hazards.some(isInTheWay);
+  }
+
   /** Words a call, and notes that it has been made. */
   tell(call: TCall, moment: IMoment, isInFull = false): ICue {
-    const leg = legAsTold(this.waypoints[call.index].leg, moment);
     this.planner.markTold(call, moment);
-    // The last thing felt before a road is always "stop".
-    if (call.type === "last" && leg.instruction === "cross" && crossingSide(leg)) {
-      this.planner.oweStop(call.index);
-    }
+    if (this.needsStop(call, moment)) this.planner.oweStop(call.index);
     return this.writer.write(call, moment, isInFull);
+  }
+
+  /** On the move, the kerb pattern cannot wait for a long description, so it comes with it. */
+  tellDue(call: TCall, moment: IMoment): ICue {
+    if (moment.isByPulses || !this.needsStop(call, moment)) return this.tell(call, moment);
+    const { order, rest } = this.writer.last(call.index, moment, false);
+    this.planner.markTold(call, moment);
+    this.planner.oweStop(call.index, rest);
+    return order;
   }
 
   /** The call for wherever the user is. */
@@ -80,7 +101,7 @@ export class Walk {
     const cue: ICue = {
       ...told,
       kind: "start",
-      phrase: sentences(facing.phrase, told?.phrase, traffic),
+      phrase: sentences(facing.phrase, traffic, told?.phrase),
       pattern: mustTurn ? facing.pattern : (told?.pattern ?? facing.pattern),
       isAlwaysSaid: facingDeg === null,
     };
@@ -138,6 +159,11 @@ export class Walk {
       ahead: plane.toPosition(line.pointAt(Math.min(line.lengthM, hereM + BLOCKAGE_AHEAD_M))),
       isBesideRoad: this.waypoints[currentIndex(this.waypoints, hereM)].leg.roadSide !== null,
     };
+  }
+
+  /** The last thing felt before a road is always "stop". */
+  private needsStop({ type, index }: TCall, moment: IMoment): boolean {
+    return type === "last" && sideFelt(this.waypoints[index].leg, moment) !== null;
   }
 
   /**

@@ -29,9 +29,3 @@ export function stepsIn(count: ICount | null): number | undefined {
 export function placeName({ language }: TGuideSettings, name: string): IPhrase | null {
   return name ? spokenAddress(language, name) : null;
 }
-
-/** For a sentence that opens with a number word or a noun that is also used inside others. */
-export function capitalised({ text, speech }: IPhrase): IPhrase {
-  const raise = (form: string): string => form.charAt(0).toUpperCase() + form.slice(1);
-  return { text: raise(text), speech: raise(speech) };
-}

@@ -1,9 +1,9 @@
 import type { Hazard } from "@domain/route";
-import { phrase, sentences, type IPhrase } from "@voice/phrase";
+import { capitalised, phrase, sentences, type IPhrase } from "@voice/phrase";
 
 import type { TGuideSettings } from "../guideTypes";
 import { isObstacle } from "../walking/waypoints";
-import { capitalised, countOf } from "./counts";
+import { countOf } from "./counts";
 import { inDistance } from "./manoeuvres";
 
 const BY_DIRECTION = {

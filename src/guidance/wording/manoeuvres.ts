@@ -1,12 +1,13 @@
 import type { Crossing, Leg } from "@domain/route";
 import type { Language } from "@domain/user";
 import type { THapticPattern } from "@voice/announcement";
-import { phrase, sentences, type IPhrase } from "@voice/phrase";
+import { capitalised, phrase, sentences, type IPhrase } from "@voice/phrase";
 
 import type { IGuideView, TGuideSettings } from "../guideTypes";
-import { capitalised, countOf } from "./counts";
+import { countOf } from "./counts";
 
 type TSymbol = Exclude<IGuideView["symbol"], "turnBack">;
+export type TSide = "left" | "right";
 
 const SLIGHT_DEG = 55;
 const SHARP_DEG = 135;
@@ -24,15 +25,14 @@ export function symbolOf({ instruction, turnDeg }: Leg): TSymbol {
   return angle > 0 && angle <= SLIGHT_DEG ? TURNS[instruction].slight : instruction;
 }
 
-export function crossingSide({ turnDeg }: Leg): "left" | "right" | null {
-  if (Math.abs(turnDeg) < SIDE_CROSSING_DEG) return null;
-  return turnDeg < 0 ? "left" : "right";
+export const sideOf = (rightward: number): TSide => (rightward < 0 ? "left" : "right");
+
+export function crossingSide({ turnDeg }: Leg): TSide | null {
+  return Math.abs(turnDeg) < SIDE_CROSSING_DEG ? null : sideOf(turnDeg);
 }
 
-/** The first pattern of a leg's last call. The side of a crossing is followed by `kerb`. */
-export function patternOf(leg: Leg): THapticPattern {
-  const { instruction } = leg;
-  if (instruction === "cross") return crossingSide(leg) ?? "kerb";
+export function patternOf({ instruction }: Leg): THapticPattern {
+  if (instruction === "cross") return "kerb";
   return instruction === "left" || instruction === "right" || instruction === "straight"
     ? instruction
     : "arrival";
@@ -91,8 +91,7 @@ export function crossingFacts(
 }
 
 /** "turn left and stop at the kerb" */
-export function kerbAction(language: Language, leg: Leg): IPhrase {
-  const side = crossingSide(leg);
+export function kerbAction(language: Language, side: TSide | null): IPhrase {
   if (!side) return phrase(language, "guide.crossing.stop");
   return phrase(language, `guide.crossing.${side === "left" ? "turnLeft" : "turnRight"}AndStop`);
 }
@@ -100,7 +99,24 @@ export function kerbAction(language: Language, leg: Leg): IPhrase {
 /** How far to the right a crossing is set back, unless the user is told to turn that way anyway. */
 export function asideM(leg: Leg): number {
   const rightM = leg.crossing?.asideM ?? 0;
-  return crossingSide(leg) === (rightM < 0 ? "left" : "right") ? 0 : rightM;
+  return crossingSide(leg) === sideOf(rightM) ? 0 : rightM;
+}
+
+/** The way to a set-back crossing that carries straight on, and the way to face at its kerb. */
+export function wayToKerb(
+  settings: TGuideSettings,
+  leg: Leg,
+  place: "atCorner" | "afterCrossing" | "nearHere",
+): IPhrase | null {
+  const rightM = asideM(leg);
+  if (rightM === 0 || crossingSide(leg)) return null;
+  const { language } = settings;
+  const distance = countOf(settings, Math.abs(rightM)).phrase;
+  const key = rightM < 0 ? "guide.move.asideLeft" : "guide.move.asideRight";
+  return sentences(
+    phrase(language, `guide.call.${place}`, { action: phrase(language, key, { distance }) }),
+    phrase(language, "guide.call.then", { action: kerbAction(language, sideOf(-rightM)) }),
+  );
 }
 
 export function setBack(settings: TGuideSettings, leg: Leg): IPhrase | null {

@@ -2,7 +2,7 @@ import type { Atm, AtmFact, NearbyAtm } from "@domain/atm";
 import type { Language, Preferences } from "@domain/user";
 
 import { spokenAddress, walkingDistance } from "../measures";
-import { phrase, sentences, verbatim, type IPhrase } from "../phrase";
+import { capitalised, phrase, sentences, verbatim, type IPhrase } from "../phrase";
 
 type TKnown = "yes" | "no" | "unknown";
 
@@ -39,7 +39,8 @@ export function atmAccess(language: Language, atm: Atm): IPhrase | null {
 }
 
 export function atmDistance({ language, stepFree }: Preferences, atm: NearbyAtm): IPhrase {
-  if (atm.walkingDistanceM !== null) return walkingDistance(language, atm.walkingDistanceM);
+  const metres = atm.walkingDistanceM;
+  if (metres !== null) return capitalised(walkingDistance(language, metres));
   return phrase(language, stepFree ? "atm.noStepFreeWalk" : "atm.noWalk");
 }
 

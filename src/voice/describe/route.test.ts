@@ -22,6 +22,13 @@ describe("a route's description", () => {
     );
   });
 
+  it("gives no time or distance for a route of no length", () => {
+    const preferences = { ...DEFAULT_PREFERENCES, language: "en" } as const;
+    expect(describeRoute(preferences, routeOf([{ metres: 0 }])).text).toBe(
+      "It is only a few metres away. The map shows no crossings.",
+    );
+  });
+
   it.each([
     [false, "Hora prevista: la una y cinco de la tarde."],
     [true, "Hora estimada: hacia la una y cinco de la tarde. La empresa no da una hora exacta."],

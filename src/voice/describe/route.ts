@@ -1,8 +1,21 @@
 import { CROSSING_CONTROLS, type Route, type TransitCall } from "@domain/route";
 import type { Language, Preferences } from "@domain/user";
 
-import { duration, listOf, spokenAddress, spokenClockTime, walkingDistance } from "../measures";
+import {
+  duration,
+  FEW_METRES,
+  listOf,
+  spokenAddress,
+  spokenClockTime,
+  walkingDistance,
+} from "../measures";
 import { phrase, sentences, type IPhrase } from "../phrase";
+
+function describeLength(language: Language, { mode, distanceM, durationS }: Route): IPhrase {
+  if (distanceM < FEW_METRES) return phrase(language, "route.fewMetres");
+  const distance = mode === "walk" && walkingDistance(language, distanceM);
+  return sentences(duration(language, durationS), distance);
+}
 
 function describeCrossings(language: Language, { safety }: Route): IPhrase {
   const present = CROSSING_CONTROLS.filter((control) => safety.crossings[control] > 0);
@@ -47,8 +60,7 @@ export function describeRoute(preferences: Preferences, route: Route): IPhrase {
   const { language, stepFree } = preferences;
   const { unprotectedMainRoads, stairs, unknownKerbs, noPavementM } = route.safety;
   return sentences(
-    duration(language, route.durationS),
-    route.mode === "walk" && walkingDistance(language, route.distanceM),
+    describeLength(language, route),
     ...describeRides(preferences, route),
     describeCrossings(language, route),
     unprotectedMainRoads > 0 &&
