@@ -8,7 +8,7 @@ body {
   gap: 16px 28px;
   max-width: 1600px;
   height: 100vh;
-  min-height: 880px;
+  min-height: 820px;
   margin: 0 auto;
   padding: 20px 28px;
 }
