@@ -3,6 +3,8 @@ import { FONTS } from "@styles/tokens";
 import type { ReactElement } from "react";
 import { Circle, Path, Text } from "react-native-svg";
 
+import { MARKER_RADIUS } from "../markerPlaces";
+
 interface IAtmMarkerProps {
   /** Its place in the list, from 1. */
   place: number;
@@ -15,7 +17,12 @@ export default function AtmMarker({ place, isAvailable }: IAtmMarkerProps): Reac
   return (
     <>
       {!isAvailable && <Path d="M-22 22L22-22M-22-22L22 22" stroke={danger} strokeWidth={6} />}
-      <Circle r={18} fill={isAvailable ? accent : danger} stroke={panel} strokeWidth={2} />
+      <Circle
+        r={MARKER_RADIUS}
+        fill={isAvailable ? accent : danger}
+        stroke={panel}
+        strokeWidth={2}
+      />
       <Text y={7} fontSize={20} fontFamily={FONTS.bold} textAnchor="middle" fill={onAccent}>
         {place}
       </Text>

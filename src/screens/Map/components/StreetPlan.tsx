@@ -6,6 +6,7 @@ import { usePalette } from "@styles/themes";
 import type { ReactElement } from "react";
 import Svg, { Circle, G, Path } from "react-native-svg";
 
+import { spreadMarkers } from "../markerPlaces";
 import type { IViewport } from "../viewport";
 import AtmMarker from "./AtmMarker";
 
@@ -15,6 +16,8 @@ const LINE_WIDTHS: [keyof MapTile, number][] = [
   ["streets", 1.6],
   ["mainRoads", 4],
 ];
+
+const moveTo = ({ x, y }: IPoint): string => `translate(${x} ${y})`;
 
 interface IStreetPlanProps {
   viewport: IViewport;
@@ -32,20 +35,23 @@ export default function StreetPlan({
   const palette = usePalette();
   const zoom = CANVAS / viewport.side;
   const tileScale = zoom / TILE_EXTENT;
-  const moveTo = ({ x, y }: IPoint): string =>
-    `translate(${(x - viewport.x) * zoom} ${(y - viewport.y) * zoom})`;
-  const markers = atms.map((atm, index) => (
-    <G key={atm.id} testID="map.atm" transform={moveTo(toTileSpace(atm))}>
-      <AtmMarker place={index + 1} isAvailable={atm.status === "available"} />
-    </G>
-  ));
+  const onCanvas = ({ x, y }: IPoint): IPoint => ({
+    x: (x - viewport.x) * zoom,
+    y: (y - viewport.y) * zoom,
+  });
+  const user = onCanvas(toTileSpace(centre));
+  const spots = atms.map((atm) => onCanvas(toTileSpace(atm)));
+  const places = spreadMarkers(user, spots, CANVAS);
+  const tethers = spots.map(
+    ({ x, y }, index) => `M${x} ${y}L${places[index].x} ${places[index].y}`,
+  );
 
   return (
     <Svg testID="map.plan" width="100%" height="100%" viewBox={`0 0 ${CANVAS} ${CANVAS}`}>
       {tiles.map((tile) => (
         <G
           key={`${tile.x}/${tile.y}`}
-          transform={`${moveTo(tile)} scale(${tileScale})`}
+          transform={`${moveTo(onCanvas(tile))} scale(${tileScale})`}
           fill="none"
         >
           {LINE_WIDTHS.map(([layer, width]) => (
@@ -60,9 +66,13 @@ export default function StreetPlan({
           ))}
         </G>
       ))}
-      {/* Drawn last, the nearest machine is never covered by another. */}
-      {markers.reverse()}
-      <G testID="map.start" transform={moveTo(toTileSpace(centre))}>
+      <Path d={tethers.join("")} stroke={palette.accent} strokeWidth={4} strokeLinecap="round" />
+      {atms.map((atm, index) => (
+        <G key={atm.id} testID="map.atm" transform={moveTo(places[index])}>
+          <AtmMarker place={index + 1} isAvailable={atm.status === "available"} />
+        </G>
+      ))}
+      <G testID="map.start" transform={moveTo(user)}>
         <Circle r={10} fill={palette.panel} stroke={palette.ink} strokeWidth={6} />
       </G>
     </Svg>
