@@ -5,9 +5,7 @@ import type { Reservation } from "@domain/reservation";
 import type { TScreenProps } from "@nav/routes";
 import { useTripScreen } from "@nav/tripScreen";
 import { useDemoNotice } from "@screens/useDemoNotice";
-import { OfflineError } from "@services/bank/bankApi";
 import { useSession } from "@state/account/session";
-import { describeFailure } from "@state/failure";
 import { useLocalize } from "@state/localize";
 import { refuse } from "@state/page/feedback";
 import { returnToTrip } from "@state/trip/tripActions";
@@ -32,8 +30,7 @@ export default function Home({ navigation }: TScreenProps<"Home">): ReactElement
 
   async function repeat(earlier: Reservation): Promise<void> {
     const plan = await planRepeat(earlier);
-    if (plan === "offline") refuse(describeFailure(new OfflineError()));
-    else if (typeof plan === "string") refuse(say(`home.cannotRepeat.${plan}`));
+    if (typeof plan === "string") refuse(say(`home.cannotRepeat.${plan}`));
     else if (navigation.isFocused()) {
       navigation.navigate("ConfirmReservation", { ...plan, isRepeat: true });
     }

@@ -1,6 +1,7 @@
 import type { NearbyAtm } from "@domain/atm";
 import type { Card } from "@domain/card";
 import type { Reservation } from "@domain/reservation";
+import { OfflineError } from "@services/bank/bankApi";
 import { findNearby } from "@state/nearby/findNearby";
 import { queryClient } from "@state/queryClient";
 import { useSettings } from "@state/settings";
@@ -13,11 +14,12 @@ export interface IWithdrawalPlan {
   card: Card;
 }
 
-type TObstacle = "notNearby" | "unavailable" | "noFix" | "noAnswer" | "offline";
+type TObstacle = "notNearby" | "unavailable" | "noFix" | "noAnswer";
 
 /** An earlier withdrawal checked against today's position, machine and card, or why it cannot be. */
 export async function planRepeat(earlier: Reservation): Promise<IWithdrawalPlan | TObstacle> {
   const { atms, trouble } = await findNearby(useSettings.getState().stepFree);
+  if (trouble === "offline") throw new OfflineError();
   if (trouble) return trouble;
   const atm = atms.find(({ id }) => id === earlier.atmId);
   if (!atm) return "notNearby";
