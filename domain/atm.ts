@@ -1,12 +1,21 @@
 import { z } from "zod";
 
 import { positionSchema } from "./geometry";
+import { languageSchema, type Language } from "./user";
 
 export const atmStatusSchema = z.enum(["available", "outOfService", "noCash"]);
 export type AtmStatus = z.infer<typeof atmStatusSchema>;
 
 export const ATM_FACTS = ["hasPhysicalKeypad", "stepFree", "indoor"] as const;
 export type AtmFact = (typeof ATM_FACTS)[number];
+
+/** What the bank says in its own words. `description` is where the machine and its parts are. */
+const bankTextsSchema = z.object({
+  hours: z.string().optional(),
+  description: z.string().optional(),
+});
+export const BANK_TEXTS = bankTextsSchema.keyof().options;
+export type BankText = (typeof BANK_TEXTS)[number];
 
 export const atmSchema = positionSchema.extend({
   id: z.string(),
@@ -18,12 +27,18 @@ export const atmSchema = positionSchema.extend({
   indoor: z.boolean(),
   /** Facts that are false above only because the bank has not said. */
   unknown: z.array(z.enum(ATM_FACTS)),
-  hours: z.string().optional(),
-  /** Where the machine and its parts are, in the bank's words. */
-  description: z.string().optional(),
+  ...bankTextsSchema.shape,
+  translations: z.partialRecord(languageSchema, bankTextsSchema).optional(),
   updatedAt: z.string(),
 });
 export type Atm = z.infer<typeof atmSchema>;
+
+export type AtmTexts = Pick<Atm, BankText | "translations">;
+
+/** In this language if the bank gave it so, and otherwise as the bank wrote it. */
+export function bankText(atm: AtmTexts, name: BankText, language: Language): string | undefined {
+  return atm.translations?.[language]?.[name] ?? atm[name];
+}
 
 /** The three figures are null when no walk of 5 km or less reaches the ATM. */
 export const nearbyAtmSchema = atmSchema.extend({

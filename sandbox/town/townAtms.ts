@@ -1,12 +1,20 @@
+import type { BankText } from "@domain/atm";
 import type { IPoint } from "@domain/geometry";
+import { LANGUAGES } from "@domain/user";
 
+import { bankTexts, type TBankText } from "../bankTexts";
 import { toCsv, type TCsvRow } from "./csv";
 import { TOWN_PLANE } from "./demoStart";
 
 const IN_THE_STREET = { hasPhysicalKeypad: true, stepFree: true, indoor: false };
 const INDOORS = { ...IN_THE_STREET, indoor: true };
 
-/** The bank writes hours and descriptions in Spanish, and the app reads them as they are. */
+function inEachLanguage(column: BankText, text: TBankText): TCsvRow {
+  return Object.fromEntries(
+    LANGUAGES.map((language) => [`${column} (${language})`, bankTexts(language)[text]]),
+  );
+}
+
 const ATMS: [IPoint, TCsvRow][] = [
   [
     { x: 323, y: 113 },
@@ -14,7 +22,7 @@ const ATMS: [IPoint, TCsvRow][] = [
       id: "mayor",
       address: "Calle Mayor 14",
       ...IN_THE_STREET,
-      description: "En la fachada. La ranura de la tarjeta está a la derecha del teclado.",
+      ...inEachLanguage("description", "onFacade"),
     },
   ],
   [
@@ -36,8 +44,8 @@ const ATMS: [IPoint, TCsvRow][] = [
       id: "mercado",
       address: "Calle del Mercado 10",
       ...INDOORS,
-      hours: "De lunes a sábado, de 8:00 a 20:00",
-      description: "En el vestíbulo, a tres pasos de la puerta automática, a la izquierda.",
+      ...inEachLanguage("hours", "lobbyHours"),
+      ...inEachLanguage("description", "inLobby"),
     },
   ],
   [
@@ -55,7 +63,7 @@ const ATMS: [IPoint, TCsvRow][] = [
       address: "Calle de la Iglesia 6",
       ...IN_THE_STREET,
       stepFree: false,
-      description: "Hay dos escalones delante del cajero.",
+      ...inEachLanguage("description", "upTwoStairs"),
     },
   ],
   [
@@ -74,7 +82,7 @@ const ATMS: [IPoint, TCsvRow][] = [
       id: "estacion",
       address: "Paseo de la Estación 8",
       ...IN_THE_STREET,
-      description: "Junto a la puerta de la estación. El dinero sale por debajo del teclado.",
+      ...inEachLanguage("description", "byStationDoor"),
     },
   ],
 ];

@@ -1,6 +1,7 @@
-import type { AtmFact, AtmStatus } from "@domain/atm";
+import { BANK_TEXTS, type AtmFact, type AtmStatus, type AtmTexts } from "@domain/atm";
 import type { Position } from "@domain/geometry";
 import { InputError } from "@domain/inputError";
+import { LANGUAGES } from "@domain/user";
 
 import { quoted, tidy } from "../text";
 import type { IAtmRow, IAtmTable } from "./atmTable";
@@ -8,7 +9,8 @@ import { readPosition, readPositionPair } from "./coordinates";
 import { statedFacts, type TListedAtm } from "./listedAtm";
 import { answerSpelled, statusSpelled, type TColumn } from "./vocabulary";
 
-const MAX_LENGTHS: Partial<Record<TColumn, number>> = { id: 128, description: 1000 };
+const MAX_ID_LENGTH = 128;
+const MAX_TEXT_LENGTHS = { hours: 300, description: 1000 };
 const MAX_OTHER_LENGTH = 300;
 /** What a spreadsheet makes of a long number, losing its last digits. */
 const ROUNDED_NUMBER = /^\d[.,]\d+E\+\d+$/i;
@@ -38,16 +40,13 @@ export class AtmRowReader {
 
   toAtm(): TListedAtm {
     this.checkShape();
-    const hours = this.cell("hours");
-    const description = this.cell("description");
     return {
       id: this.id(),
       ...this.position(),
       address: this.address(),
       status: this.status(),
       ...statedFacts((fact) => this.fact(fact)),
-      ...(hours && { hours }),
-      ...(description && { description }),
+      ...this.texts(),
     };
   }
 
@@ -62,10 +61,10 @@ export class AtmRowReader {
     }
   }
 
-  private cell(column: TColumn): string {
+  private cell(column: TColumn, maxLength = MAX_OTHER_LENGTH): string {
     const index = this.table.columns.get(column);
-    const text = index === undefined ? "" : cellText(this.row.cells[index] ?? "");
-    const maxLength = MAX_LENGTHS[column] ?? MAX_OTHER_LENGTH;
+    if (index === undefined) return "";
+    const text = cellText(this.row.cells[index] ?? "");
     if (text.length > maxLength) throw new InputError(`${column} is over ${maxLength} characters.`);
     if (FORMULA_ERROR.test(text)) {
       throw new InputError(`${column} holds the spreadsheet error ${quoted(text)}.`);
@@ -74,7 +73,7 @@ export class AtmRowReader {
   }
 
   private id(): string {
-    const id = this.cell("id");
+    const id = this.cell("id", MAX_ID_LENGTH);
     if (!id) throw new InputError("the id is missing.");
     if (ROUNDED_NUMBER.test(id)) {
       throw new InputError(`the id ${quoted(id)} has lost digits. Format its column as text.`);
@@ -102,6 +101,22 @@ export class AtmRowReader {
     const status = text ? statusSpelled(text) : "available";
     if (status) return status;
     throw new InputError(`the status ${quoted(text)} is not available, outOfService or noCash.`);
+  }
+
+  /** Without a plain column, the first translation serves the languages that have none. */
+  private texts(): AtmTexts {
+    const texts: AtmTexts = {};
+    for (const name of BANK_TEXTS) {
+      const plain = this.cell(name, MAX_TEXT_LENGTHS[name]);
+      if (plain) texts[name] = plain;
+      for (const language of LANGUAGES) {
+        const translated = this.cell(`${name} (${language})`, MAX_TEXT_LENGTHS[name]);
+        if (!translated) continue;
+        texts[name] ??= translated;
+        ((texts.translations ??= {})[language] ??= {})[name] = translated;
+      }
+    }
+    return texts;
   }
 
   private fact(fact: AtmFact): boolean | undefined {

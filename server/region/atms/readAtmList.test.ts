@@ -1,5 +1,6 @@
-import { atmSchema } from "@domain/atm";
+import { atmSchema, bankText, type BankText } from "@domain/atm";
 import { InputError } from "@domain/inputError";
+import { LANGUAGES } from "@domain/user";
 import { toCsv } from "@sandbox/town/csv";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
@@ -96,6 +97,18 @@ describe("the bank's ATM list", () => {
     expect(atms).toEqual([
       { ...ATM, status: "noCash", hours: "8-20", description: "A la derecha" },
     ]);
+  });
+
+  it("reads hours and descriptions in several languages", () => {
+    const { atms, notes } = read(
+      `${HEADER},Horario,Horari en català,description_en,Descripción (Euskera)\n` +
+        `${ROW},Mañanas,Matins,On the right,Eskuinean`,
+    );
+    const texts = (name: BankText) =>
+      LANGUAGES.map((language) => bankText(atms[0], name, language));
+    expect(texts("hours")).toEqual(["Mañanas", "Matins", "Mañanas", "Mañanas", "Mañanas"]);
+    expect(texts("description")).toEqual([...Array(4).fill("Eskuinean"), "On the right"]);
+    expect(notes).toEqual([]);
   });
 
   it("never turns silence into a fact, and says which columns it did not read", () => {

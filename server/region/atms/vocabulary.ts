@@ -1,4 +1,5 @@
-import type { AtmStatus } from "@domain/atm";
+import { BANK_TEXTS, type AtmStatus, type BankText } from "@domain/atm";
+import { LANGUAGES, type Language } from "@domain/user";
 
 import { fold } from "../text";
 
@@ -47,13 +48,35 @@ const COLUMN_NAMES = {
   hasAtm: "atm, tiene cajero, té caixer, ten caixeiro",
 };
 
-export type TColumn = keyof typeof COLUMN_NAMES;
+const LANGUAGE_NAMES: Record<Language, string> = {
+  es: "es, Spanish, español, castellano, castellà, espanyol, gaztelania, gaztelaniaz, castelán",
+  ca: "ca, Catalan, català, valenciano, valencià, katalana, katalanez",
+  eu: "eu, Basque, euskera, vasco, basc, èuscar, euskara, euskaraz",
+  gl: "gl, Galician, gallego, gallec, galiziera, galizieraz, galego",
+  en: "en, English, inglés, anglès, ingelesa, ingelesez",
+};
 
-const columnSpelled = lookUp(COLUMN_NAMES);
+type TTranslatedColumn = `${BankText} (${Language})`;
+export type TColumn = keyof typeof COLUMN_NAMES | TTranslatedColumn;
+
+function translatedNames(text: BankText, language: Language): [TTranslatedColumn, string] {
+  const languageNames = LANGUAGE_NAMES[language].split(",");
+  const names = [text, ...COLUMN_NAMES[text].split(",")].flatMap((name) =>
+    languageNames.flatMap((tongue) => ["", "en", "in"].map((link) => name + link + tongue)),
+  );
+  return [`${text} (${language})`, names.join()];
+}
+
+const columnSpelled = lookUp({
+  ...COLUMN_NAMES,
+  ...Object.fromEntries(
+    BANK_TEXTS.flatMap((text) => LANGUAGES.map((language) => translatedNames(text, language))),
+  ),
+} as Record<TColumn, string>);
 
 /** Staff add hints to headers, as in "Latitud (WGS84)". */
 export function columnNamed(header: string): TColumn | undefined {
-  return columnSpelled(header.split("(")[0]);
+  return columnSpelled(header) ?? columnSpelled(header.split("(")[0]);
 }
 
 export const answerSpelled = lookUp({

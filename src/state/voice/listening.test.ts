@@ -3,6 +3,7 @@ import { voiceDevice } from "@test/fakes/voice";
 import { direct, pass, setUpVoice, showScreen } from "@test/voiceSetup";
 import type { TPhraseKey } from "@voice/phrase";
 
+import { useSession } from "../account/sessionStore";
 import { localize } from "../localize";
 import { changeSettings, useSettings } from "../settings";
 import { pressTalk, setListeningForbidden, setVoiceTarget, useListening } from "./listening";
@@ -25,7 +26,13 @@ const press = () => after(pressTalk);
 const say = (text: string) => after(() => voiceDevice.hear(text));
 const stayQuiet = () => after(() => voiceDevice.failListening("no-speech"));
 
+function reachHome() {
+  useSession.setState({ status: "signedIn" });
+  changeSettings({ isSetUp: true });
+}
+
 beforeEach(() => {
+  useSession.setState({ status: "signedOut" });
   onChoice.mockClear();
   setVoiceTarget({ choices: [...CHOICES], onChoice });
 });
@@ -177,6 +184,7 @@ describe.each(["ios", "android"] as const)("listening on %s", (system) => {
   });
 
   it("has no commands in haptic mode, and says why", async () => {
+    reachHome();
     changeSettings({ interactionMode: "haptic" });
     await prompt();
     await press();
@@ -204,7 +212,15 @@ describe("where the audio goes", () => {
     ]);
   });
 
+  it("points to Settings only once they can be reached", async () => {
+    await voiceDevice.setRecognisers(["en-GB"], []);
+    changeSettings({ allowsOnlineRecognition: false, isSetUp: true });
+    await press();
+    expect(voiceDevice.spoken).toEqual([said("listen.notYet")]);
+  });
+
   it("goes nowhere without consent", async () => {
+    reachHome();
     await voiceDevice.setRecognisers(["en-GB"], []);
     changeSettings({ allowsOnlineRecognition: false });
     await prompt();
@@ -214,6 +230,7 @@ describe("where the audio goes", () => {
   });
 
   it("says when Basque is not recognised, and then takes Spanish commands", async () => {
+    reachHome();
     await voiceDevice.setRecognisers(["es-ES"]);
     await after(() => changeSettings({ language: "eu" }));
     await press();

@@ -15,6 +15,7 @@ import { prepareToUnderstand, understand } from "@voice/understanding/understand
 import { commandWord, vocabulary } from "@voice/understanding/vocabulary";
 import { create } from "zustand";
 
+import { isSignedIn } from "../account/sessionStore";
 import { localize } from "../localize";
 import { useSettings } from "../settings";
 import {
@@ -73,15 +74,21 @@ const FRESH_CYCLE = {
 let cycle = { ...FRESH_CYCLE };
 let target: IVoiceTarget | null = null;
 
+/** Advice that points to Settings is no use until sign-in and setup are done. */
+function inSettings(advice: TPhraseKey): TPhraseKey {
+  const isReachable = isSignedIn() && useSettings.getState().isSetUp;
+  return isReachable ? advice : "listen.notYet";
+}
+
 /** Why the app cannot listen, as the message that says so. */
 function obstacle(): TPhraseKey | null {
   if (cycle.isForbidden) return "listen.notDuringPin";
   if (useVoiceSupport.getState().microphone === "denied") return "listen.microphoneOff";
-  if (useSettings.getState().interactionMode === "haptic") return "listen.commandsOff";
+  if (useSettings.getState().interactionMode === "haptic") return inSettings("listen.commandsOff");
   const found = commandRecogniser();
   if (found === "unknown") return "listen.failed";
-  if (found === "missing") return "listen.noRecogniser";
-  if (found === "needsConsent") return "listen.needsConsent";
+  if (found === "missing") return inSettings("listen.noRecogniser");
+  if (found === "needsConsent") return inSettings("listen.needsConsent");
   return null;
 }
 

@@ -1,4 +1,4 @@
-import type { Atm, AtmFact, NearbyAtm } from "@domain/atm";
+import { bankText, type Atm, type AtmFact, type NearbyAtm } from "@domain/atm";
 import type { Language, Preferences } from "@domain/user";
 
 import { spokenAddress, walkingDistance } from "../measures";
@@ -31,9 +31,10 @@ export function atmEntrance(language: Language, atm: Atm): IPhrase {
 export function atmAccess(language: Language, atm: Atm): IPhrase | null {
   const indoor = whatIsKnown(atm, "indoor");
   if (indoor === "no") return null;
-  if (atm.hours) {
+  const hours = bankText(atm, "hours", language);
+  if (hours) {
     const key = indoor === "yes" ? "atm.indoorWithHours" : "atm.hours";
-    return phrase(language, key, { hours: verbatim(atm.hours) });
+    return phrase(language, key, { hours: verbatim(hours) });
   }
   return phrase(language, indoor === "yes" ? "atm.indoorWithoutHours" : "atm.indoorUnknown");
 }

@@ -1,3 +1,4 @@
+import { bankText } from "@domain/atm";
 import { ATM_PROMPT_CODES, type AtmStep } from "@domain/atmEvent";
 import type { Reservation } from "@domain/reservation";
 import type { Language } from "@domain/user";
@@ -73,7 +74,7 @@ export function describeHelp(language: Language, session: TMachineSession, visit
       phrase(language, "machine.help.stay"),
     );
   }
-  const whereabouts = session.help ?? visit.atm.description;
+  const whereabouts = session.help ?? bankText(visit.atm, "description", language);
   return sentences(
     describeStep(language, step, visit),
     whereabouts ? verbatim(whereabouts) : phrase(language, `machine.help.${step}`),
