@@ -2,7 +2,7 @@
 import type { Language } from "@domain/user";
 import { onTestFinished } from "vitest";
 
-import { control, finishSetup, spoken, tap } from "./customer";
+import { control, finishSetup, heading, spoken, tap } from "./customer";
 import type { IDemo } from "./support/demo";
 import type { TPageOptions } from "./support/guardedPage";
 import type { Phone } from "./support/phone";
@@ -88,6 +88,16 @@ async function withoutPermissions(visit: IVisit): Promise<void> {
   await look("nearby-from-address", "choose");
   await tap(phone, "atm.mayor", "preset.50", /^card\./, "yes", "walk");
   await look("guidance-by-hand", "next");
+}
+
+async function withoutRecogniser({ phone, language, look }: IVisit): Promise<void> {
+  await phone.openShortcut();
+  const title = spoken(language, "setup.noRecogniser.title");
+  await finishSetup(phone, async () => {
+    await phone.idle();
+    if ((await heading(phone).getAttribute("aria-label")) === title) await look("no-recogniser");
+  });
+  await phone.hears(title);
 }
 
 async function reserving(visit: IVisit): Promise<void> {
@@ -220,6 +230,7 @@ export const TOURS: Record<string, ITour> = {
     options: { location: "willDeny", microphone: "willDeny", voices: ["es-ES", "en-GB"] },
     run: withoutPermissions,
   },
+  "a phone that cannot listen": { options: { canRecogniseSpeech: false }, run: withoutRecogniser },
   reserving: { run: reserving },
   "the way there": { run: onTheWay },
   "the machine": { run: atTheMachine },

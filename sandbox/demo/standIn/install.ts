@@ -17,6 +17,7 @@ const options: IStandInOptions = {
   location: "willGrant",
   microphone: "willGrant",
   voices: ["es-ES", "ca-ES", "eu-ES", "gl-ES", "en-GB"],
+  canRecogniseSpeech: true,
   clockSpeed: 1,
   isMuted: false,
   ...window.standInOptions,
@@ -35,7 +36,7 @@ const clock = installPageClock(memory.clockAheadMs);
 const walker = new Walker(memory.position);
 const sendFix = installGeolocation(clock, permissions, () => walker.here);
 const isSpeaking = installSpeech(clock, options);
-const microphone = installRecognition(clock, permissions);
+const microphone = installRecognition(clock, permissions, options.canRecogniseSpeech);
 const setOffline = installNetwork(clock, traffic);
 installPermissions(permissions);
 

@@ -13,7 +13,11 @@ interface IMicrophone {
   takeBack(): boolean;
 }
 
-export function installRecognition(clock: IClock, permissions: TPermissions): IMicrophone {
+export function installRecognition(
+  clock: IClock,
+  permissions: TPermissions,
+  isAvailable: boolean,
+): IMicrophone {
   let listener: EventTarget | null = null;
   let waiting: { text: string; onHeard(): void } | null = null;
   let timer: number | undefined;
@@ -67,8 +71,8 @@ export function installRecognition(clock: IClock, permissions: TPermissions): IM
     }
   }
 
-  override(window, "SpeechRecognition", Recogniser);
-  override(window, "webkitSpeechRecognition", Recogniser);
+  for (const name of ["SpeechRecognition", "webkitSpeechRecognition"])
+    override(window, name, isAvailable ? Recogniser : undefined);
   return {
     isListening: () => listener !== null,
     takeBack() {

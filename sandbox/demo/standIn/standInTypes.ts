@@ -10,6 +10,8 @@ export interface IStandInOptions {
   microphone: TPermission;
   /** The language tags of the installed voices. */
   voices: string[];
+  /** False as in Firefox. */
+  canRecogniseSpeech: boolean;
   /** How much faster than real time the page's clock runs. */
   clockSpeed: number;
   /** Keeps the browser's own voices out of it. */
