@@ -81,7 +81,7 @@ class BusRoads {
   doorsAt(stop: IPoint, { headingsDeg, onShape }: IPassing): IPoint | undefined {
     const near = onShape ?? stop;
     const [line] = this.grid
-      .near(near, near, FURTHEST_ROAD_M)
+      .near(near, FURTHEST_ROAD_M)
       .filter(({ a, b }) => distanceToLine(a, b, near) <= FURTHEST_ROAD_M)
       .flatMap(({ a, b, way }) => [
         { a, b, way, flow: 1 },

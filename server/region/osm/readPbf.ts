@@ -5,7 +5,8 @@ import { OSMTransform } from "osm-pbf-parser-node";
 
 import type { TOsmElement } from "./osmElement";
 
-const CHUNK_BYTES = 1024 * 1024;
+/** About one block. With more, the parser builds elements faster than they can be thrown away. */
+const CHUNK_BYTES = 64 * 1024;
 
 export async function readPbf(file: string, add: (element: TOsmElement) => void): Promise<void> {
   await pipeline(

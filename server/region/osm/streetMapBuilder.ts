@@ -8,6 +8,11 @@ import type { IMapArea, IMapWay, IStreetMap, TTags } from "./streetMap";
 
 const NO_TAGS: TTags = {};
 
+/** As a hash table. Plain objects in thousands of shapes make every look at a tag slow. */
+function asTable(tags: TTags): TTags {
+  return Object.assign(Object.create(null), tags);
+}
+
 /**
  * Gathers elements in one pass and in any order. Until `finish` it cannot tell which nodes and
  * ways will be needed, so it holds them all, as plain numbers.
@@ -62,7 +67,7 @@ export class StreetMapBuilder {
     const areas = this.relations.map(toArea).filter((area) => area.outerWays.length > 0);
     const nodeTags = new Map<number, TTags>();
     for (const [node, tags] of this.nodeTags) {
-      if (kept.has(node) || isKeptFeature(tags)) nodeTags.set(kept.keep(node), tags);
+      if (kept.has(node) || isKeptFeature(tags)) nodeTags.set(kept.keep(node), asTable(tags));
     }
     const lat = kept.pick(this.nodeLats.view());
     const lon = kept.pick(this.nodeLons.view());
@@ -80,7 +85,7 @@ export class StreetMapBuilder {
   }
 
   private addWay({ id, refs, tags }: IOsmWay): void {
-    if (tags && isKeptFeature(tags)) this.keptWayTags.set(this.wayIds.length, tags);
+    if (tags && isKeptFeature(tags)) this.keptWayTags.set(this.wayIds.length, asTable(tags));
     this.wayIds.push(id);
     for (const ref of refs) this.wayRefs.push(ref);
     this.wayEnds.push(this.wayRefs.length);

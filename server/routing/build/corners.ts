@@ -3,7 +3,6 @@ import type { IPoint } from "@domain/geometry";
 import { distance, pointBetween, pointFrom } from "../plane";
 import { SIDES } from "../walkway";
 import {
-  firstCut,
   footingAt,
   isRoadOn,
   sideEnds,
@@ -57,8 +56,7 @@ function fitToPaths(node: INode, corner: IPoint, paths: IArm[]): IPoint {
 /** Stops halfway to any other road, so that a footing is never on that road's far side. */
 function keepClear(streets: IStreets, node: INode, wanted: IPoint): IFooting {
   const { level } = node.dividers[0].segment.way;
-  const cut = firstCut(
-    streets,
+  const [cut] = streets.grid.cuts(
     node,
     pointBetween(node, wanted, 2),
     (segment) => segment.a !== node && segment.b !== node && isRoadOn(level, segment),
@@ -128,7 +126,8 @@ function untangle(streets: IStreets, segment: ISegment): void {
   for (const side of SIDES) {
     const [p, q] = sideEnds(segment, side);
     for (let pass = 0; pass < REPAIR_PASSES; pass++) {
-      if (!firstCut(streets, p, q, (other) => isRoadOn(segment.way.level, other))) break;
+      if (streets.grid.cuts(p, q, (other) => isRoadOn(segment.way.level, other)).length === 0)
+        break;
       moveTo(p, pointBetween(segment.a, p, 0.6));
       moveTo(q, pointBetween(segment.b, q, 0.6));
     }

@@ -5,7 +5,7 @@ import { bearingDeg, turnBetween, type IPoint } from "@domain/geometry";
 import { distance } from "../plane";
 import type { IWalkway } from "../walkway";
 import type { ILink } from "./links";
-import { firstCut, type IFooting, type IStreets } from "./streets";
+import type { IFooting, IStreets } from "./streets";
 
 const WIDEST_ISLAND_M = 14;
 /** Kerbs this close share one refuge, whichever way it lies. */
@@ -31,7 +31,8 @@ function shareAnIsland(streets: IStreets, p: IKerb, q: IKerb): boolean {
     level === q.crossing.level &&
     Math.abs(turnBetween(p.onwardDeg, q.onwardDeg)) > 90 &&
     (gapM < SAME_REFUGE_M || (faces(p, q.footing) && faces(q, p.footing))) &&
-    !firstCut(streets, p.footing, q.footing, ({ way }) => way.level === level && !way.path)
+    streets.grid.cuts(p.footing, q.footing, ({ way }) => way.level === level && !way.path)
+      .length === 0
   );
 }
 

@@ -1,12 +1,21 @@
 import type { IPoint } from "@domain/geometry";
 
-import { distance, pointBetween } from "../plane";
+import { cutShare, distance, pointBetween } from "../plane";
 
 const CELL_M = 32;
-const NONE = -1;
+
+export interface ICut<T> {
+  line: T;
+  /** How far along the cutting line, from 0 to 1. */
+  share: number;
+}
 
 function cellOf(metres: number): number {
   return Math.floor(metres / CELL_M);
+}
+
+function isOutside(a: number, b: number, low: number, high: number): boolean {
+  return (a < low && b < low) || (a > high && b > high);
 }
 
 /**
@@ -14,58 +23,88 @@ function cellOf(metres: number): number {
  * typed arrays: a tree is slower, and so is looking at the lines themselves.
  */
 export class LineGrid<T extends { a: IPoint; b: IPoint }> {
-  /** West, south, east and north of each line. */
-  private readonly boxes: Float64Array;
+  /** The x and y of `a`, then of `b`, for each line. */
+  private readonly ends: Float64Array;
   /** The grid wraps around. Cells this many apart share a list, which does no harm. */
   private readonly cellsAcross: number;
-  private readonly firstEntry: Int32Array;
-  /** Linked lists. An entry is two numbers: a line, and the cell's next entry. */
-  private readonly entries: number[] = [];
+  /** A cell's lines are `entries[firstEntry[cell]]` up to the next cell's. */
+  private readonly firstEntry: Uint32Array;
+  private readonly entries: Uint32Array;
   private readonly lastAsked: Uint32Array;
   private asked = 0;
-  /** Filled by `findCells`, and used again so that asking allocates next to nothing. */
+  /** Filled by `findCells` and `findLines`, and used again so that asking allocates little. */
   private readonly cells: number[] = [];
+  private readonly found: number[] = [];
 
   constructor(private readonly lines: T[]) {
-    this.boxes = new Float64Array(4 * lines.length);
+    this.ends = new Float64Array(4 * lines.length);
     this.cellsAcross = 2 ** Math.ceil(Math.log2(4 * lines.length + 1) / 2);
-    this.firstEntry = new Int32Array(this.cellsAcross ** 2).fill(NONE);
     this.lastAsked = new Uint32Array(lines.length);
-    for (let line = 0; line < lines.length; line++) this.add(line);
+    const firstEntry = new Uint32Array(this.cellsAcross ** 2 + 1);
+    lines.forEach(({ a, b }, line) => {
+      this.ends[4 * line] = a.x;
+      this.ends[4 * line + 1] = a.y;
+      this.ends[4 * line + 2] = b.x;
+      this.ends[4 * line + 3] = b.y;
+    });
+    this.forEachEntry((cell) => firstEntry[cell]++);
+    for (let cell = 1; cell < firstEntry.length; cell++) firstEntry[cell] += firstEntry[cell - 1];
+    const entries = new Uint32Array(firstEntry[firstEntry.length - 1]);
+    this.forEachEntry((cell, line) => (entries[--firstEntry[cell]] = line));
+    this.firstEntry = firstEntry;
+    this.entries = entries;
   }
 
-  /** At least the lines that come within `marginM` of the line from `p` to `q`, each once. */
-  near(p: IPoint, q: IPoint, marginM: number): T[] {
-    const { boxes, entries, lastAsked } = this;
+  /** At least the lines that come within `marginM` of a point, each once. */
+  near(point: IPoint, marginM: number): T[] {
+    const count = this.findLines(point, point, marginM);
+    return this.found.slice(0, count).map((line) => this.lines[line]);
+  }
+
+  /** The lines that count and are cut on the way from `p` to `q`, in that order. */
+  cuts(p: IPoint, q: IPoint, counts: (line: T) => boolean): ICut<T>[] {
+    const cuts: ICut<T>[] = [];
+    const count = this.findLines(p, q, 0);
+    for (let i = 0; i < count; i++) {
+      const at = this.found[i];
+      const share = cutShare(p, q, this.endAt(4 * at), this.endAt(4 * at + 2));
+      if (share !== Infinity && counts(this.lines[at])) cuts.push({ line: this.lines[at], share });
+    }
+    return cuts.length > 1 ? cuts.sort((a, b) => a.share - b.share) : cuts;
+  }
+
+  private endAt(at: number): IPoint {
+    return { x: this.ends[at], y: this.ends[at + 1] };
+  }
+
+  private forEachEntry(visit: (cell: number, line: number) => void): void {
+    for (let line = 0; line < this.lines.length; line++) {
+      const count = this.findCells(this.endAt(4 * line), this.endAt(4 * line + 2), 0);
+      for (let i = 0; i < count; i++) visit(this.cells[i], line);
+    }
+  }
+
+  /** Finds the lines whose bounds come within `marginM` of this line's, and returns how many. */
+  private findLines(p: IPoint, q: IPoint, marginM: number): number {
+    const { ends, entries, firstEntry, lastAsked } = this;
     const west = Math.min(p.x, q.x) - marginM;
     const south = Math.min(p.y, q.y) - marginM;
     const east = Math.max(p.x, q.x) + marginM;
     const north = Math.max(p.y, q.y) + marginM;
-    const found: T[] = [];
     const asked = ++this.asked;
+    let count = 0;
     for (let i = this.findCells(p, q, marginM) - 1; i >= 0; i--) {
-      for (let entry = this.firstEntry[this.cells[i]]; entry !== NONE; entry = entries[entry + 1]) {
+      const cell = this.cells[i];
+      for (let entry = firstEntry[cell]; entry < firstEntry[cell + 1]; entry++) {
         const line = entries[entry];
-        const box = 4 * line;
-        if (boxes[box] > east || boxes[box + 1] > north) continue;
-        if (boxes[box + 2] < west || boxes[box + 3] < south || lastAsked[line] === asked) continue;
+        const at = 4 * line;
+        if (isOutside(ends[at], ends[at + 2], west, east)) continue;
+        if (isOutside(ends[at + 1], ends[at + 3], south, north)) continue;
+        if (lastAsked[line] !== asked) this.found[count++] = line;
         lastAsked[line] = asked;
-        found.push(this.lines[line]);
       }
     }
-    return found;
-  }
-
-  private add(line: number): void {
-    const { a, b } = this.lines[line];
-    this.boxes[4 * line] = Math.min(a.x, b.x);
-    this.boxes[4 * line + 1] = Math.min(a.y, b.y);
-    this.boxes[4 * line + 2] = Math.max(a.x, b.x);
-    this.boxes[4 * line + 3] = Math.max(a.y, b.y);
-    for (let i = this.findCells(a, b, 0) - 1; i >= 0; i--) {
-      const cell = this.cells[i];
-      this.firstEntry[cell] = this.entries.push(line, this.firstEntry[cell]) - 2;
-    }
+    return count;
   }
 
   /**

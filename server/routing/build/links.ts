@@ -1,13 +1,6 @@
 import { distance, pointBetween } from "../plane";
 import type { ICrossingFacts, IWalkway, TCrossingPlace } from "../walkway";
-import {
-  allCuts,
-  footingAt,
-  type ICut,
-  type IFooting,
-  type ISegment,
-  type IStreets,
-} from "./streets";
+import { footingAt, type IFooting, type ISegment, type IStreets } from "./streets";
 import { isRoad, type IWayFacts } from "./wayTags";
 
 /** A straight stretch between two footings. */
@@ -44,7 +37,7 @@ function isInTheWay({ level, roadSide }: IWalkway, { way }: ISegment): boolean {
   return way.level === level && (roadSide ? isRoad(way) : way.carriageway !== undefined);
 }
 
-function isImpassable(walkway: IWalkway, { segment }: ICut): boolean {
+function isImpassable(walkway: IWalkway, segment: ISegment): boolean {
   const { isFenced, over } = segment.way.carriageway ?? {};
   return isFenced === true || over === "railway" || walkway.flight !== undefined;
 }
@@ -55,10 +48,10 @@ function isImpassable(walkway: IWalkway, { segment }: ICut): boolean {
  */
 export function addWalk(streets: IStreets, links: ILink[], link: ILink): void {
   const { from, to, walkway } = link;
-  const cuts = allCuts(streets, from, to, (segment) => isInTheWay(walkway, segment));
-  if (cuts.some((cut) => isImpassable(walkway, cut))) return;
+  const cuts = streets.grid.cuts(from, to, (segment) => isInTheWay(walkway, segment));
+  if (cuts.some(({ line }) => isImpassable(walkway, line))) return;
   let reached = from;
-  cuts.forEach(({ segment: { way }, share }, i) => {
+  cuts.forEach(({ line: { way }, share }, i) => {
     const halfShare = (way.carriageway?.halfWidthM ?? 0) / distance(from, to);
     const earliest = i === 0 ? 0 : (cuts[i - 1].share + share) / 2;
     const latest = i === cuts.length - 1 ? 1 : (share + cuts[i + 1].share) / 2;

@@ -21,7 +21,7 @@ function streetsBeside(streets: IStreets, path: ISegment): ISegment[] {
   const reachM = BESIDE_ROAD_M[path.way.tags.footway === "sidewalk" ? "sidewalk" : "other"];
   const middle = pointBetween(path.a, path.b, 0.5);
   const beside: { street: ISegment; gapM: number }[] = [];
-  for (const street of streets.grid.near(middle, middle, reachM + WIDEST_HALF_ROAD_M)) {
+  for (const street of streets.grid.near(middle, reachM + WIDEST_HALF_ROAD_M)) {
     if (street.way === path.way || street.way.level !== path.way.level) continue;
     if (!isStreet(street) || !isParallel(path, street)) continue;
     const halfWidthM = street.way.carriageway?.halfWidthM ?? 0;

@@ -1,7 +1,7 @@
 import { pointBetween, pointFrom } from "../plane";
 import { SIDES, type IWalkway, type TSide } from "../walkway";
 import { addWalk, type ILink } from "./links";
-import { firstCut, footingAt, sideEnds, type INode, type ISegment, type IStreets } from "./streets";
+import { footingAt, sideEnds, type INode, type ISegment, type IStreets } from "./streets";
 import { asMedian, isCrossingWay, isRoad } from "./wayTags";
 
 const WIDEST_MEDIAN_M = 22;
@@ -37,8 +37,7 @@ function lookBeside(
 ): "median" | "drawn" | undefined {
   const middle = pointBetween(road.a, road.b, 0.5);
   const angle = road.fromA.angle + (side === "left" ? Math.PI : -Math.PI) / 2;
-  const cut = firstCut(
-    streets,
+  const [cut] = streets.grid.cuts(
     middle,
     pointFrom(middle, angle, WIDEST_MEDIAN_M),
     (other) =>
@@ -49,10 +48,10 @@ function lookBeside(
   );
   if (!cut) return undefined;
   const gapM = cut.share * WIDEST_MEDIAN_M - (road.way.carriageway?.halfWidthM ?? 0);
-  const { carriageway } = cut.segment.way;
+  const { carriageway } = cut.line.way;
   if (!carriageway) return gapM < SAME_PAVEMENT_M ? "drawn" : undefined;
   const hasNoRoom = gapM < carriageway.halfWidthM / 2;
-  return hasNoRoom || isOtherCarriageway(road, cut.segment, side) ? "median" : undefined;
+  return hasNoRoom || isOtherCarriageway(road, cut.line, side) ? "median" : undefined;
 }
 
 function walkwayBeside(streets: IStreets, road: ISegment, side: TSide): IWalkway | undefined {

@@ -2,14 +2,7 @@ import type { IPoint } from "@domain/geometry";
 
 import { cutShare, distance, distanceToLine, leftness, pointBetween } from "../plane";
 import type { ILink } from "./links";
-import {
-  firstCut,
-  type IFooting,
-  type INode,
-  type ISegment,
-  type ISquare,
-  type IStreets,
-} from "./streets";
+import type { IFooting, INode, ISegment, ISquare, IStreets } from "./streets";
 import { walkwayFrom } from "./wayTags";
 
 /** These bound the work on a square with very many ways in. */
@@ -44,7 +37,7 @@ function hasStairsInside(streets: IStreets, square: ISquare, level: number): boo
   );
   const centre = pointBetween(low, high, 0.5);
   return streets.grid
-    .near(centre, centre, Math.max(high.x - centre.x, high.y - centre.y))
+    .near(centre, Math.max(high.x - centre.x, high.y - centre.y))
     .some(
       ({ way, a, b }) =>
         way.path?.flight && way.level === level && isInside(square, pointBetween(a, b, 0.5)),
@@ -98,7 +91,7 @@ function isClear(streets: IStreets, square: ISquare, from: IStation, to: IStatio
   return (
     isInside(square, pointBetween(p, q, 0.5)) &&
     square.outline.every(([a, b]) => cutShare(p, q, a, b) === Infinity) &&
-    !firstCut(streets, ...shortened(from.footing, to.footing), isInTheWay)
+    streets.grid.cuts(...shortened(from.footing, to.footing), isInTheWay).length === 0
   );
 }
 

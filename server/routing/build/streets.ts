@@ -4,7 +4,7 @@ import { groupBy } from "@server/region/groupBy";
 import { positionOf } from "@server/region/osm/features";
 import type { IMapArea, IMapWay, IStreetMap, TTags } from "@server/region/osm/streetMap";
 
-import { cutShare, distance } from "../plane";
+import { distance } from "../plane";
 import type { TSide } from "../walkway";
 import { LineGrid } from "./lineGrid";
 import { has, isClosedToWalkers, isRoad, isSquare, readWay, type IWayFacts } from "./wayTags";
@@ -52,12 +52,6 @@ export interface IStreets {
   closedWayCount: number;
   /** The segments, and walls and fences too. */
   grid: LineGrid<ISegment>;
-}
-
-export interface ICut {
-  segment: ISegment;
-  /** How far along the cutting line, from 0 to 1. */
-  share: number;
 }
 
 /** About 300 m. */
@@ -119,18 +113,23 @@ function isDivider({ segment }: IArm): boolean {
 }
 
 function dividersOf({ arms }: INode): readonly IArm[] {
-  const dividers = arms.filter(isDivider);
-  if (dividers.length === 0) return NO_ARMS;
-  if (dividers.length !== 2) return dividers.sort((p, q) => p.angle - q.angle).slice();
-  const [p, q] = dividers;
-  return p.angle <= q.angle ? [p, q] : [q, p];
+  if (!arms.some(isDivider)) return NO_ARMS;
+  const dividers = arms.every(isDivider) ? arms : arms.filter(isDivider);
+  if (dividers.length !== 2) return [...dividers].sort((p, q) => p.angle - q.angle);
+  return dividers[0].angle <= dividers[1].angle ? dividers : [dividers[1], dividers[0]];
 }
 
-function joinWays(ways: { pairs: [INode, INode][]; facts: IWayFacts }[]): ISegment[] {
+function pairsOf(line: INode[]): [INode, INode][] {
+  return line.flatMap((b, i) => (i === 0 || line[i - 1] === b ? [] : [[line[i - 1], b]]));
+}
+
+function joinWays(ways: { line: INode[]; facts: IWayFacts }[]): ISegment[] {
   const segments: ISegment[] = [];
-  for (const { pairs, facts } of inKeyOrder(groupBy(ways, (way) => rankOf(way.facts)))) {
-    for (const [a, b] of pairs) {
-      if (a.arms.some((arm) => arm.to === b)) continue;
+  for (const { line, facts } of inKeyOrder(groupBy(ways, (way) => rankOf(way.facts)))) {
+    for (let i = 1; i < line.length; i++) {
+      const a = line[i - 1];
+      const b = line[i];
+      if (a === b || a.arms.some((arm) => arm.to === b)) continue;
       const segment = segmentBetween(a, b, facts);
       a.arms = withArm(a.arms, segment.fromA);
       b.arms = withArm(b.arms, segment.fromB);
@@ -153,32 +152,26 @@ export function readStreets(map: IStreetMap, plane: IPlane): IStreets {
     nodes.push(node);
     return node;
   }
-  function pairsOf({ nodes: indices }: IMapWay): [INode, INode][] {
-    const pairs: [INode, INode][] = [];
-    for (let i = 1; i < indices.length; i++) {
-      if (indices[i - 1] !== indices[i]) pairs.push([nodeAt(indices[i - 1]), nodeAt(indices[i])]);
-    }
-    return pairs;
-  }
+  const lineOf = (way: IMapWay): INode[] => way.nodes.map(nodeAt);
 
   const squares = squaresOf(map).map(({ tags, outerWays, innerWays }) => ({
     tags,
-    outline: [...outerWays, ...innerWays].flatMap(pairsOf),
+    outline: [...outerWays, ...innerWays].map(lineOf).flatMap(pairsOf),
   }));
   const ways = highwaysByPlace(map).flatMap((way, id) => {
     const facts = readWay(way.tags, id);
-    return facts ? [{ pairs: pairsOf(way), facts }] : [];
+    return facts ? [{ line: lineOf(way), facts }] : [];
   });
   for (const { tags, outline } of squares) {
     const facts = readWay({ ...tags, area: "yes" }, -1);
-    if (facts) ways.push({ pairs: outline, facts });
+    if (facts) for (const line of outline) ways.push({ line, facts });
   }
   const segments = joinWays(ways);
   const walls = map.ways
     .filter(({ tags }) => has(tags.barrier, /wall|fence|hedge|rail/))
     .flatMap((way) => {
       const facts = { tags: way.tags, name: "", level: 0 };
-      return pairsOf(way).map(([a, b]) => segmentBetween(a, b, facts));
+      return pairsOf(lineOf(way)).map(([a, b]) => segmentBetween(a, b, facts));
     });
   for (const node of nodes) node.dividers = dividersOf(node);
   return {
@@ -188,25 +181,6 @@ export function readStreets(map: IStreetMap, plane: IPlane): IStreets {
     closedWayCount: map.ways.filter(({ tags }) => tags.highway && isClosedToWalkers(tags)).length,
     grid: new LineGrid([...segments, ...walls]),
   };
-}
-
-/** The segments that count and are cut on the way from `p` to `q`, in that order. */
-export function allCuts(
-  streets: IStreets,
-  p: IPoint,
-  q: IPoint,
-  counts: (segment: ISegment) => boolean,
-): ICut[] {
-  const cuts: ICut[] = [];
-  for (const segment of streets.grid.near(p, q, 0)) {
-    const share = cutShare(p, q, segment.a, segment.b);
-    if (share !== Infinity && counts(segment)) cuts.push({ segment, share });
-  }
-  return cuts.length > 1 ? cuts.sort((a, b) => a.share - b.share) : cuts;
-}
-
-export function firstCut(...line: Parameters<typeof allCuts>): ICut | undefined {
-  return allCuts(...line).at(0);
 }
 
 export function isRoadOn(level: number, { way }: ISegment): boolean {
