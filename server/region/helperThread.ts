@@ -8,22 +8,46 @@ import {
 } from "node:worker_threads";
 
 import { InputError } from "@domain/inputError";
-import { buildNearestTable } from "@server/routing/nearestTable";
 
-import { buildSideParts } from "./sideParts";
+import type * as jobs from "./helperJobs";
 
-const JOBS = { buildSideParts, buildNearestTable };
 const HELPER_MARK = "import helper";
 
-type TJobs = typeof JOBS;
-type TResult<TName extends keyof TJobs> = Awaited<ReturnType<TJobs[TName]>>;
+type TJobs = typeof jobs;
+type TJobName = keyof TJobs;
+type TResult<TName extends TJobName> = Awaited<ReturnType<TJobs[TName]>>;
 type TReply<T> = { result: T } | { inputError: string };
 
 interface IRequest {
-  name: keyof TJobs;
+  name: TJobName;
   args: unknown[];
   replyTo: MessagePort;
 }
+
+export interface IHelper {
+  /** The function returned waits for the job's result, and throws its error. */
+  start<TName extends TJobName>(
+    name: TName,
+    ...args: Parameters<TJobs[TName]>
+  ): () => Promise<TResult<TName>>;
+}
+
+const loadJobs = (): Promise<TJobs> => import("./helperJobs");
+
+async function runJob<TName extends TJobName>(
+  name: TName,
+  args: unknown[],
+): Promise<TResult<TName>> {
+  return Reflect.apply((await loadJobs())[name], undefined, args);
+}
+
+/** Does each job itself, when its result is asked for. */
+export const THIS_THREAD: IHelper = {
+  start:
+    (name, ...args) =>
+    () =>
+      runJob(name, args),
+};
 
 function startThread(): Worker {
   const options = { workerData: HELPER_MARK };
@@ -33,20 +57,22 @@ function startThread(): Worker {
   return new Worker(source, { ...options, eval: true, execArgv: [] });
 }
 
-/** A second thread for the import, which runs this same file. */
-export class HelperThread {
+/** A second thread for the import, which runs this same file and starts each job at once. */
+export class HelperThread implements IHelper {
   private readonly worker = startThread();
   private readonly crash = new Promise<never>((_, reject) => this.worker.on("error", reject));
 
-  /** Starts a job at once. The function returned waits for its result, and throws its error. */
-  start<TName extends keyof TJobs>(
+  constructor() {
+    // A crash before anyone waits is reported when they do.
+    this.crash.catch(() => undefined);
+  }
+
+  start<TName extends TJobName>(
     name: TName,
     ...args: Parameters<TJobs[TName]>
   ): () => Promise<TResult<TName>> {
     const { port1, port2: replyTo } = new MessageChannel();
     this.worker.postMessage({ name, args, replyTo } satisfies IRequest, [replyTo]);
-    // A crash before anyone waits is reported when they do.
-    this.crash.catch(() => undefined);
     return async (): Promise<TResult<TName>> => {
       const [reply]: TReply<TResult<TName>>[] = await Promise.race([
         once(port1, "message"),
@@ -64,11 +90,15 @@ export class HelperThread {
 
 async function serve({ name, args, replyTo }: IRequest): Promise<void> {
   try {
-    replyTo.postMessage({ result: await Reflect.apply(JOBS[name], undefined, args) });
+    replyTo.postMessage({ result: await runJob(name, args) });
   } catch (error) {
     if (!(error instanceof InputError)) throw error;
     replyTo.postMessage({ inputError: error.message });
   }
 }
 
-if (workerData === HELPER_MARK) parentPort?.on("message", serve);
+if (workerData === HELPER_MARK) {
+  parentPort?.on("message", serve);
+  // Ahead of the first job, while the main thread reads the map.
+  void loadJobs();
+}

@@ -1,7 +1,6 @@
 import type { Position } from "@domain/geometry";
 import { buildNearestTable } from "@server/routing/nearestTable";
 import {
-  buildWalkNetwork,
   draftWalkNetwork,
   finishWalkNetwork,
   openWalkNetwork,
@@ -14,12 +13,11 @@ import type { TListedAtm } from "./atms/listedAtm";
 import { findMapAtms } from "./atms/mapAtms";
 import { readAtmList } from "./atms/readAtmList";
 import { createCoverage } from "./coverage";
-import type { HelperThread } from "./helperThread";
+import { THIS_THREAD, type IHelper } from "./helperThread";
 import { readStreetMap } from "./osm/readStreetMap";
 import type { IStreetMap } from "./osm/streetMap";
 import type { TRegionAtms } from "./region";
 import { checkRegionFolder, toJsonPart, writeRegionFile } from "./regionFile";
-import { buildSideParts } from "./sideParts";
 import { counted } from "./text";
 
 export interface IImportOptions {
@@ -29,7 +27,7 @@ export interface IImportOptions {
   outDir: string;
   isDemoTown?: boolean;
   /** Shares the work. Without it the import is slower, and the same. */
-  helper?: HelperThread;
+  helper?: IHelper;
   /** Gets each line of progress, and then of the summary. */
   report?(line: string): void;
 }
@@ -51,7 +49,7 @@ function fillAddresses(
 }
 
 async function buildWalkWith(
-  helper: HelperThread,
+  helper: IHelper,
   map: IStreetMap,
   atms: Position[],
 ): Promise<IBuiltNetwork> {
@@ -66,19 +64,20 @@ async function buildWalkWith(
 
 /** Nothing is written until every input has been read, so a failure leaves `outDir` as it was. */
 export async function importRegion(options: IImportOptions): Promise<void> {
-  const { osmFile, gtfsFiles = [], atmsFile, outDir, isDemoTown = false, helper, report } = options;
+  const { osmFile, gtfsFiles = [], atmsFile, outDir, isDemoTown = false, report } = options;
+  const helper = options.helper ?? THIS_THREAD;
   await checkRegionFolder(outDir);
   const bankList = atmsFile === undefined ? undefined : await readAtmList(atmsFile);
 
-  const sideJob = helper?.start("buildSideParts", osmFile, gtfsFiles);
   report?.(`Reading ${[osmFile, ...gtfsFiles].join(", ")}`);
   const map = await readStreetMap(osmFile);
+  const sideParts = helper.start("buildSideParts", map, gtfsFiles);
   const covers = createCoverage(map);
   const list = bankList ?? findMapAtms(map);
   const inside = bankList ? atmsInRegion(list.atms, covers) : list.atms.filter(covers);
 
   report?.("Building pavements and crossings");
-  const walk = helper ? await buildWalkWith(helper, map, inside) : buildWalkNetwork(map, inside);
+  const walk = await buildWalkWith(helper, map, inside);
 
   report?.("Indexing addresses and drawing the map");
   const network = openWalkNetwork(walk.bytes);
@@ -90,7 +89,7 @@ export async function importRegion(options: IImportOptions): Promise<void> {
     atmSource: bankList ? "bankList" : "map",
     atms: addressed.atms.map((atm) => ({ ...atm, updatedAt })),
   };
-  const side = await (sideJob?.() ?? buildSideParts(map, gtfsFiles));
+  const side = await sideParts();
 
   const size = await writeRegionFile(outDir, {
     atms: toJsonPart(regionAtms),

@@ -3,7 +3,6 @@ import { importTimetables } from "@server/transit/importTimetables";
 
 import { buildGazetteer } from "./addresses/gazetteer";
 import { createCoverage } from "./coverage";
-import { readStreetMap } from "./osm/readStreetMap";
 import type { IStreetMap } from "./osm/streetMap";
 import { toJsonPart } from "./regionFile";
 import { counted } from "./text";
@@ -14,15 +13,8 @@ interface ISideParts {
   summary: string[];
 }
 
-/**
- * The parts of a region that do not need the walking network. Another thread gives the map's file:
- * reading it again there holds nothing up, and copying the map would.
- */
-export async function buildSideParts(
-  source: IStreetMap | string,
-  gtfsFiles: string[],
-): Promise<ISideParts> {
-  const map = typeof source === "string" ? await readStreetMap(source) : source;
+/** The parts of a region that do not need the walking network. */
+export async function buildSideParts(map: IStreetMap, gtfsFiles: string[]): Promise<ISideParts> {
   const { timetable, summary } = await importTimetables(gtfsFiles, createCoverage(map), new Date());
   const movedCount = moveStopsToDoorSide(timetable, map);
   if (movedCount > 0) {
