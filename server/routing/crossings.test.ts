@@ -59,10 +59,10 @@ describe("choosing where to cross", () => {
     expect(route.safety.unprotectedMainRoads).toBe(1);
   });
 
-  it("never crosses where the map forbids it", () => {
+  it.each(["no", "impossible"])("never crosses at crossing=%s", (crossing) => {
     expect(
       crossBetween(
-        { crossing: "no", highway: "traffic_signals" },
+        { crossing, highway: "traffic_signals" },
         { highway: "crossing", crossing: "unmarked" },
       ),
     ).toEqual(["unmarked"]);
@@ -70,6 +70,16 @@ describe("choosing where to cross", () => {
 
   it("does not pass off lights for the traffic as lights for walkers", () => {
     expect(crossBetween({ highway: "traffic_signals" }, {})).toEqual(["unknown"]);
+  });
+
+  it.each([
+    [{ highway: "traffic_signals", crossing: "unmarked" }, "unmarked"],
+    [{ highway: "traffic_signals", crossing: "uncontrolled" }, "marked"],
+    [{ highway: "traffic_signals", crossing: "separate" }, "unknown"],
+    [{ highway: "crossing", crossing: "island" }, "unknown"],
+    [{ highway: "crossing", crossing: "island", "crossing:markings": "zebra" }, "marked"],
+  ])("claims no more than %j says", (tags, control) => {
+    expect(crossBetween(tags, {})).toEqual([control]);
   });
 });
 

@@ -3,7 +3,7 @@ import type { TTags } from "@server/region/osm/streetMap";
 
 import type { TCrossingPlace } from "../walkway";
 import { crossingOf, unmappedPlace, type ILink, type TPlaceFacts } from "./links";
-import { controlOf, kerbOf, tactileOf } from "./nodeTags";
+import { controlOf, forbidsCrossing, kerbOf, tactileOf } from "./nodeTags";
 import { NO_TAGS, type IArm, type IFooting, type INode, type IStreets } from "./streets";
 import { isCrossingWay, isRoad } from "./wayTags";
 
@@ -50,11 +50,11 @@ function drawnCrossings(node: INode): IArm[] {
 function mappedControl(node: INode): CrossingControl | undefined {
   const drawn = drawnCrossings(node);
   if (drawn.length === 0) return controlOf(node.tags);
-  const controls = [node.tags, ...drawn.map((arm) => arm.segment.way.tags)].map(controlOf);
-  const [own, ...others] = controls;
+  const own = controlOf(node.tags) ?? "unknown";
   // A bare `highway=crossing` leaves the kind to the way that is drawn through it.
   const isBare = own === "marked" && node.tags.crossing === undefined;
-  return isBare ? (others.find(Boolean) ?? own) : (controls.find(Boolean) ?? "unknown");
+  if (!isBare && own !== "unknown") return own;
+  return drawn.map((arm) => controlOf(arm.segment.way.tags)).find(Boolean) ?? own;
 }
 
 /** The tags that describe one end of a crossing, the most particular first. */
@@ -101,7 +101,7 @@ function joinsFootways(node: INode, arm: IArm): boolean {
 /** What sort of place this is to cross a road; undefined if it is none. */
 function placeToCross(node: INode, arm: IArm, isDue: boolean): TCrossingPlace | undefined {
   const isPlainBend = node.arms.length === 2 && node.tags === NO_TAGS;
-  if ((isPlainBend && !isDue) || node.tags.crossing === "no") return undefined;
+  if ((isPlainBend && !isDue) || forbidsCrossing(node.tags)) return undefined;
   if (mappedControl(node)) return "mapped";
   if (arm.segment.way.carriageway?.isFenced) return undefined;
   const isJunction = node.dividers.length > 2;
@@ -111,7 +111,7 @@ function placeToCross(node: INode, arm: IArm, isDue: boolean): TCrossingPlace | 
     ({ dividers }) => dividers.length === 2,
   );
   if (nearby.some(mappedControl)) return undefined;
-  if (isJunction && nearby.some(({ tags }) => tags.crossing === "no")) return undefined;
+  if (isJunction && nearby.some(({ tags }) => forbidsCrossing(tags))) return undefined;
   // Lights for the traffic say nothing of lights for walkers: they are preferred, not announced.
   if (hasTrafficLights(node) || nodesAlongRoad(node, arm, SIGNALS_REACH_M).some(hasTrafficLights))
     return "nearSignals";
