@@ -25,7 +25,8 @@ const CASES: Record<Language, [heard: string, refused: string]> = {
   ca: [
     `voldria treure seixanta euros, sisplau = 60; doscents trenta = 230; huit-cents = 800;
      vint i cinc = 25; vull quaranta, per favor = 40; dóna’m noranta = 90; dues mil = 2000;
-     un bitllet de vint = 20; trenta euros, mil gràcies = 30; ochenta euros = 80`,
+     un bitllet de vint = 20; trenta euros, mil gràcies = 30; ochenta euros = 80;
+     vull sent euros = 100`,
     `de nou; de nou mil; tinc set; trenta no; trenta o quaranta; trenta per cent; cents; adéu;
      sis plau; gairebé cent euros; trenta euros amb deu; trenta lliures; fins a cent euros`,
   ],
@@ -33,7 +34,8 @@ const CASES: Record<Language, [heard: string, refused: string]> = {
     `laurogeita hamar euro eman, mesedez = 90; hirurogeitamar = 70; berrogeita 10 = 50;
      hogeiko billete bat = 20; ehuneko billetea = 100; 20ko billetea = 20; euro bat = 1;
      hirutan hogei eta hamar = 70; berrehun euro behar ditut = 200; cuarenta euro = 40;
-     hogetamar = 30; hirurogeita hamarreko bat = 70; berrogeita hamarra = 50`,
+     hogetamar = 30; hirurogeita hamarreko bat = 70; berrogeita hamarra = 50;
+     irurehunda berrogei = 340; hiruhogeita amar = 70; larehun = 400`,
     `hogeita; berrogeita; ehun bat euro; hogei bat euro; hogei hamar; ehuneko; ehuneko hamar; %20;
      hogei euro ez; hogei euro eta erdi; ehun euro baino gehiago; bi mila esker; hogei zentimo;
      berrokaita hamar euro; eta hamar; hogei koma bost; segundo bat; hogeita hogei`,
@@ -47,11 +49,39 @@ const CASES: Record<Language, [heard: string, refused: string]> = {
   en: [
     `I'd like to take out sixty euros = 60; can I have 40 please = 40; a thousand = 1000;
      one thousand, two hundred = 1200; nineteen hundred and ten = 1910; a twenty euro note = 20;
-     let's go with ninety = 90; fourty = 40; 2 hundred = 200; EUR 70 = 70; change it to thirty = 30`,
+     let's go with ninety = 90; fourty = 40; 2 hundred = 200; EUR 70 = 70; change it to thirty = 30;
+     just a tenner = 10; a hundred 'n' ten = 110`,
     `to hundred; I want for hundred euros; forty to euros; thirty, no, forty; up to thirty euros;
      I don't want thirty euros; thirty euros fifty; half a thousand; two twenties; thirty bucks;
      30k; €30 million; twenty and five; twenty hundred; one second; at least thirty euros; this one;
      card ending 4321; thirty minutes; a couple of hundred euros; 30 cents; 3rd; thirty euros each`,
+  ],
+};
+
+// Model-labelled. A sum that is only talked about, and after it sums that are asked for.
+const TALK: Record<Language, [mentioned: string, requested: string]> = {
+  es: [
+    `mi hermana me prestó unos ochenta euros; ochenta euros gasté; quiero transferir ochenta euros;
+     ochenta euros por día; ochenta, uno; diez para la una; ochenta euros para cancelar`,
+    `ochenta euros para el médico; apárteme ochenta; con ochenta me basta; reserva ochenta;
+     Lola, quiero ochenta euros; saca ochenta del banco`,
+  ],
+  ca: [
+    "vam retirar vuitanta euros; vuitanta euros devia; hi havia uns vuitanta euros; nou import",
+    "vuitanta euros per al metge; doneu-me'n vuitanta; amb vuitanta ja passo; vaig a traure huitanta",
+  ],
+  eu: [
+    "laurogei euro ditugu; laurogei euro jarri ditut; laurogei euro kostatu zen; laurogei dodaz",
+    "laurogei euro aterako ditut; taxirako laurogei euro; lauhogei behar ditugu; laurogei aski da",
+  ],
+  gl: [
+    "gastei uns oitenta euros; oitenta euros debía; quero ingresar uns oitenta euros",
+    "oitenta euros para a feira; apártame oitenta; con oitenta teño dabondo",
+  ],
+  en: [
+    `she gave me eighty euros; eighty euros went missing; I'd like to transfer about eighty euros;
+     one, eighty; I need to eighty; for eighty euros; eighty euros for two`,
+    "eighty euros for a taxi; eighty is plenty; I'm asking for eighty; I really want about eighty euros",
   ],
 };
 
@@ -86,6 +116,12 @@ describe.each(LANGUAGES)("amounts in %s", (language) => {
 
   it.each(refused)("takes no amount from %s", (utterance) => {
     expect(amountIn(language, utterance)).toBeNull();
+  });
+
+  it("tells asking for a sum from talking about one", () => {
+    const [mentioned, requested] = TALK[language].map((list) => list.split(/;\s+/));
+    expect(mentioned.filter((said) => amountIn(language, said) !== null)).toEqual([]);
+    expect(requested.filter((said) => amountIn(language, said) !== 80)).toEqual([]);
   });
 
   it("understands every number from 1 to 9,999, in each gender and as money", () => {

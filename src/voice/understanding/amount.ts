@@ -1,55 +1,66 @@
 import type { Language } from "@domain/user";
 
 import type { TCommand, TUnderstanding } from "../command";
+import { withoutAsides } from "./asides";
 import { numberParts } from "./numberLexicon";
-import { isArticle, means, type TSegment } from "./segments";
+import { isArticle, isPolite, means, type TSegment } from "./segments";
 
 const COMMANDS_WITH_AMOUNT: readonly TCommand[] = ["withdraw", "yes", "choose", "otherAmount"];
-/** Words that may stand somewhere around "fifty euros" without being known. */
+/** Words that may stand somewhere around "I want fifty euros" without being known. */
 const MAX_STRAY_WORDS = 2;
 /** A sentence that ends in one of these was cut short: "fifty euros and". */
 const UNFINISHED = /^(?:and|y|i|e|eta|con|amb|with|to|for)$/;
 /** What an English recogniser writes for "two" and "four". */
 const SOUNDS_LIKE_DIGIT = /^(?:to|for)$/;
+/** A noun in "cancela la reserva", but an order before a sum. */
+const RESERVE = "reserva";
+/** "Con veinte me vale": twenty will do. */
+const WITH = /^(?:con|amb)$/;
 
 /**
  * The sum of euros that was asked for, or null when the utterance is not about one. A wrong
  * amount is worse than none, so any doubt is asked again.
  */
-export function findAmount(language: Language, all: readonly TSegment[]): TUnderstanding | null {
+export function findAmount(language: Language, heard: readonly TSegment[]): TUnderstanding | null {
+  const all = withoutAsides(language, heard);
   const said: TSegment[] = all.filter((part) => part.kind !== "pause");
-  const isBesideEuro = (part: TSegment): boolean =>
-    [-1, 1].some((side) => said[said.indexOf(part) + side]?.kind === "euro");
-  const numbers = said.filter(
-    (part) =>
-      part.kind === "number" && (!isArticle(part) || said.length === 1 || isBesideEuro(part)),
-  );
+  const isBeside = (part: TSegment, kind: TSegment["kind"]): boolean =>
+    [-1, 1].some((side) => said[said.indexOf(part) + side]?.kind === kind);
+  const isCounting = (part: TSegment): boolean =>
+    !isArticle(part) || said.length === 1 || isBeside(part, "euro") || isBeside(part, "number");
+  const numbers = said.filter((part) => part.kind === "number" && isCounting(part));
   const [number] = numbers;
   if (number?.kind !== "number") return null;
   if (numbers.length > 1 || number.value === null) return { intent: "ambiguous" };
 
-  const others = said.filter((part) => part !== number);
-  const fits = isBesideEuro(number) ? fitsMarkedAmount(others) : others.every(isWrapping);
-  if (!fits) return null;
+  const isAsked = said.some(isRequest);
+  const rest = said.filter((part) => part !== number && !isWrapping(part));
+  const isEnough =
+    rest.length === 1 && WITH.test(rest[0].words[0]) && said[said.indexOf(number) - 1] === rest[0];
+  // Other words need both "euros" and a request, or "he owes me fifty euros" would be one.
+  const fits = isAsked && (isEnough || (isBeside(number, "euro") && areHarmless(rest)));
+  if (rest.length > 0 && !fits) return null;
   if (mayHaveLostPart(language, all, all.indexOf(number))) return { intent: "ambiguous" };
   return { intent: "amount", euros: number.value };
+}
+
+function isRequest(part: TSegment): boolean {
+  return part.kind === "request" || means(part, "withdraw") || part.words[0] === RESERVE;
 }
 
 function isWrapping(part: TSegment): boolean {
   // "With my debit card" goes with an amount, but "debit 4320" names a card.
   if (isCardType(part)) return part.words.length > 1;
   if (part.kind === "command") return COMMANDS_WITH_AMOUNT.includes(part.senses[0]);
-  return part.kind === "filler" || part.kind === "euro" || isArticle(part);
+  return isPolite(part) || isRequest(part) || part.kind === "euro" || isArticle(part);
 }
 
 function isCardType(part: TSegment): boolean {
   return means(part, "debit") || means(part, "credit");
 }
 
-function fitsMarkedAmount(others: readonly TSegment[]): boolean {
-  const strays = others.filter(
-    (part) => !isWrapping(part) && !isCardType(part) && part.kind !== "link",
-  );
+function areHarmless(rest: readonly TSegment[]): boolean {
+  const strays = rest.filter((part) => !isCardType(part) && part.kind !== "link");
   const isPlainWord = ({ kind, words }: TSegment): boolean =>
     (kind === "unknown" || kind === "without") && /^[a-z]/.test(words[0]);
   return strays.length <= MAX_STRAY_WORDS && strays.every(isPlainWord);
@@ -69,13 +80,15 @@ function mayHaveLostPart(language: Language, all: readonly TSegment[], at: numbe
   // "… y cinco" is the tail of a number whose head was lost or not understood.
   const head: TSegment | undefined = before[before.length - 2];
   if (isNumberWord(previousWord) && (!head || head.kind === "unknown")) return true;
-  if (language === "en" && hasHomophone(previousWord, all[at].words[0], next)) return true;
+  if (language === "en" && hasHomophone(before, all[at].words[0], next)) return true;
   const last = all.filter((part) => part.kind !== "pause").pop();
   return last?.words.length === 1 && UNFINISHED.test(last.words[0]);
 }
 
-/** "To hundred" is two hundred, and "forty to euros" forty-two. */
-function hasHomophone(previous: string | undefined, first: string, next?: TSegment): boolean {
-  if (SOUNDS_LIKE_DIGIT.test(previous ?? "") && /^(?:hundred|thousand)$/.test(first)) return true;
-  return next?.words.length === 1 && SOUNDS_LIKE_DIGIT.test(next.words[0]);
+/** "To hundred" is two hundred, "to fifty" 250, and "forty to euros" forty-two. */
+function hasHomophone(before: readonly TSegment[], first: string, next?: TSegment): boolean {
+  const previous = before[before.length - 1]?.words.join(" ") ?? "";
+  if (/\b(?:to|for)$/.test(previous) && /^(?:hundred|thousand)$/.test(first)) return true;
+  if (previous === "to" || (previous === "for" && before.length === 1)) return true;
+  return SOUNDS_LIKE_DIGIT.test(next?.words.join(" ") ?? "");
 }

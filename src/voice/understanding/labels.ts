@@ -2,7 +2,7 @@ import type { Language } from "@domain/user";
 
 import type { IChoice } from "../command";
 import { perLanguage } from "./perLanguage";
-import { isArticle, isNegative, means, segment, type TSegment } from "./segments";
+import { isArticle, isNegative, isPolite, means, segment, type TSegment } from "./segments";
 
 interface ILabel {
   /** The whole label, to be compared with a whole utterance. */
@@ -53,7 +53,7 @@ export function byExactLabel(
   said: readonly TSegment[],
   choices: readonly IChoice[],
 ): IChoice[] {
-  const isCore = (part: TSegment): boolean => part.kind !== "filler" && part.kind !== "pause";
+  const isCore = (part: TSegment): boolean => !isPolite(part) && part.kind !== "pause";
   const cores = said.map(isCore);
   const [firstCore, lastCore] = [cores.indexOf(true), cores.lastIndexOf(true)];
   const labels = choices.map(({ names }) => names.map((name) => readLabel(language, name).exact));
@@ -76,7 +76,8 @@ export function byLabelWords(
 ): IChoice[] {
   const meant = said.filter(
     (part) =>
-      !["filler", "pause"].includes(part.kind) &&
+      part.kind !== "pause" &&
+      !isPolite(part) &&
       !isArticle(part) &&
       !means(part, "yes") &&
       !means(part, "choose"),

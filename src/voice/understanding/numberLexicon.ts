@@ -34,7 +34,7 @@ const VARIANTS: Record<Language, Record<string, number>> = {
     hundred: 100,
     thousand: 1000,
   },
-  es: { veinti: 20, venti: 20, trenta: 30, trecientos: 300, seicientos: 600 },
+  es: { veinti: 20, venti: 20, trenta: 30, sien: 100, trecientos: 300, seicientos: 600 },
   ca: {
     huit: 8,
     desset: 17,
@@ -49,8 +49,10 @@ const VARIANTS: Record<Language, Record<string, number>> = {
     huitanta: 80,
   },
   eu: {
+    iru: 3,
     laur: 4,
     bortz: 5,
+    amar: 10,
     hameka: 11,
     hamabortz: 15,
     hamazortzi: 18,
@@ -63,6 +65,7 @@ const VARIANTS: Record<Language, Record<string, number>> = {
     laurogoi: 80,
     larogei: 80,
     eun: 100,
+    larehun: 400,
     milla: 1000,
   },
   gl: {

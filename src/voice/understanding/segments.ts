@@ -4,6 +4,7 @@ import type { TCommand } from "../command";
 import { phraseTree, type IPhraseNode, type TMeaning } from "./lexicon";
 import { digitsOf, parseNumber } from "./numberGrammar";
 import { numberParts, type INumberPart } from "./numberLexicon";
+import { respell } from "./respell";
 import { PAUSE, tokenise } from "./tokens";
 
 export interface INumber {
@@ -18,16 +19,8 @@ export type TSegment = (TMeaning | INumber | { kind: "pause" } | { kind: "unknow
   words: string[];
 };
 
-/** Northern Basque multiplies its twenties aloud. */
-const NORTHERN_TWENTIES = /\b(?:(hirur?e?tan)|laur?e?tan) h?og[eo]i/gi;
-/** "50eko" is "of 50", and "ehuneko" is "per cent" unless a banknote follows. */
-const BASQUE_OF = /(\d|\behun(?=eko billete))-?e?koa?\b/gi;
-
-/** "Hogeiko bat" is "a twenty". */
-const BASQUE_ONE_NOTE = /(geiko|hamarreko|\de?ko) bat\b/gi;
-
 export function segment(language: Language, utterance: string): TSegment[] {
-  const tokens = tokenise(language === "eu" ? standardBasque(utterance) : utterance);
+  const tokens = tokenise(respell(language, utterance));
   const segments: TSegment[] = [];
   for (let at = 0; at < tokens.length;) {
     const known = longestPhrase(language, tokens, at);
@@ -38,13 +31,6 @@ export function segment(language: Language, utterance: string): TSegment[] {
     at += next.words.length;
   }
   return segments;
-}
-
-function standardBasque(utterance: string): string {
-  return utterance
-    .replace(NORTHERN_TWENTIES, (_match, three) => (three ? "hirurogei" : "laurogei"))
-    .replace(BASQUE_ONE_NOTE, "$1")
-    .replace(BASQUE_OF, "$1");
 }
 
 function longestPhrase(language: Language, tokens: string[], start: number): TSegment | null {
@@ -94,6 +80,10 @@ export function has(segments: readonly TSegment[], kind: TSegment["kind"]): bool
 /** "Un", "bat" and "one" are more often an article or a pronoun than a number. */
 export function isArticle(part: TSegment): boolean {
   return part.kind === "number" && part.value === 1 && !/\d/.test(part.words[0]);
+}
+
+export function isPolite(part: TSegment): boolean {
+  return part.kind === "filler" || part.kind === "request";
 }
 
 export function means(part: TSegment, command: TCommand): boolean {

@@ -2,7 +2,7 @@ import type { Language } from "@domain/user";
 
 import type { IChoice, IListeningContext, TCommand, TUnderstanding } from "../command";
 import { euros } from "../measures";
-import { asQuestion, isPlainYes, isPuzzled } from "./agreement";
+import { isHedgedYes, isPlainYes, isPuzzled } from "./agreement";
 import { findAmount } from "./amount";
 import { byExactLabel, byLabelWords } from "./labels";
 import { has, isArticle, isNegative, means, segment, type TSegment } from "./segments";
@@ -17,6 +17,8 @@ const MAX_UTTERANCE_LENGTH = 240;
 /** These do no harm when misheard, so a few unknown words may surround them. */
 const HARMLESS: readonly TCommand[] = ["help", "repeat", "whereAmI", "withdraw"];
 const MAX_STRAY_WORDS = 2;
+/** Asked instead of stated, these are "where am I". */
+const REPORTS: readonly TCommand[] = ["atMachine", "boarded", "alighted"];
 /** Each gives way to any other command said with it: "yes, cancel", "choose debit". */
 const WEAKEST_FIRST: readonly TCommand[] = ["yes", "choose"];
 
@@ -27,10 +29,18 @@ export function understand(
   context: IListeningContext = NO_SCREEN,
 ): TUnderstanding {
   if (utterance.length > MAX_UTTERANCE_LENGTH) return UNKNOWN;
-  const meaning = interpretAll(language, segment(language, utterance), context);
-  const asked = /[?¿]/.test(utterance) ? asQuestion(meaning, context.choices) : null;
-  if (asked === "whereAmI") return byCommands([asked], context.choices);
-  return asked ? AMBIGUOUS : meaning;
+  const said = segment(language, utterance);
+  const meaning = interpretAll(language, said, context);
+  const command = commandOf(meaning, context.choices);
+  const isQuestion = /[?¿]/.test(utterance);
+  if (command === "yes" && (isQuestion || isHedgedYes(language, said))) return AMBIGUOUS;
+  const isReport = REPORTS.some((report) => report === command);
+  return isQuestion && isReport ? byCommands(["whereAmI"], context.choices) : meaning;
+}
+
+function commandOf(meaning: TUnderstanding, choices: readonly IChoice[]): string | undefined {
+  if (meaning.intent !== "choice") return meaning.intent;
+  return choices.find(({ id }) => id === meaning.id)?.commands?.[0];
 }
 
 /** Builds the language's tables and reads the screen's labels, so that no answer waits for that. */
@@ -59,6 +69,10 @@ function interpret(
   said: readonly TSegment[],
   choices: readonly IChoice[],
 ): TUnderstanding {
+  // "Sí, adelante" is a yes wherever one is awaited, though "adelante" alone is "next".
+  const agreed = isPlainYes(language, said) ? pick(carriers("yes", choices)) : null;
+  if (agreed) return agreed;
+
   const commands = commandsIn(said, choices);
   const strays = said.filter(isStray).length;
   const row = strays === 0 ? byRow(said, commands, choices) : null;

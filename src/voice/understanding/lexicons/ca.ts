@@ -1,10 +1,16 @@
 import type { ILexicon } from "./lexiconTypes";
+import { withPronouns } from "./verbForms";
 
 // Verbs come as infinitive, then tu, vós and vostè, then their Valencian and Balearic forms.
 const REPEAT = "repetir|repeteix|repetiu|repeteixi|repetix|repetisca|repetesqui";
 const WITHDRAW = "treure|treu|traieu|tregui|traure|trau|traga|retirar|retira|retireu|retiri|retire";
+const GIVE = withPronouns(
+  "dona|doni|done|posa|posi|pose|fica|prepara|prepari|prepare|aparta",
+  "'m",
+);
+const GIVE_OTHER = "donar|doneu|donau|posar|poseu|posau|preparar|prepareu|preparau";
 const CHANGE = "canviar|canvia|canvieu|canviï|canvie|canviau";
-const GO_ON = `continuar|continua|continueu|continuï|continue|continuau|seguir|segueix|seguiu|segueixi|seguix|seguisca`;
+const GO_ON = `continuar|continua|continueu|continuï|continue|continuau|seguir|segueix|seguiu|segueixi|seguix|seguisca|continuem|seguim|continuo|segueixo`;
 const VEHICLE = "autobús|bus|tren|metro|tramvia";
 const RETURN = "tornar|torna|torneu|torni|torne|tornau";
 const WAIT = "esperar|espera|espereu|esperi|espere|esperau";
@@ -14,7 +20,8 @@ const START = "iniciar|inicia|inicieu|iniciï|inicie";
 export const ca: ILexicon = {
   commands: {
     repeat: `repeteix, ${REPEAT}, de nou, una? altra vegada|volta, un? altre cop|pic,
-      ${RETURN} ho|m'ho? a dir|repetir, torna-hi, què has|heu|ha dit, no ho|t|et? entenc|sento,
+      ${RETURN} ho|m'ho? a dir|repetir, torna-hi, què|com has|heu|ha dit,
+      què|com dius|dieu, com diu, no ho|t|et? entenc|sento,
       no ho|t? he entès|sentit`,
     back: `enrere, enrera|arrere|endarrere|darrere, ${RETURN}, retrocedir|retrocedeix|retrocediu,
       pantalla anterior, ${RETURN} a la pantalla anterior`,
@@ -22,7 +29,8 @@ export const ca: ILexicon = {
       instruccions, què puc dir|fer, què faig, no sé què fer|dir`,
     yes: `sí, d'acord|dacord|val|vale|ok|entesos|correcte|exacte|perfecte|clar|esclar, i tant,
       per descomptat, està bé, confirmar|confirma|confirmeu|confirmi|confirme|confirmo|confirmau,
-      acceptar|accepta|accepteu|accepti|accepte|accepto, fes-ho, feu-ho, va bé, això mateix`,
+      acceptar|accepta|accepteu|accepti|accepte|accepto, fes-ho, feu-ho, va bé, això mateix,
+      és clar, molt bé, així és, ara sí`,
     no: `no, rebutjar|rebutja|rebutgeu|rebutgi, clar|esclar que no, de cap manera, millor|ara no,
       ni parlar-ne, encara no, no cal, no està|va bé, no és correcte, està malament, incorrecte,
       no ho facis`,
@@ -39,7 +47,7 @@ export const ca: ILexicon = {
       cancela|cancelar|anul·lar|anul·la|anul·leu|anul·li|anul·le|anul·lau|anul·lis|anula|anular`,
     whereAmI: `on soc, on|a-on|aon estic|som|estem|soc, on em trobo|trobe, quant em? falta|queda|manca,
       ubicació, m'he perdut|perduda, estic perdut|perduda, a|en quin carrer soc|estic,
-      falta|queda molt|gaire`,
+      falta|queda molt|gaire, per on vaig`,
     otherSide: `altre costat, altra vorera|banda|voravia, vorera del|de davant,
       ${CHANGE} de vorera|costat|banda`,
     blocked: `camí tallat, bloquejat|bloquejada|tallat|tallada|barrat|obstacle|obres,
@@ -51,9 +59,10 @@ export const ca: ILexicon = {
       avariat|espatllat|espenyat|trencat`,
     boarded: `he pujat, a bord, soc|estic|som|he-pujat a-l|al ${VEHICLE}`,
     alighted: `he baixat, he davallat, he baixat|davallat|sortit|eixit del|de-l ${VEHICLE}`,
-    withdraw: `treure diners, ${WITHDRAW}|treu-me|retirada|reintegrament, nou reintegrament,
-      extreure|extraure|reservar,
-      reservar|reserva|reserveu|reservi diners|efectiu`,
+    withdraw: `treure diners, ${WITHDRAW} me? n|ne?, retirada|reintegrament, nou reintegrament,
+      extreure|extraure|reservar|reserva'm|reservi'm|reserveu|trec|trac|trauré|treure'm|traure'm,
+      reservar|reserva|reserveu|reservi diners|efectiu,
+      vull|necessito|necessite diners|efectiu|doblers`,
     repeatLast: `repeteix l'últim reintegrament, ${REPEAT} l|el|es? últim|darrer reintegrament|import?,
       ${REPEAT} l|la|sa? última|darrera retirada|operació|reserva?, el de sempre, com sempre,
       com l'última|la-darrera vegada, últim|darrer reintegrament`,
@@ -61,7 +70,7 @@ export const ca: ILexicon = {
     history: "historial, reserves|reintegraments anteriors",
     home: `inici, menú|pantalla principal, ${RETURN} a-l|al inici|principi,
       acabar|acaba|acabeu|acabi|finalitzar|finalitza|fet`,
-    otherAmount: `un altre import, altre import, altra quantitat|xifra, teclat,
+    otherAmount: `un altre import, altre|nou import, altra quantitat|xifra, teclat,
       ${CHANGE} l|la|d|de? import|quantitat`,
     delete: `esborra, esborrar|esborreu|esborri|esborre|esborrau|borrar|borra|eliminar|elimina,
       corregir|corregeix|corregiu`,
@@ -96,22 +105,28 @@ export const ca: ILexicon = {
       guia|indicació|indicacions|instrucció|missatge|camí|carrer|vorera|banc|caixer|automàtic|acabada,
       anar|ves|vés|aneu|vagi|obrir|obre|obriu|obri|veure|mostrar|mostra|mostra'm|mostreu|digues|usa,
       prem|mica|poc|parla|cap-a|r|n|t|º|ª, acaba en|amb, fes servir`,
-    filler: `sisplau|siusplau|gràcies|merci|mercès|perdó|perdona|perdoni|disculpa|hola|escolta|ei|eh,
-      mm|ah|doncs|idò|bé|bueno|va|vinga|llavors|ara|ja|avui|hui|només|millor|i|de|d|que|em|me|m|jo,
-      uns|unes|exactes|justos|són|vull|vui|voldria|volia|necessito|necessite|necessit|prefereixo,
-      agradaria|pots|pot|podeu|puc|podries|podria|dona'm|doni'm|doneu|donau|donar|dones|posa'm|posa,
-      posi'm|poseu|posau|poses|siguin|seran|serien|diners|doblers|efectiu|bitllet|import|quantitat,
-      mmm|ehm|necessitaria|voldríem|volem|donis|doni|dóna|crec|seria|posem|billet|fes-me,
-      en vull|voldria, res més, em fan|fa falta, em calen|cal, en total,
-      l'import, la quantitat, si us|et plau, sis plau, per favor, moltes|mil gràcies, ho sento,
-      un milió de gràcies, a veure, bon dia, bona tarda|nit|vesprada, vaig a, si pot ser, en efectiu,
-      amb|de la|sa meva|meua? targeta, tinc que`,
+    filler: `gràcies|merci|mercès|perdó|perdona|perdoni|disculpa|hola|escolta|mira|miri|ei|eh|mm|ah,
+      doncs|pues|idò|bé|bueno|va|vinga|llavors|ara|ja|avui|hui|només|sols|millor|i|de|d|que|em|me|m|jo,
+      uns|unes|exactes|justos|exactament|són|diners|doblers|calés|efectiu|bitllet|billet|import,
+      quantitat|mmm|ehm|crec|seria, res més, en total, l'import|la-quantitat és?, ho sento,
+      moltes|mil gràcies, un milió de gràcies, a veure|vore, bon dia, bona tarda|nit|vesprada,
+      en efectiu|metàl·lic, amb|de la|sa meva|meua? targeta, del meu? compte, per a? avui|hui|mi,
+      aquesta|esta vegada, senyor|senyora|maco|maca|xe`,
+    request: `en? vull|vui|voldria|volia|voldré|necessito|necessite|necessit|necessitaria|necessitaré,
+      prefereixo|agradaria|voldríem|volem|pots|pot|podeu|puc|podries|podria|dones|donis|poses,
+      ${GIVE}|${GIVE_OTHER} me? n|ne?, fes-me|posem|diguem|siguin|siguen|seran|serien,
+      em|me fan|fa|farien falta, em|me|me'n calen|cal, vaig a, tinc que, he|haig de,
+      sisplau|siusplau|porfa, si us|et plau, sis plau, per favor, si pot ser, si és possible, si pots,
+      ja faig|passo, en? tinc|tindré prou, és|són prou|suficient, em|me basta|basten,
+      van|anirien|aniria bé`,
     euro: "euro, euros|eur|€|eurets",
     qualifier: `cèntim|cèntims|centaus|dòlar|dòlars|lliura|lliures|pessetes|duros|pesos|francs|iens,
       coma|punt|mig|mitja|meitat|doble|triple|vegades|cops|cada|o|entre|fins|gairebé|quasi|almenys,
       màxim|mínim|límit|saldo|milió|milions|milers|escaig|pico|tants|dotzena|parell|bitllets|altres,
       excepte|però|sinó|percent, per cent, en lloc|comptes de, vull dir,
-      quant|quants|massa|tinc|queden|sobren, al dia|mes`,
+      quant|quants|massa|tinc|queden|sobren, al dia|mes, a la setmana, per dia|persona, em deu,
+      ingressar|dipositar|transferir|enviar|monedes,
+      vaig|vas|va|vam|vàrem|van treure|traure|retirar|reservar|donar|posar`,
     doubt: `un segon|moment|momentet|minut, no ho? sé, ni idea, potser, tal vegada, cap problema,
       no hi ha cap? problema, no passa res, per què no, no n? estic segur|segura,
       els|les|tots|totes dos|dues`,
@@ -121,8 +136,11 @@ export const ca: ILexicon = {
   aroundYes: {
     before:
       "doncs idò bé bueno va vinga hola eh mm mmm ah llavors jo crec que si us et plau sisplau",
-    after: "si us et plau sisplau siusplau per favor moltes gràcies merci que vull ho va vinga",
+    after:
+      "si us et plau sisplau siusplau per favor moltes gràcies merci que vull ho va vinga senyor senyora endavant avant",
   },
+  hedges: "puc podria",
+  asides: "per pel pels sense del",
   puzzled: "què com perdó perdona",
   ordinals: [
     "primer, primera",

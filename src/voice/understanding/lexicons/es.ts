@@ -1,23 +1,30 @@
 import type { ILexicon } from "./lexiconTypes";
+import { withPronouns } from "./verbForms";
 
 const REPEAT = "repetir|repite|repita";
-const WITHDRAW = "sacar|saca|saque|sácame|sáqueme|retirar|retira|retire|extraer";
+const WITHDRAW = withPronouns("sacar|saca|saque|retirar|retira|retire|extraer", "me");
+const GIVE = withPronouns(
+  "dar|da|poner|pon|ponga|preparar|prepara|prepare|aparta|aparte|regala|regale",
+  "me|le|lo|nos",
+);
+const CONFIRM = withPronouns("confirmar|confirma|confirme|aceptar|acepta|acepte", "lo|la");
 const CHANGE = "cambiar|cambia|cambie";
-const GO_ON = "seguir|sigue|siga|sigo|continuar|continúa|continúe";
+const GO_ON = "seguir|sigue|siga|sigo|continuar|continúa|continúe|sigamos|continuemos";
 const VEHICLE = "autobús|bus|guagua|tren|metro|tranvía";
 const RETURN = "volver|vuelve|vuelva";
 
 export const es: ILexicon = {
   commands: {
     repeat: `repetir, ${REPEAT}|repites|repítelo|repítalo|repíteme|repítame|repítemelo|repítamelo|repetirlo,
-      otra vez, de nuevo, una vez más, ${RETURN} a decir|decirlo|repetir, qué has|ha dicho,
+      otra vez, de nuevo, una vez más, ${RETURN} a decir|decirlo|repetir, qué|cómo has|ha dicho,
+      cómo dices|dice, qué dices, mande,
       no te|le|lo? entiendo|oigo, no te|le|lo? he entendido|oído`,
     back: `atrás, ${RETURN}, regresar|regresa|regrese|retroceder|retrocede|retroceda,
       pantalla anterior, ${RETURN} a la pantalla anterior, para atrás`,
     help: `ayuda, ayudar|ayude|ayúdame|ayúdeme|ayudarme|ayudas|opciones|comandos|instrucciones,
       qué puedo decir|hacer, qué hago|digo, no sé qué hacer|decir, échame|écheme una mano`,
     yes: `sí, vale|ok|okey|claro|correcto|exacto|perfecto|afirmativo, de acuerdo, por supuesto,
-      eso es, está bien, confirmar|confirma|confirme|confirmo|aceptar|acepta|acepte|acepto,
+      eso es, está bien, ${CONFIRM}|confirmo|acepto, muy bien, así es, desde luego, ahora sí,
       hazlo|hágalo|dale`,
     no: `no, negativo, rechazar|rechaza|rechace, claro que no, para nada, ni hablar, mejor|ahora no,
       de ninguna manera, por supuesto que no, todavía|aún no, no vale, no está bien,
@@ -47,7 +54,8 @@ export const es: ILexicon = {
     boarded: `he subido, subí, a bordo, estoy en el|la ${VEHICLE}, he-subido|subí al|a-la ${VEHICLE}`,
     alighted: `he bajado, bajé, he-bajado|bajé|he-salido del|de-la ${VEHICLE}`,
     withdraw: `sacar dinero, ${WITHDRAW}|retirada|reintegro|reservar|resérvame, nueva retirada,
-      reservar|reserva|reserve dinero|efectivo, para sacar|retirar, disponer de`,
+      reservar|reserva|reserve dinero|efectivo, para sacar|retirar, disponer de,
+      quiero|necesito dinero|efectivo|plata, saco|retiro|reserve|resérveme|reservarme`,
     repeatLast: `repetir la última retirada, ${REPEAT} la|mi? última retirada|operación|reserva?,
       ${REPEAT} el último importe|reintegro, lo de siempre, lo mismo de siempre|antes,
       lo-mismo-que|como la última vez, última retirada`,
@@ -85,22 +93,26 @@ export const es: ILexicon = {
       instrucción|mensaje|camino|calle|acera|banco|cajero|automático|acabada|terminada|acaba|º|ª,
       ir|ve|vaya|voy|abrir|abre|abra|ver|mostrar|muestra|muestre|muéstrame|dime|dígame|usar|usa|use,
       pulsa|pulsar|poco|habla|hable|hacia, termina en`,
-    filler: `porfa|gracias|perdón|perdona|perdone|disculpa|disculpe|hola|oye|oiga|eh|em|mm|ah|pues,
-      bueno|venga|entonces|ahora|ya|hoy|solo|mejor|y|de|que|me|yo|unos|unas|exactos|justos|es|son,
-      quiero|quería|querría|quisiera|necesito|necesitaría|deseo|prefiero|gustaría|puedes|puede|puedo,
-      podrías|podría|dame|deme|darme|das|da|ponme|póngame|pon|ponga|ponerme|pones|sean|serán|serían,
-      anda|mmm|ehm|des|dé|dar|creo|vendrían|sería|pongamos, pues nada, nada más,
-      me hacen|hace falta, en total,
-      dinero|efectivo|billete|importe|cantidad, el importe, la cantidad, por favor, lo siento,
-      muchas|muchísimas|mil gracias, un millón de gracias, mil perdones|disculpas, a ver, buenos días,
-      buenas tardes|noches?, voy|vamos a, si puede ser, si es posible, si puedes, en efectivo,
-      con|de la|mi tarjeta|cuenta, tengo que`,
+    filler: `gracias|perdón|perdona|perdone|disculpa|disculpe|hola|oye|oiga|mira|mire|eh|em|mm|ah,
+      pues|bueno|venga|entonces|ahora|ya|hoy|solo|solamente|nomás|mejor|y|de|que|me|yo|unos|unas,
+      exactos|justos|exactamente|es|son|anda|mmm|ehm|creo|sería, pues nada, nada más, en total,
+      dinero|efectivo|plata|billete|importe|cantidad, el importe, la cantidad, lo siento,
+      muchas|muchísimas|mil gracias, un millón de gracias, mil perdones|disculpas, vamos? a ver,
+      buenos días, buenas tardes|noches?, en efectivo|metálico, con|de la|mi tarjeta|cuenta,
+      para hoy|mí, esta vez, señor|señora|cariño|hijo|hija, mi niño|niña|amor`,
+    request: `quiero|quería|querría|quisiera|necesito|necesitaría|necesitaba|necesitar|ocupo|deseo,
+      prefiero|gustaría|puedes|puede|puedo|podrías|podría|${GIVE}|deme|das|des|pones|pongamos|digamos,
+      sean|serán|serían, me llevo, me hacen|hace|harían falta, voy|vamos a, tengo que,
+      porfa|porfavor, por favor, haz|haga|hazme|hágame el favor, si puede ser, si es posible,
+      si se? puede|puedes, me vale|valen|basta|bastan|llega|apaño, tengo|es|son bastante|suficiente,
+      vendrían|vendría|vienen|viene|va|van|irían bien, vendrían`,
     euro: "euro, euros|eur|€|pavos|eurillos|euritos|eurazos",
     qualifier: `céntimo|céntimos|centavos|dólar|dólares|libra|libras|pesetas|duros|pesos|francos|yenes,
       coma|punto|medio|media|mitad|doble|triple|veces|cada|o|u|hasta|casi|máximo|mínimo|límite|saldo,
       millón|millones|miles|pico|tantos|algo|docena|par|billetes|otros|excepto|salvo|pero|sino|digo,
       por ciento|cien, porciento, en vez|lugar de,
-      cuánto|cuántos|demasiado|mucho|tengo|quedan|sobran, al día|mes`,
+      cuánto|cuántos|demasiado|mucho|tengo|quedan|sobran, al día|mes, a la semana, por día|persona,
+      ingresar|depositar|transferir|enviar|monedas`,
     doubt: `un segundo|segundito|momento|momentito|minuto, no lo? sé, ni idea, quizá|quizás, tal vez,
       no hay problema, no pasa nada, por qué no, cómo no, no estoy seguro|segura, los|las dos`,
     without: "sin|evitar|evita",
@@ -108,8 +120,10 @@ export const es: ILexicon = {
   },
   aroundYes: {
     before: "pues bueno venga hola oye eh em mm mmm ah entonces yo creo que por favor",
-    after: "por favor porfa muchas gracias que quiero lo venga ya",
+    after: "por favor porfa muchas gracias que quiero lo venga ya señor señora adelante",
   },
+  hedges: "puedo podría",
+  asides: "para sin del",
   puzzled: "qué cómo perdón perdona",
   ordinals: [
     "primero, primera|primer",

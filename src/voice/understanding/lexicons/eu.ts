@@ -4,6 +4,9 @@ import type { ILexicon } from "./lexiconTypes";
 const MACHINE = "kutxazain|kutxazaina|kutxazainaren|makina";
 const AT_MACHINE = "kutxazainean|kutxazain-automatikoan|kutxazainaren-aurrean|makinan";
 const ON_BOARD = "autobusean|busean|trenean|metroan|tranbian";
+// Alone these mean "I have", and after a bare participle "I did". They ask only after WANT.
+const HAVE = "dut|ditut|det|dot|dodaz|dugu|ditugu|nuen|nituen|didazu|dizkidazu|dit|dizkit";
+const WANT = "nahi|nahiko|behar|beharko|gura|emango|jarriko|hartuko";
 const ORDINAL_STEMS = "bi hiru lau bos sei zazpi zortzi bederatzi hamar".split(" ");
 
 export const eu: ILexicon = {
@@ -13,7 +16,8 @@ export const eu: ILexicon = {
     back: "atzera, itzuli|itzul|bueltatu, aurreko pantaila|pantailara",
     help: `laguntza, lagundu|lagun|lagunduko|aukerak|aginduak|argibideak, zer esan|egin dezaket,
       ez dakit zer egin|esan`,
-    yes: `bai, ados|bale|vale|ok|konforme|noski|zuzena|ederki|baiki, hori da, ondo|ongi da|dago,
+    yes: `bai, ados|bale|vale|ok|konforme|noski|zuzena|ederki|baiki|jakina, hori|hala da, ondo|ongi da|dago,
+      bai horixe, ados|konforme nago,
       baieztatu|baiezta|berretsi|berrets|onartu|onar, oso? ondo|ongi`,
     no: `ez, no, ezetz|baztertu, ezta pentsatu ere, inola ere ez, noski ezetz, hobe|orain ez,
       oraindik ez, gaizki|txarto dago, ez dago ondo|ongi, ez da zuzena`,
@@ -21,7 +25,7 @@ export const eu: ILexicon = {
     previous: "aurrekoa, aurreko|aurrekora|lehengoa",
     choose: "aukeratu, hautatu|hauta|aukeratzen, aukera ezazu, hau|hori nahi dut, hauxe|horixe",
     pause: `pausatu, pausa|gelditu|geldi|eten|stop|isildu|itxaron|itxoin,
-      itxaron|itxoin|gelditu une|momentu|segundo bat`,
+      itxaron|itxoin|gelditu une|momentu|segundo bat|batez`,
     resume: "jarraitu, jarrai|segi|segitu|berrekin|aurrera|hasi|abiatu|goazen|eginda|prest",
     cancel:
       "utzi, utz|ezeztatu|ezezta|baliogabetu|kantzelatu, bertan behera utzi|utz, utzi bertan behera",
@@ -38,7 +42,8 @@ export const eu: ILexicon = {
       ezin dut erabili, ezin dut ${MACHINE} automatiko? hau? erabili`,
     boarded: `igo naiz, igota|barruan nago, ${ON_BOARD} nago`,
     alighted: "jaitsi naiz, jaitsita nago",
-    withdraw: "dirua atera, atera|ateratzea|ateratzeko|aterako|diru-ateratzea, dirua? erreserbatu",
+    withdraw: `dirua atera, atera|atara|ateratzea|ateratzeko|diru-ateratzea, dirua? erreserbatu,
+      aterako|atarako|erreserbatuko al? ${HAVE}?, dirua|eskudirua behar|nahi ${HAVE}`,
     repeatLast: `errepikatu azken ateratzea, errepikatu azkena, azkena errepikatu, betikoa,
       errepikatu azken diru? ateratzea|eragiketa|erreserba,
       azken diru? ateratzea|eragiketa errepikatu?, aurrekoan bezala`,
@@ -60,7 +65,7 @@ export const eu: ILexicon = {
     list: "zerrenda, zerrendan|zerrendara",
     searchAddress: "bilatu helbidea, bilatu|bila|helbidea, beste? helbide",
     retry: `saiatu berriro, saiatu|saia berriz|berriro?, berriz|berriro saiatu, eguneratu, berriro`,
-    keepWaiting: `jarraitu itxaroten, jarraitu|segi itxaroten|zain, itxaroten|zain jarraitu|segi,
+    keepWaiting: `jarraitu itxaroten, jarraitu|segi itxaroten|zain, itxaroten|zain jarraitu|segi|jarraituko,
       itxaron|itxoin gehiago?, itxaron|itxoin une|momentu|segundo bat`,
     readScreen: "irakurri pantaila, irakurri|irakur, zer dio, zer jartzen du",
     callBank: "deitu bankura, deitu|dei|telefonatu",
@@ -75,19 +80,22 @@ export const eu: ILexicon = {
       pantaila|pantailan|pantailak|bidaia|ibilbidea|erreserba|gidaritza|argibidea|mezua|bidea|kalea,
       kalekoa|kaleko|espaloia|bankua|bankura|bankuari|automatikoa|automatiko|amaiera|bukaera|duen|duena,
       amaitzen|bukatzen|den|dena|joan|noa|ireki|erakutsi|ikusi|esan|erabili|sakatu|pixka|hitz|a|garrena,
-      autobusera|autobusetik|trenera|trenetik|kutxazainera, ${MACHINE}, joango`,
-    filler: `mesedez|faborez|arren|barkatu|kaixo|aizu|eh|em|mm|ba|beno|bueno|tira|orduan|orain|jada,
-      gaur|bakarrik|hobe|eta|nik|niri|nahi|behar|nahiko|dut|ditut|nuke|nituzke|nituen|nuen|da|dira,
-      ezazu|itzazu|zaitez|iezadazu|izkidazu|didazu|dizkidazu|dezakezu|dezaket|ditzaket|duzu|al|ahal,
-      egin|eman|emadazu|emaidazu|emango|jarri|ipini|hartu|izan|dirua|eskudirua|eskudirutan|billete,
-      billetea|zenbatekoa|inguru|guztira|mmm|ehm|det|dot|dodaz|gura|eidazu|jarriko,
-      eskerrik asko, mila|milla esker, esker mila, milesker, egun on,
-      arratsalde on, ahal bada`,
+      autobusera|autobusetik|trenera|trenetik|kutxazainera, ${MACHINE}, joango,
+      ${HAVE}`,
+    filler: `barkatu|kaixo|aizu|eh|em|mm|ba|ea|beno|bueno|tira|orduan|orain|jada|gaur|gaurko|bakarrik,
+      soilik|hobe|eta|nik|niri|niretzat|da|dira|zaitez|duzu|al|ahal|egin|izan|dezagun|dirua|eskudirua,
+      eskudirutan|billete|billetea|zenbatekoa|kopurua|inguru|guztira|justu|mmm|ehm|oraingoan,
+      nire? kontutik|kutxazainetik, uste dut, eskerrik asko, mila|milla esker, esker mila,
+      milesker|eskerrikasko, egun|arratsalde on, egunon`,
+    request: `${WANT} al|izango? ${HAVE}?, ahal ${HAVE}, nuke|nituzke|neuke|ezazu|itzazu|iezadazu,
+      iezazkidazu|izkidazu|dezakezu|dezaket|ditzaket|eman|emon|emadazu|emaidazu|eidazu|ekarri|jarri,
+      ipini|hartu|prestatu|mesedez|faborez|arren|otoi, ahal|posible bada, nahikoa|aski ${HAVE}?`,
     euro: "euro, euroa|euroak|euroko|eurokoa|eurorekin|eurotan|euros|eur|€",
     qualifier: `zentimo|zentimoak|zentimoko|dolar|dolarrak|libera|libra|pezeta|duro|franko|yen|koma,
       puntu|erdi|erdia|bikoitza|aldiz|bider|bakoitza|edo|ala|artean|arte|ia|baino|gehienez|gutxienez,
       muga|saldoa|milioi|milaka|ehunka|piko|dozena|pare|billeteak|billeteetan|beste|minus|ken|ezik,
-      baina|baizik|ordez|portzentaje, zenbat|gehiegi|dauzkat|daukat`,
+      baina|baizik|ordez|portzentaje, zenbat|gehiegi|dauzkat|daukat|egunean|astean|hilean,
+      txanponetan|transferitu|bidali, atera|erreserbatu|hartu|eman|jarri ${HAVE}`,
     doubt: `segundo|momentu|une|minutu bat, ez dakit, ideiarik ez, agian|beharbada, arazorik ez,
       ez dago arazorik, zergatik ez, nola ez, ez nago ziur|seguru`,
     without: "gabe|gabeko|gabekoa|barik|saihestu",
@@ -95,8 +103,11 @@ export const eu: ILexicon = {
   },
   aroundYes: {
     before: "ba beno bueno tira kaixo eh em mm mmm orduan mesedez",
-    after: "mesedez faborez eskerrik asko mila esker nahi dut egin ezazu ba",
+    after: "mesedez faborez eskerrik asko mila esker nahi dut egin ezazu ba aurrera",
   },
+  hedges: "al dezaket",
+  // Basque marks an aside with a suffix, which asides.ts reads.
+  asides: "",
   puzzled: "zer nola barkatu",
   ordinals: [
     "lehena, lehen|lehenengoa|lehenengo|lehenbizikoa|aurrena",

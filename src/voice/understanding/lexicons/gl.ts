@@ -1,9 +1,15 @@
 import type { ILexicon } from "./lexiconTypes";
+import { withPronouns } from "./verbForms";
 
 const REPEAT = "repetir|repite|repita";
-const WITHDRAW = "sacar|saca|saque|sácame|retirar|retira|retire|quitar|quita|quite";
+const WITHDRAW = withPronouns("sacar|saca|saque|retirar|retira|retire|quitar|quita|quite", "me");
+const GIVE = withPronouns(
+  "dar|dás|dea|pon|pos|poña|poñer|preparar|prepara|prepare|aparta|aparte|podes|pode",
+  "me|nos",
+);
+const CONFIRM = withPronouns("confirma|confirme|acepta|acepte", "o|a");
 const CHANGE = "cambiar|cambia|cambie|mudar|muda|mude";
-const GO_ON = "seguir|segue|siga|sigo|continuar|continúa|continúe";
+const GO_ON = "seguir|segue|siga|sigo|continuar|continúa|continúe|sigamos|continuemos";
 const VEHICLE = "autobús|bus|tren|metro|tranvía";
 const RETURN = "volver|volve|volva|voltar|volta";
 const WAIT = "esperar|espera|espere|agardar|agarda|agarde";
@@ -11,18 +17,18 @@ const WAIT = "esperar|espera|espere|agardar|agarda|agarde";
 export const gl: ILexicon = {
   commands: {
     repeat: `repetir, ${REPEAT}|repites|repíteo|repítao|repíteme|repítemo|repetilo, outra vez,
-      de novo, unha vez máis, ${RETURN} a? dicir|dicilo|repetir, que dixeches|dixo,
+      de novo, unha vez máis, ${RETURN} a? dicir|dicilo|repetir, que|como dixeches|dixo|dis, como di,
       non te|o|che? entendo|entendín|oio|oín|escoitei`,
     back: `atrás, ${RETURN}, regresar|regresa|regrese|retroceder|retrocede|retroceda,
-      pantalla anterior, ${RETURN} á pantalla anterior`,
+      pantalla anterior, ${RETURN} á pantalla anterior, para atrás`,
     help: `axuda, axudar|axude|axúdame|axúdeme|axudarme|axudas|ayuda|opcións|ordes|instrucións,
       que podo dicir|facer, que fago, non sei que facer|dicir`,
     yes: `si, vale|ok|claro|correcto|exacto|perfecto|dacordo, de acordo, por suposto, iso é,
-      está ben, confirmar|confirma|confirme|confirmo|aceptar|acepta|acepte|acepto,
+      está ben, ${CONFIRM}|confirmar|confirmo|aceptar|acepto, moi ben, así é, abofé, agora si,
       faino|fágao|dálle`,
     no: `non, no, rexeitar|rexeita|rexeite, claro que non, de ningún xeito, nin falar,
       mellor|agora non, aínda non, non vale, non está ben, non é correcto, está mal, incorrecto,
-      non o fagas|faga`,
+      non o fagas|faga, para nada, que va`,
     next: "seguinte, próximo|próxima|adiante, avanzar|avanza|avance",
     previous: "anterior, previo|previa, o|a de antes",
     choose: `escoller, escolle|escolla|escollo|elixir|elixe|elixa|elixo,
@@ -47,7 +53,8 @@ export const gl: ILexicon = {
     alighted: `xa baixei, baixei, xa? baixei|saín do ${VEHICLE}`,
     withdraw: `sacar diñeiro, ${WITHDRAW}|retirada|reintegro|reservar|resérvame, novo reintegro, nova retirada,
       extraer|levantar, para sacar|retirar|quitar,
-      reservar|reserva|reserve diñeiro|cartos|efectivo, quítame|quíteme|sáqueme`,
+      reservar|reserva|reserve diñeiro|cartos|efectivo, saco|retiro|reserve|resérveme|reservarme,
+      quero|preciso|necesito diñeiro|cartos|efectivo`,
     repeatLast: `repetir o último reintegro, ${REPEAT} o? último reintegro|importe?,
       ${REPEAT} a? última retirada|operación|reserva?, o de sempre, o mesmo de sempre|antes,
       coma|como a última vez, último reintegro, última retirada`,
@@ -86,20 +93,25 @@ export const gl: ILexicon = {
       indicación|indicacións|instrución|camiño|rúa|beirarrúa|banco|caixeiro|automático|º|ª,
       acabada|rematada|terminada|ir|vai|vaia|abrir|abre|abra|ver|amosar|amosa|amose|mostrar|mostra,
       dime|usar|usa|use|preme|pouco|fala|fale|cara, remata|acaba|termina en`,
-    filler: `grazas|gracias|graciñas|perdón|perdoa|perdoe|desculpa|desculpe|ola|oe|eh|em|mm|ah|pois,
-      ben|bo|bueno|veña|entón|logo|agora|xa|hoxe|só|mellor|e|de|que|me|eu|uns|unhas|exactos|xustos,
-      son|quero|quería|querería|quixera|necesito|preciso|precisaba|desexo|prefiro|gustaríame|podes,
-      pode|podo|poderías|podería|dáme|déame|deme|darme|dásme|ponme|póñame|pon|poña|sexan|serán|serían,
-      mmm|ehm|necesitaría|precisaría|deas|dea|dar|creo|coido|sería|poñamos,
-      nada máis, fanme|faime falta, en total, diñeiro|cartos|efectivo|billete|importe|cantidade, o importe, a cantidade, por favor, síntoo,
-      moitas|mil grazas|gracias, un millón de grazas, a ver, bos días, boas tardes|noites?, vou|imos a?,
-      se pode ser, se fai|fas o favor, en efectivo, coa|da miña? tarxeta|conta, teño que`,
+    filler: `grazas|gracias|graciñas|perdón|perdoa|perdoe|desculpa|desculpe|ola|oe|mira|mire|eh|em|mm,
+      ah|pois|ben|bo|bueno|veña|entón|logo|agora|xa|hoxe|só|soamente|mellor|e|de|que|me|eu|uns|unhas,
+      exactos|xustos|exactamente|son|mmm|ehm|creo|coido|sería, nada máis, en total,
+      diñeiro|cartos|efectivo|billete|importe|cantidade, o importe, a cantidade, síntoo,
+      moitas|mil grazas|gracias, un millón de grazas, imos? a ver, bos días, bo día,
+      boas tardes|noites?, en efectivo|metálico, coa|da miña? tarxeta|conta, para hoxe|min,
+      esta|desta vez, ho|home|muller|señor|señora, meu rei|fillo`,
+    request: `quero|quería|querería|quixera|necesito|necesitaría|necesitaba|necesitar|desexo|prefiro,
+      preciso|precisaba|precisaría|precisar|gustaríame|podo|poderías|podería|${GIVE}|dáme|deme|deas,
+      poñamos|digamos|sexan|serán|serían|levo, fanme|faime falta, vou|imos a?, teño que,
+      porfa, por favor, se? fai|fas|faime|faga o favor, se pode ser, se é posible, se podes|pode,
+      chégame|chéganme|abonda|abondan|abóndame|váleme|válenme, me chega|chegan|vale|abonda,
+      teño|é|son dabondo|bastante|suficiente, viríanme|véñenme|vai|van ben`,
     euro: "euro, euros|eur|€|pavos|euriños",
     qualifier: `céntimo|céntimos|centavos|dólar|dólares|libra|libras|pesetas|pesos|duros|francos|iens,
       coma|punto|medio|media|metade|dobre|triplo|veces|cada|ou|ata|até|case|máximo|mínimo|límite|saldo,
       millón|millóns|miles|pico|tantos|algo|ducia|par|billetes|outros|agás|salvo|pero|senón|digo,
       por cento|cen, en vez|lugar de, canto|cantos|demasiado|moito|teño|quedan|quédanme|sobran,
-      ao día|mes`,
+      ao día|mes, á semana, por día|persoa, ingresar|depositar|transferir|enviar|moedas`,
     doubt: `un segundo|momento|momentiño|minuto, non o? sei, nin idea, quizais|quizá, se cadra,
       non hai problema, non pasa nada, por que non, como non, non estou seguro|segura,
       os|as dous|dúas`,
@@ -108,8 +120,10 @@ export const gl: ILexicon = {
   },
   aroundYes: {
     before: "pois ben bo bueno veña ola eh em mm mmm ah entón eu creo coido que por favor",
-    after: "por favor moitas grazas gracias graciñas que quero veña xa",
+    after: "por favor moitas grazas gracias graciñas que quero veña xa señor señora ho adiante",
   },
+  hedges: "podo podería",
+  asides: "para pra sen do",
   puzzled: "que como perdón perdoa",
   ordinals: [
     "primeiro, primeira",

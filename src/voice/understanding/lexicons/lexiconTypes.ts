@@ -3,8 +3,10 @@ import type { TCommand } from "../../command";
 export const ROLES = [
   /** Articles, prepositions and the app's nouns. Beside one, a bare number is no amount. */
   "link",
-  /** Politeness, hesitation and "I would like", which change nothing. */
+  /** Greetings, thanks and hesitation, which change nothing. */
   "filler",
+  /** "I would like", "give me", "please": these tell asking for a sum from talking about one. */
+  "request",
   "euro",
   /** Makes a number something other than a plain sum of euros: cents, dollars, "at least". */
   "qualifier",
@@ -25,6 +27,10 @@ export interface ILexicon {
   roles: Record<TRole, string>;
   /** The only words that may stand around a bare yes. "Si puedo" and "is it okay" agree to nothing. */
   aroundYes: { before: string; after: string };
+  /** Words that turn a yes and its action into a question: "okay, can I cancel". */
+  hedges: string;
+  /** Words that open an aside after an amount: "for the taxi", "without a receipt". */
+  asides: string;
   /** Words that, said alone, ask to hear it again. */
   puzzled: string;
   /** From "first". */

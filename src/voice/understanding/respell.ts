@@ -1,0 +1,31 @@
+import type { Language } from "@domain/user";
+
+type TRespelling = readonly [heard: RegExp, standard: string];
+
+const RESPELLINGS: Partial<Record<Language, readonly TRespelling[]>> = {
+  eu: [
+    // Northern Basque multiplies its twenties aloud, and others say "three twenty" as one word.
+    [/\bh?iru(?:r?e?tan h?|h)og[eo]i/gi, "hirurogei"],
+    [/\blau(?:r?e?tan h?|h)og[eo]i/gi, "laurogei"],
+    // "Eta" wears down to "da" after an n.
+    [/(eh?un) ?da (?=h?[ao]|be|h?iru|la)/gi, "$1 eta "],
+    // "Hogeiko bat" is "a twenty".
+    [/(geiko|hamarreko|\de?ko) bat\b/gi, "$1"],
+    // "50eko" is "of 50", and "ehuneko" is "per cent" unless a banknote follows.
+    [/(\d|\behun(?=eko billete))-?e?koa?\b/gi, "$1"],
+  ],
+  // "Sent", I hear, sounds like "cent".
+  ca: [[/\bsent(?= euros)/gi, "cent"]],
+  en: [
+    [/\btenner\b/gi, "ten euros"],
+    [/(hundred) '?n'? /gi, "$1 and "],
+  ],
+};
+
+/** Rewrites the forms of a number that only the words around them reveal. */
+export function respell(language: Language, utterance: string): string {
+  return (RESPELLINGS[language] ?? []).reduce(
+    (text, [heard, standard]) => text.replace(heard, standard),
+    utterance,
+  );
+}
