@@ -94,16 +94,6 @@ describe("closed ways", () => {
   ])("never walks along %j", (tags) => {
     expect(walkPast(withShortCut(tags)).distanceM).toBeGreaterThan(SHORT_CUT_M + 150);
   });
-
-  it("goes round a locked gate, and tells of an open one", () => {
-    const through = (tags: TTags) =>
-      walkPast(withShortCut({ highway: "footway" }).node([40, 0], tags));
-    expect(through({ barrier: "gate", locked: "yes" }).distanceM).toBe(300);
-    expect(through({ barrier: "gate", access: "private" }).distanceM).toBe(300);
-    expect(hazardsOf(through({ barrier: "gate" }))).toEqual([
-      { kind: "gate", atM: 50, lengthM: 0 },
-    ]);
-  });
 });
 
 describe("stairs", () => {

@@ -8,8 +8,9 @@ import { addCrossings } from "./crossings";
 import { addIslands } from "./islands";
 import { joinLinks } from "./joinLinks";
 import type { ILink } from "./links";
+import { addObstacles } from "./obstacles";
 import { addPaths } from "./paths";
-import { addPavements } from "./pavements";
+import { addPavements, addRoadEnds } from "./pavements";
 import { nameSlipRoads } from "./slipRoads";
 import { addSquares } from "./squares";
 import { readStreets } from "./streets";
@@ -27,6 +28,9 @@ export function buildGraph(map: IStreetMap): { graph: IGraph; closedWayCount: nu
   nameSlipRoads(streets.segments);
   placeCorners(streets);
   const links: ILink[] = [];
+  // Road ends join the footings that obstacles then part from their arms.
+  addRoadEnds(streets, links);
+  addObstacles(streets, links);
   addPavements(streets, links);
   addPaths(streets, links);
   addCrossings(streets, links);

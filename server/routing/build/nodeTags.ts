@@ -6,7 +6,7 @@ import { has, isClosedToWalkers } from "./wayTags";
 
 const GATE = /^(gate|wicket_gate|swing_gate|lift_gate|sliding_gate|kissing_gate|.*stile|chain)$/;
 const POSTS = /^(bollard|block|cycle_barrier|motorcycle_barrier|planter|jersey_barrier)$/;
-const SOLID = /^(wall|fence|hedge|retaining_wall|guard_rail|ditch)$/;
+const SOLID = /(wall|fence|hedge|rail|railing|ditch)(;|$)/;
 const TOO_TIGHT_FOR_WHEELS = /^(kissing_gate|.*stile|step)$/;
 
 export function forbidsCrossing(tags: TTags): boolean {
@@ -36,13 +36,22 @@ export function tactileOf(tags: TTags): Crossing["tactile"] {
   return has(tags.tactile_paving, /^(no|incorrect)$/) ? "no" : "unknown";
 }
 
+export function isSolidBarrier(tags: TTags): boolean {
+  return has(tags.barrier, SOLID);
+}
+
+/** On a road, booms, chains and bollards stand only in the way of vehicles. */
+export function spansPavements(tags: TTags): boolean {
+  return isSolidBarrier(tags) || has(tags.barrier, /^(gate|sliding_gate)$/);
+}
+
 export function barsWalkers(tags: TTags): boolean {
   if (tags.barrier === undefined && tags.entrance === undefined) return false;
   if (tags.locked === "yes" || tags.entrance === "emergency") return true;
   if (has(tags.foot, /^(yes|designated|permissive)$/)) return false;
   // On bollards and booms, `access` is nearly always meant for vehicles.
   const isForVehicles = has(tags.barrier, POSTS) || tags.barrier === "lift_gate";
-  return has(tags.barrier, SOLID) || (isForVehicles ? tags.foot === "no" : isClosedToWalkers(tags));
+  return isSolidBarrier(tags) || (isForVehicles ? tags.foot === "no" : isClosedToWalkers(tags));
 }
 
 function hazardAt(tags: TTags): HazardKind | undefined {

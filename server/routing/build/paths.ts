@@ -1,9 +1,8 @@
 import { distance, distanceToLine, leftness, pointBetween } from "../plane";
 import type { IWalkway, TSide } from "../walkway";
 import { addWalk, type ILink } from "./links";
-import { barsWalkers, obstacleAt } from "./nodeTags";
 import { isParallel } from "./pavements";
-import { footingAt, sideEnds, type INode, type ISegment, type IStreets } from "./streets";
+import { sideEnds, type ISegment, type IStreets } from "./streets";
 import { has, isCrossingWay, isRoad } from "./wayTags";
 
 /** How far from a road's own pavement a footway still runs along that road. */
@@ -48,22 +47,7 @@ function walkwayAlong(streets: IStreets, segment: ISegment, path: IWalkway): IWa
   return { ...path, name, roadSide: road ? sideOfRoad(segment, road) : null };
 }
 
-/** Parts the paths at a barrier, and joins them again through it if it can be passed. */
-function addObstacle(links: ILink[], node: INode): void {
-  const isBarred = barsWalkers(node.tags);
-  const walkway = obstacleAt(node.tags);
-  if (!isBarred && !walkway) return;
-  const centre = footingAt(node);
-  for (const arm of node.arms) {
-    arm.left = arm.right = footingAt(node);
-    if (walkway && !isBarred) links.push({ from: arm.left, to: centre, walkway });
-  }
-}
-
 export function addPaths(streets: IStreets, links: ILink[]): void {
-  for (const node of streets.nodes) {
-    if (node.dividers.length === 0) addObstacle(links, node);
-  }
   for (const segment of streets.segments) {
     if (!segment.way.path) continue;
     const walkway = walkwayAlong(streets, segment, segment.way.path);

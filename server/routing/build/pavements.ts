@@ -84,6 +84,9 @@ export function addPavements(streets: IStreets, links: ILink[]): void {
       addWalk(streets, links, { from, to, walkway });
     }
   }
+}
+
+export function addRoadEnds(streets: IStreets, links: ILink[]): void {
   for (const node of streets.nodes) {
     if (node.dividers.length === 1) addRoadEnd(streets, links, node);
   }

@@ -7,7 +7,8 @@ import type { IMapArea, IMapWay, IStreetMap, TTags } from "@server/region/osm/st
 import { distance } from "../plane";
 import type { TSide } from "../walkway";
 import { LineGrid } from "./lineGrid";
-import { has, isClosedToWalkers, isRoad, isSquare, readWay, type IWayFacts } from "./wayTags";
+import { isSolidBarrier } from "./nodeTags";
+import { isClosedToWalkers, isRoad, isSquare, readWay, type IWayFacts } from "./wayTags";
 
 export interface INode extends IPoint {
   tags: TTags;
@@ -168,7 +169,7 @@ export function readStreets(map: IStreetMap, plane: IPlane): IStreets {
   }
   const segments = joinWays(ways);
   const walls = map.ways
-    .filter(({ tags }) => has(tags.barrier, /wall|fence|hedge|rail/))
+    .filter(({ tags }) => isSolidBarrier(tags))
     .flatMap((way) => {
       const facts = { tags: way.tags, name: "", level: 0 };
       return pairsOf(lineOf(way)).map(([a, b]) => segmentBetween(a, b, facts));
