@@ -55,6 +55,19 @@ describe("pavements", () => {
     ]);
   });
 
+  it.each([
+    ["a very wide road", { lanes: "6" }, { footway: "sidewalk" }, 25, "Gran Vía"],
+    ["a bridge that only the road has", { bridge: "yes" }, { footway: "sidewalk" }, 8, "Gran Vía"],
+    ["a bridge that it may run under", { bridge: "yes" }, {}, 8, ""],
+  ])("names a footway, or not, beside %s", (_, road, footway, y, alongName) => {
+    const { legs } = new Sketch()
+      .way({ highway: "primary", name: "Gran Vía", foot: "no", ...road }, [0, 0], [200, 0])
+      .way({ highway: "footway", ...footway }, [0, y], [200, y])
+      .open()
+      .route(at(0, y), at(200, y), {});
+    expect(legs).toMatchObject([{ alongName }]);
+  });
+
   it("calls only the roads crossed where pavements are drawn in many pieces", () => {
     const sketch = new Sketch().street("Calle Larga", ...eastwards(0, -50, 200, 400, 650));
     for (let x = 0; x < 600; x += 10) {

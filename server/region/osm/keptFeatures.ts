@@ -16,6 +16,7 @@ export function isKeptFeature(tags: TTags): boolean {
   return isLandmark(tags);
 }
 
+/** Of the tags of a closed way or a multipolygon. */
 export function isPedestrianArea(tags: TTags): boolean {
-  return tags.type === "multipolygon" && /^(pedestrian|footway)$/.test(tags.highway ?? "");
+  return /^(pedestrian|footway)$/.test(tags.highway ?? "");
 }

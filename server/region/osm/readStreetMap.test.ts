@@ -62,6 +62,11 @@ describe("reading a map", () => {
     expect(map.incompleteWayCount).toBe(1);
   });
 
+  it("counts a cut way once, though it also bounds a square", async () => {
+    const { map } = await read(SQUARE.replace(way(1, [1, 2, 3, 1]), way(1, [1, 2, 8, 1], STREET)));
+    expect(map.incompleteWayCount).toBe(1);
+  });
+
   it("accepts an editor's file: any order, negative ids and deleted ways", async () => {
     const deleted = way(2, [9, 3], STREET).replace("<way", '<way action="delete"');
     const { ways } = await read(

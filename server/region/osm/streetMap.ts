@@ -1,5 +1,7 @@
 export type TTags = Readonly<Record<string, string | undefined>>;
 
+export const NO_TAGS: TTags = {};
+
 export interface IMapWay {
   /** Indices into the node arrays. A way that refers to missing nodes is split at the gaps. */
   nodes: number[];

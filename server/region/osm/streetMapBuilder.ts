@@ -4,9 +4,7 @@ import { NumberList } from "../numberList";
 import { indexIds, NOT_FOUND } from "./idIndex";
 import { isKeptFeature, isPedestrianArea } from "./keptFeatures";
 import type { IOsmNode, IOsmRelation, IOsmWay, TOsmElement } from "./osmElement";
-import type { IMapArea, IMapWay, IStreetMap, TTags } from "./streetMap";
-
-const NO_TAGS: TTags = {};
+import { NO_TAGS, type IMapArea, type IMapWay, type IStreetMap, type TTags } from "./streetMap";
 
 /** As a hash table. Plain objects in thousands of shapes make every look at a tag slow. */
 function asTable(tags: TTags): TTags {
@@ -31,14 +29,14 @@ export class StreetMapBuilder {
   add(element: TOsmElement): void {
     if (element.type === "node") this.addNode(element);
     else if (element.type === "way") this.addWay(element);
-    else if (isPedestrianArea(element.tags ?? NO_TAGS)) this.relations.push(element);
+    else this.addRelation(element);
   }
 
   finish(): IStreetMap {
     const findNode = indexIds(this.nodeIds.view());
     const findWay = indexIds(this.wayIds.view());
     const kept = new Renumbering(this.nodeIds.length);
-    let incompleteWayCount = 0;
+    const incompleteWays = new Set<number>();
 
     const piecesOf = (way: number): IMapWay[] => {
       const tags = this.keptWayTags.get(way) ?? NO_TAGS;
@@ -48,7 +46,7 @@ export class StreetMapBuilder {
         if (node === NOT_FOUND) runs.push([]);
         else runs[runs.length - 1].push(node);
       }
-      if (runs.length > 1) incompleteWayCount++;
+      if (runs.length > 1) incompleteWays.add(way);
       return runs
         .filter((run) => run.length > 1)
         .map((run) => ({ nodes: run.map((node) => kept.keep(node)), tags }));
@@ -71,7 +69,7 @@ export class StreetMapBuilder {
     }
     const lat = kept.pick(this.nodeLats.view());
     const lon = kept.pick(this.nodeLons.view());
-    return { lat, lon, nodeTags, ways, areas, incompleteWayCount };
+    return { lat, lon, nodeTags, ways, areas, incompleteWayCount: incompleteWays.size };
   }
 
   private addNode({ id, lat, lon, tags }: IOsmNode): void {
@@ -89,6 +87,11 @@ export class StreetMapBuilder {
     this.wayIds.push(id);
     for (const ref of refs) this.wayRefs.push(ref);
     this.wayEnds.push(this.wayRefs.length);
+  }
+
+  private addRelation(relation: IOsmRelation): void {
+    const { tags } = relation;
+    if (tags?.type === "multipolygon" && isPedestrianArea(tags)) this.relations.push(relation);
   }
 
   private refsOf(way: number): Float64Array {

@@ -1,10 +1,10 @@
 import type { Crossing, CrossingControl } from "@domain/route";
-import type { TTags } from "@server/region/osm/streetMap";
+import { NO_TAGS, type TTags } from "@server/region/osm/streetMap";
 
 import type { TCrossingPlace } from "../walkway";
 import { crossingOf, unmappedPlace, type ILink, type TPlaceFacts } from "./links";
 import { controlOf, forbidsCrossing, kerbOf, tactileOf } from "./nodeTags";
-import { NO_TAGS, type IArm, type IFooting, type INode, type IStreets } from "./streets";
+import type { IArm, IFooting, INode, IStreets } from "./streets";
 import { isCrossingWay, isRoad } from "./wayTags";
 
 /** Within this distance of a mapped crossing, that crossing is the only one. */

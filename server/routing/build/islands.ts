@@ -27,7 +27,6 @@ function shareAnIsland(streets: IStreets, p: IKerb, q: IKerb): boolean {
   const gapM = distance(p.footing, q.footing);
   const { level } = p.crossing;
   return (
-    gapM <= WIDEST_ISLAND_M &&
     level === q.crossing.level &&
     Math.abs(turnBetween(p.onwardDeg, q.onwardDeg)) > 90 &&
     (gapM < SAME_REFUGE_M || (faces(p, q.footing) && faces(q, p.footing))) &&

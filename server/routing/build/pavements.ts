@@ -1,21 +1,20 @@
 import { pointBetween, pointFrom } from "../plane";
 import { SIDES, type IWalkway, type TSide } from "../walkway";
 import { addWalk, type ILink } from "./links";
-import { footingAt, sideEnds, type INode, type ISegment, type IStreets } from "./streets";
+import {
+  alignment,
+  footingAt,
+  isParallel,
+  sideEnds,
+  type INode,
+  type ISegment,
+  type IStreets,
+} from "./streets";
 import { asMedian, isCrossingWay, isRoad } from "./wayTags";
 
 const WIDEST_MEDIAN_M = 22;
 /** How far beyond an assumed pavement a drawn footway is taken to be the same pavement. */
 const SAME_PAVEMENT_M = 6;
-const PARALLEL_COSINE = 0.85;
-
-function alignment(p: ISegment, q: ISegment): number {
-  return Math.cos(p.fromA.angle - q.fromA.angle);
-}
-
-export function isParallel(p: ISegment, q: ISegment): boolean {
-  return Math.abs(alignment(p, q)) > PARALLEL_COSINE;
-}
 
 function isDrawnPavement({ way }: ISegment): boolean {
   return way.path?.kind === "pavement" && way.tags.area !== "yes" && !isCrossingWay(way);

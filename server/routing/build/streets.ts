@@ -2,13 +2,20 @@ import type { IPlane, IPoint } from "@domain/geometry";
 import { cellOf } from "@server/region/gridCells";
 import { groupBy } from "@server/region/groupBy";
 import { positionOf } from "@server/region/osm/features";
-import type { IMapArea, IMapWay, IStreetMap, TTags } from "@server/region/osm/streetMap";
+import { isPedestrianArea } from "@server/region/osm/keptFeatures";
+import {
+  NO_TAGS,
+  type IMapArea,
+  type IMapWay,
+  type IStreetMap,
+  type TTags,
+} from "@server/region/osm/streetMap";
 
 import { distance } from "../plane";
 import type { TSide } from "../walkway";
 import { LineGrid } from "./lineGrid";
 import { isSolidBarrier } from "./nodeTags";
-import { isClosedToWalkers, isRoad, isSquare, readWay, type IWayFacts } from "./wayTags";
+import { isClosedToWalkers, isRoad, readWay, type IWayFacts } from "./wayTags";
 
 export interface INode extends IPoint {
   tags: TTags;
@@ -57,7 +64,7 @@ export interface IStreets {
 
 /** About 300 m. */
 const NEIGHBOURHOOD_DEGREES = 0.003;
-export const NO_TAGS: TTags = {};
+const PARALLEL_COSINE = 0.85;
 const UNPLACED = footingAt({ x: NaN, y: NaN });
 const NO_ARM = {} as IArm;
 const NO_ARMS: readonly IArm[] = [];
@@ -100,7 +107,9 @@ function squaresOf(map: IStreetMap): IMapArea[] {
   const closedWays = map.ways
     .filter(({ tags, nodes }) => tags.area === "yes" && nodes[0] === nodes.at(-1))
     .map((way) => ({ outerWays: [way], innerWays: [], tags: way.tags }));
-  return [...closedWays, ...map.areas].filter(({ tags }) => isSquare(tags));
+  return [...closedWays, ...map.areas].filter(
+    ({ tags }) => isPedestrianArea(tags) && !isClosedToWalkers(tags),
+  );
 }
 
 /** `push` and `filter` would give every node's lists room for 17 arms, and most nodes have two. */
@@ -182,6 +191,15 @@ export function readStreets(map: IStreetMap, plane: IPlane): IStreets {
     closedWayCount: map.ways.filter(({ tags }) => tags.highway && isClosedToWalkers(tags)).length,
     grid: new LineGrid([...segments, ...walls]),
   };
+}
+
+/** The cosine of the angle between two segments: 1 when they run the same way, -1 when opposite. */
+export function alignment(p: ISegment, q: ISegment): number {
+  return Math.cos(p.fromA.angle - q.fromA.angle);
+}
+
+export function isParallel(p: ISegment, q: ISegment): boolean {
+  return Math.abs(alignment(p, q)) > PARALLEL_COSINE;
 }
 
 export function isRoadOn(level: number, { way }: ISegment): boolean {

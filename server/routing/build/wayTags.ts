@@ -65,6 +65,8 @@ const HAZARD_OF_KIND: Partial<Record<TWalkwayKind, HazardKind>> = {
 const PAVEMENT_KEYS = ["surface", "smoothness", "wheelchair", "bicycle"];
 const MAX_STEP_FREE_SLOPE_PERCENT = 8;
 const FAST_TRAFFIC_KMH = 60;
+export const WIDEST_HALF_ROAD_M = 10;
+const NARROWEST_HALF_ROAD_M = 3;
 const RAIL_HALF_WIDTH_M = 2;
 const LANE_WIDTH_M = 3;
 const KERB_TO_WALKER_M = 1.2;
@@ -120,10 +122,13 @@ function stopsWheels(tags: TTags): boolean {
   );
 }
 
+function isStepped(kind: TWalkwayKind): boolean {
+  return kind === "stairs" || kind === "escalator";
+}
+
 export function walkwayFrom(tags: TTags, kind: TWalkwayKind, roadSide: TSide | null): IWalkway {
   const level = levelOf(tags);
-  const isStepped = kind === "stairs" || kind === "escalator";
-  const isSlope = !isStepped && isSteep(tags);
+  const isSlope = !isStepped(kind) && isSteep(tags);
   const hazards: (HazardKind | false | undefined)[] = [
     HAZARD_OF_KIND[kind],
     isSet(tags.bridge) && "bridge",
@@ -136,8 +141,8 @@ export function walkwayFrom(tags: TTags, kind: TWalkwayKind, roadSide: TSide | n
     roadSide,
     level,
     hazards: hazards.filter((hazard) => typeof hazard === "string"),
-    isStepFree: !isStepped && !stopsWheels(tags),
-    rise: isStepped || isSlope ? riseOf(tags) : undefined,
+    isStepFree: !isStepped(kind) && !stopsWheels(tags),
+    rise: isStepped(kind) || isSlope ? riseOf(tags) : undefined,
   };
 }
 
@@ -201,7 +206,9 @@ function flowOf(tags: TTags): ICarriageway["flow"] {
 
 function halfWidthOf(tags: TTags, usualM: number): number {
   const widthM = Number.parseFloat(tags.width ?? "") || Number(tags.lanes) * LANE_WIDTH_M;
-  return widthM ? Math.min(10, Math.max(3, widthM / 2 + KERB_TO_WALKER_M)) : usualM;
+  if (!widthM) return usualM;
+  const halfWidthM = widthM / 2 + KERB_TO_WALKER_M;
+  return Math.min(WIDEST_HALF_ROAD_M, Math.max(NARROWEST_HALF_ROAD_M, halfWidthM));
 }
 
 function readRoad(tags: TTags, roadClass: string, usualHalfWidthM: number): ICarriageway {
@@ -239,7 +246,7 @@ function readPath(tags: TTags, id: number): IWalkway | undefined {
   if (hasCycles && kind === "pavement" && tags.segregated !== "yes") {
     path.hazards.push("sharedWithCycles");
   }
-  if (kind === "stairs" || kind === "escalator") {
+  if (isStepped(kind)) {
     const stairCount = Number(tags.step_count);
     path.flight = { id, lengthM: 0 };
     if (Number.isInteger(stairCount) && stairCount > 0) path.flight.stairCount = stairCount;
@@ -275,8 +282,4 @@ export function isRoad({ carriageway }: IWayFacts): boolean {
 
 export function isCrossingWay({ tags }: IWayFacts): boolean {
   return tags.footway === "crossing" || tags.path === "crossing" || tags.cycleway === "crossing";
-}
-
-export function isSquare(tags: TTags): boolean {
-  return has(tags.highway, /^(pedestrian|footway)$/) && !isClosedToWalkers(tags);
 }
