@@ -35,7 +35,8 @@ const CASES: Record<Language, [heard: string, refused: string]> = {
      hogeiko billete bat = 20; ehuneko billetea = 100; 20ko billetea = 20; euro bat = 1;
      hirutan hogei eta hamar = 70; berrehun euro behar ditut = 200; cuarenta euro = 40;
      hogetamar = 30; hirurogeita hamarreko bat = 70; berrogeita hamarra = 50;
-     irurehunda berrogei = 340; hiruhogeita amar = 70; larehun = 400`,
+     irurehunda berrogei = 340; hiruhogeita amar = 70; larehun = 400; zortzirehun = 800;
+     hogei euro zordunketakoarekin = 20`,
     `hogeita; berrogeita; ehun bat euro; hogei bat euro; hogei hamar; ehuneko; ehuneko hamar; %20;
      hogei euro ez; hogei euro eta erdi; ehun euro baino gehiago; bi mila esker; hogei zentimo;
      berrokaita hamar euro; eta hamar; hogei koma bost; segundo bat; hogeita hogei`,
@@ -62,16 +63,19 @@ const CASES: Record<Language, [heard: string, refused: string]> = {
 const TALK: Record<Language, [mentioned: string, requested: string]> = {
   es: [
     `mi hermana me prestó unos ochenta euros; ochenta euros gasté; quiero transferir ochenta euros;
-     ochenta euros por día; ochenta, uno; diez para la una; ochenta euros para cancelar`,
+     ochenta euros por día; ochenta, uno; diez para la una; ochenta euros para cancelar;
+     ayer retiré ochenta euros; quiero trecentosh ochenta euros; quiero cierto ochenta euros;
+     ochenta euros, ochenta; necesito prestarle unos ochenta euros`,
     `ochenta euros para el médico; apárteme ochenta; con ochenta me basta; reserva ochenta;
-     Lola, quiero ochenta euros; saca ochenta del banco`,
+     Lola, quiero ochenta euros; saca ochenta del banco; quiero pedir ochenta euros;
+     ochenta, ochenta; 80,-; ochenta si no le importa; uf, ochenta y ya está`,
   ],
   ca: [
     "vam retirar vuitanta euros; vuitanta euros devia; hi havia uns vuitanta euros; nou import",
     "vuitanta euros per al metge; doneu-me'n vuitanta; amb vuitanta ja passo; vaig a traure huitanta",
   ],
   eu: [
-    "laurogei euro ditugu; laurogei euro jarri ditut; laurogei euro kostatu zen; laurogei dodaz",
+    "laurogei euro ditugu; laurogei euro jarri ditut; laurogei euro kostatu zen; laurogei dodaz; jakin nahi dut laurogei euro dauden",
     "laurogei euro aterako ditut; taxirako laurogei euro; lauhogei behar ditugu; laurogei aski da",
   ],
   gl: [
@@ -80,7 +84,7 @@ const TALK: Record<Language, [mentioned: string, requested: string]> = {
   ],
   en: [
     `she gave me eighty euros; eighty euros went missing; I'd like to transfer about eighty euros;
-     one, eighty; I need to eighty; for eighty euros; eighty euros for two`,
+     one, eighty; I need to eighty; for eighty euros; eighty euros for two; I want free eighty euros; I'd like to repay the eighty euros`,
     "eighty euros for a taxi; eighty is plenty; I'm asking for eighty; I really want about eighty euros",
   ],
 };

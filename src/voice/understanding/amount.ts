@@ -22,7 +22,9 @@ const WITH = /^(?:con|amb)$/;
  * amount is worse than none, so any doubt is asked again.
  */
 export function findAmount(language: Language, heard: readonly TSegment[]): TUnderstanding | null {
-  const all = withoutAsides(language, heard);
+  const all = withoutAsides(language, heard).filter(
+    (part, at, parts) => !isEchoed(part, parts[at + 1], parts[at + 2]),
+  );
   const said: TSegment[] = all.filter((part) => part.kind !== "pause");
   const isBeside = (part: TSegment, kind: TSegment["kind"]): boolean =>
     [-1, 1].some((side) => said[said.indexOf(part) + side]?.kind === kind);
@@ -33,15 +35,36 @@ export function findAmount(language: Language, heard: readonly TSegment[]): TUnd
   if (number?.kind !== "number") return null;
   if (numbers.length > 1 || number.value === null) return { intent: "ambiguous" };
 
-  const isAsked = said.some(isRequest);
-  const rest = said.filter((part) => part !== number && !isWrapping(part));
-  const isEnough =
-    rest.length === 1 && WITH.test(rest[0].words[0]) && said[said.indexOf(number) - 1] === rest[0];
-  // Other words need both "euros" and a request, or "he owes me fifty euros" would be one.
-  const fits = isAsked && (isEnough || (isBeside(number, "euro") && areHarmless(rest)));
-  if (rest.length > 0 && !fits) return null;
+  if (!fitsSentence(number, said, isBeside(number, "euro"))) return null;
+  // Basque puts its verb last, so what precedes the sum is no clue.
+  if (language !== "eu" && followsUnknownVerb(said.slice(0, said.indexOf(number)))) return null;
   if (mayHaveLostPart(language, all, all.indexOf(number))) return { intent: "ambiguous" };
   return { intent: "amount", euros: number.value };
+}
+
+/** "Sixty, sixty euros" says one number twice. */
+function isEchoed(part: TSegment, gap?: TSegment, echo?: TSegment): boolean {
+  if (part.kind !== "number" || gap?.kind !== "pause" || echo?.kind !== "number") return false;
+  return part.words.join() === echo.words.join();
+}
+
+/** Unknown words need both "euros" and a request, or "he owes me fifty euros" would be an amount. */
+function fitsSentence(number: TSegment, said: readonly TSegment[], saysEuros: boolean): boolean {
+  const rest = said.filter(
+    (part) => part !== number && !isWrapping(part) && !(saysEuros && isCardType(part)),
+  );
+  if (rest.length === 0) return true;
+  if (!said.some(isRequest)) return false;
+  if (saysEuros) return areHarmless(rest);
+  const previous: TSegment | undefined = said[said.indexOf(number) - 1];
+  return rest.length === 1 && rest[0] === previous && WITH.test(previous.words[0]);
+}
+
+/** The verb nearest the sum decides: "I want to return the fifty euros" asks for nothing. */
+function followsUnknownVerb(before: readonly TSegment[]): boolean {
+  return (
+    before.filter((part) => part.kind === "unknown" || isRequest(part)).pop()?.kind === "unknown"
+  );
 }
 
 function isRequest(part: TSegment): boolean {
@@ -60,7 +83,7 @@ function isCardType(part: TSegment): boolean {
 }
 
 function areHarmless(rest: readonly TSegment[]): boolean {
-  const strays = rest.filter((part) => !isCardType(part) && part.kind !== "link");
+  const strays = rest.filter((part) => part.kind !== "link");
   const isPlainWord = ({ kind, words }: TSegment): boolean =>
     (kind === "unknown" || kind === "without") && /^[a-z]/.test(words[0]);
   return strays.length <= MAX_STRAY_WORDS && strays.every(isPlainWord);
@@ -68,18 +91,19 @@ function areHarmless(rest: readonly TSegment[]): boolean {
 
 /** Whether a neighbouring word could be a misheard or cut-off piece of the number. */
 function mayHaveLostPart(language: Language, all: readonly TSegment[], at: number): boolean {
-  const isNumberWord = (word: string | undefined): boolean =>
-    word !== undefined && numberParts(language, word) !== null;
   const before = all.slice(0, at).filter((part) => part.kind !== "euro");
   const previous = before[before.length - 1];
   const next: TSegment | undefined = all[at + 1];
   const previousWord = previous?.words[previous.words.length - 1];
 
   if (previous?.kind === "unknown" || previous?.kind === "without") return true;
-  if (next?.kind === "unknown" || isNumberWord(next?.words[0])) return true;
+  // "Dos mil gracias" may hold a thousand, but the "y" of "y ya está" joins no number.
+  const following = next && numberParts(language, next.words[0]);
+  if (next?.kind === "unknown" || following?.some(({ kind }) => kind !== "and")) return true;
   // "… y cinco" is the tail of a number whose head was lost or not understood.
   const head: TSegment | undefined = before[before.length - 2];
-  if (isNumberWord(previousWord) && (!head || head.kind === "unknown")) return true;
+  const followsNumberWord = previous && numberParts(language, previousWord);
+  if (followsNumberWord && (!head || head.kind === "unknown")) return true;
   if (language === "en" && hasHomophone(before, all[at].words[0], next)) return true;
   const last = all.filter((part) => part.kind !== "pause").pop();
   return last?.words.length === 1 && UNFINISHED.test(last.words[0]);

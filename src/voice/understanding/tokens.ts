@@ -16,6 +16,8 @@ export function tokenise(text: string): string[] {
     .replace(/['’‘`´ʼ](?=(?:t|s|m|d|ll|re|ve)\b)/g, "")
     .replace(/['’‘`´ʼ"“”«»()¿¡]/g, " ")
     .replace(/[‐‑‒–—−]/g, "-")
+    // "20,-" is a price with no cents.
+    .replace(/(\d)[.,]-(?! ?\d)/g, "$1")
     .replace(/([a-z])-|-(?=[a-z])/g, "$1 ")
     .replace(/-(?! ?[\d€])|[;!?…]|[.:](?!\d)/g, PAUSE)
     // "2 500" and "10 000" are one figure, but "50 100" is two.

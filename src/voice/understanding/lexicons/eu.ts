@@ -5,8 +5,8 @@ const MACHINE = "kutxazain|kutxazaina|kutxazainaren|makina";
 const AT_MACHINE = "kutxazainean|kutxazain-automatikoan|kutxazainaren-aurrean|makinan";
 const ON_BOARD = "autobusean|busean|trenean|metroan|tranbian";
 // Alone these mean "I have", and after a bare participle "I did". They ask only after WANT.
-const HAVE = "dut|ditut|det|dot|dodaz|dugu|ditugu|nuen|nituen|didazu|dizkidazu|dit|dizkit";
-const WANT = "nahi|nahiko|behar|beharko|gura|emango|jarriko|hartuko";
+const HAVE = "dut|ditut|det|dot|dodaz|doguz|dugu|ditugu|nuen|nituen|didazu|dizkidazu|dit|dizkit";
+const WANT = "nahi|nahiko|behar|beharko|biar|gura|emango|jarriko|hartuko";
 const ORDINAL_STEMS = "bi hiru lau bos sei zazpi zortzi bederatzi hamar".split(" ");
 
 export const eu: ILexicon = {
@@ -16,7 +16,8 @@ export const eu: ILexicon = {
     back: "atzera, itzuli|itzul|bueltatu, aurreko pantaila|pantailara",
     help: `laguntza, lagundu|lagun|lagunduko|aukerak|aginduak|argibideak, zer esan|egin dezaket,
       ez dakit zer egin|esan`,
-    yes: `bai, ados|bale|vale|ok|konforme|noski|zuzena|ederki|baiki|jakina, hori|hala da, ondo|ongi da|dago,
+    yes: `bai, ados|bale|vale|ok|konforme|noski|zuzena|ederki|baiki|jakina, hori|hala da,
+      ondo|ongi da|dago,
       bai horixe, ados|konforme nago,
       baieztatu|baiezta|berretsi|berrets|onartu|onar, oso? ondo|ongi`,
     no: `ez, no, ezetz|baztertu, ezta pentsatu ere, inola ere ez, noski ezetz, hobe|orain ez,
@@ -42,7 +43,9 @@ export const eu: ILexicon = {
       ezin dut erabili, ezin dut ${MACHINE} automatiko? hau? erabili`,
     boarded: `igo naiz, igota|barruan nago, ${ON_BOARD} nago`,
     alighted: "jaitsi naiz, jaitsita nago",
-    withdraw: `dirua atera, atera|atara|ateratzea|ateratzeko|diru-ateratzea, dirua? erreserbatu,
+    withdraw: `dirua atera, atera|atara|ateratzea|ateratzeko|ateratzera|diru-ateratzea,
+      dirua? erreserbatu|erreserbatzea,
+      erreserba ezazu|itzazu|iezazkidazu,
       aterako|atarako|erreserbatuko al? ${HAVE}?, dirua|eskudirua behar|nahi ${HAVE}`,
     repeatLast: `errepikatu azken ateratzea, errepikatu azkena, azkena errepikatu, betikoa,
       errepikatu azken diru? ateratzea|eragiketa|erreserba,
@@ -65,7 +68,8 @@ export const eu: ILexicon = {
     list: "zerrenda, zerrendan|zerrendara",
     searchAddress: "bilatu helbidea, bilatu|bila|helbidea, beste? helbide",
     retry: `saiatu berriro, saiatu|saia berriz|berriro?, berriz|berriro saiatu, eguneratu, berriro`,
-    keepWaiting: `jarraitu itxaroten, jarraitu|segi itxaroten|zain, itxaroten|zain jarraitu|segi|jarraituko,
+    keepWaiting: `jarraitu itxaroten, jarraitu|segi itxaroten|zain,
+      itxaroten|zain jarraitu|segi|jarraituko,
       itxaron|itxoin gehiago?, itxaron|itxoin une|momentu|segundo bat`,
     readScreen: "irakurri pantaila, irakurri|irakur, zer dio, zer jartzen du",
     callBank: "deitu bankura, deitu|dei|telefonatu",
@@ -86,16 +90,21 @@ export const eu: ILexicon = {
       soilik|hobe|eta|nik|niri|niretzat|da|dira|zaitez|duzu|al|ahal|egin|izan|dezagun|dirua|eskudirua,
       eskudirutan|billete|billetea|zenbatekoa|kopurua|inguru|guztira|justu|mmm|ehm|oraingoan,
       nire? kontutik|kutxazainetik, uste dut, eskerrik asko, mila|milla esker, esker mila,
-      milesker|eskerrikasko, egun|arratsalde on, egunon`,
+      milesker|eskerrikasko, egun|arratsalde on, egunon,
+      ai|ene|zera|benetan|ere|ditzagun|dudana, eta kitto|listo, besterik ez, beti bezala,
+      printzipioz|laztana|maitea, hori da dena|guztia`,
     request: `${WANT} al|izango? ${HAVE}?, ahal ${HAVE}, nuke|nituzke|neuke|ezazu|itzazu|iezadazu,
       iezazkidazu|izkidazu|dezakezu|dezaket|ditzaket|eman|emon|emadazu|emaidazu|eidazu|ekarri|jarri,
-      ipini|hartu|prestatu|mesedez|faborez|arren|otoi, ahal|posible bada, nahikoa|aski ${HAVE}?`,
-    euro: "euro, euroa|euroak|euroko|eurokoa|eurorekin|eurotan|euros|eur|€",
+      ipini|hartu|prestatu|mesedez|faborez|arren|otoi, ahal|posible bada, nahikoa|aski ${HAVE}?,
+      eskatu|eskuratu|nator|plis|ditzakezu|daitezela|dadila|primeran, soberan daukat|dut,
+      moldatuko|konponduko naiz,
+      ondo|ongi legoke|leudeke|datorkit|datozkit`,
+    euro: "euro, euroa|euroak|euroko|eurokoa|eurorekin|eurotan|eurotxo|euros|eur|€",
     qualifier: `zentimo|zentimoak|zentimoko|dolar|dolarrak|libera|libra|pezeta|duro|franko|yen|koma,
       puntu|erdi|erdia|bikoitza|aldiz|bider|bakoitza|edo|ala|artean|arte|ia|baino|gehienez|gutxienez,
       muga|saldoa|milioi|milaka|ehunka|piko|dozena|pare|billeteak|billeteetan|beste|minus|ken|ezik,
       baina|baizik|ordez|portzentaje, zenbat|gehiegi|dauzkat|daukat|egunean|astean|hilean,
-      txanponetan|transferitu|bidali, atera|erreserbatu|hartu|eman|jarri ${HAVE}`,
+      txanponetan|transferitu|bidali|jakin, atera|erreserbatu|hartu|eman|jarri ${HAVE}`,
     doubt: `segundo|momentu|une|minutu bat, ez dakit, ideiarik ez, agian|beharbada, arazorik ez,
       ez dago arazorik, zergatik ez, nola ez, ez nago ziur|seguru`,
     without: "gabe|gabeko|gabekoa|barik|saihestu",
