@@ -1,7 +1,7 @@
 import { describe, expect, it } from "vitest";
 
 import type { TTags } from "@server/region/osm/streetMap";
-import { at, hazardsOf, Sketch } from "@test/maps";
+import { at, eastwards, hazardsOf, SIGNALS, Sketch } from "@test/maps";
 
 const LONG_WAY_ROUND_M = 280;
 
@@ -48,4 +48,32 @@ it("passes a locked boom on the pavement without a word", () => {
   const route = walkPast("residential", { barrier: "lift_gate", locked: "yes" }, "residential");
   expect(route.distanceM).toBeLessThan(LONG_WAY_ROUND_M);
   expect(hazardsOf(route)).toEqual([]);
+});
+
+describe("a fence drawn as a line", () => {
+  const FENCE = { barrier: "fence" };
+
+  it("keeps a walker to the edge of a square", () => {
+    const route = new Sketch()
+      .square([...eastwards(0, 0, 20, 40), ...eastwards(40, 40, 20, 0)])
+      .footway([20, -20], [20, 0])
+      .footway([20, 40], [20, 60])
+      .way(FENCE, [5, 20], [35, 20])
+      .open()
+      .route(at(20, -20), at(20, 60), {});
+    expect(route.distanceM).toBe(120);
+  });
+
+  it("parts two crossings that face each other over an island", () => {
+    const oneWay = { highway: "primary", oneway: "yes" };
+    const road = new Sketch()
+      .way(oneWay, ...eastwards(0, -900, 0, 900))
+      .way(oneWay, ...eastwards(16, 900, 0, -900))
+      .node([0, 0], SIGNALS)
+      .node([0, 16], SIGNALS);
+    const across = () => road.open().route(at(0, -6), at(0, 22), {});
+    expect(across().distanceM).toBeLessThan(30);
+    road.way(FENCE, [-50, 8], [50, 8]);
+    expect(across).toThrow("no route");
+  });
 });

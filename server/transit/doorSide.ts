@@ -2,7 +2,7 @@ import { bearingDeg, planeAround, turnBetween, type IPlane, type IPoint } from "
 import { groupBy } from "@server/region/groupBy";
 import { positionOf } from "@server/region/osm/features";
 import type { IStreetMap } from "@server/region/osm/streetMap";
-import { LineGrid } from "@server/routing/build/lineGrid";
+import { LineGrid, type ILine } from "@server/routing/build/lineGrid";
 import { has, isRoad, readWay } from "@server/routing/build/wayTags";
 import {
   distance,
@@ -23,9 +23,7 @@ const WIDEST_ANGLE_DEG = 35;
 const CLEARLY_RIGHT_M = 1;
 const SAME_KERB_M = 4;
 
-interface ILine {
-  a: IPoint;
-  b: IPoint;
+interface IRoadLine extends ILine {
   way: number;
 }
 
@@ -61,13 +59,13 @@ function passingOf(
 
 /** The ways that a bus could be on, service roads and bus stations included. */
 class BusRoads {
-  private readonly grid: LineGrid<ILine>;
+  private readonly grid: LineGrid<IRoadLine>;
 
   constructor(
     private readonly map: IStreetMap,
     plane: IPlane,
   ) {
-    const lines: ILine[] = [];
+    const lines: IRoadLine[] = [];
     map.ways.forEach(({ nodes, tags }, way) => {
       if (!tags.highway || has(tags.highway, /^(footway|path|steps|cycleway|track)$/)) return;
       const points = nodes.map((node) => plane.toPoint(positionOf(map, node)));

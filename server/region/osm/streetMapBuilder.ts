@@ -35,14 +35,15 @@ export class StreetMapBuilder {
   finish(): IStreetMap {
     const findNode = indexIds(this.nodeIds.view());
     const findWay = indexIds(this.wayIds.view());
+    const [wayEnds, wayRefs] = [this.wayEnds.view(), this.wayRefs.view()];
     const kept = new Renumbering(this.nodeIds.length);
     const incompleteWays = new Set<number>();
 
     const piecesOf = (way: number): IMapWay[] => {
       const tags = this.keptWayTags.get(way) ?? NO_TAGS;
       const runs: number[][] = [[]];
-      for (const ref of this.refsOf(way)) {
-        const node = findNode(ref);
+      for (let at = wayEnds[way - 1] ?? 0; at < wayEnds[way]; at++) {
+        const node = findNode(wayRefs[at]);
         if (node === NOT_FOUND) runs.push([]);
         else runs[runs.length - 1].push(node);
       }
@@ -93,11 +94,6 @@ export class StreetMapBuilder {
     const { tags } = relation;
     if (tags?.type === "multipolygon" && isPedestrianArea(tags)) this.relations.push(relation);
   }
-
-  private refsOf(way: number): Float64Array {
-    const ends = this.wayEnds.view();
-    return this.wayRefs.view().subarray(way === 0 ? 0 : ends[way - 1], ends[way]);
-  }
 }
 
 /** Numbers the nodes that are kept from 0, in the order that they are first used. */
@@ -122,6 +118,8 @@ class Renumbering {
   }
 
   pick(values: Float64Array): Float64Array {
-    return this.oldIndex.view().map((node) => values[node]);
+    const picked = this.oldIndex.view().slice();
+    for (let at = 0; at < picked.length; at++) picked[at] = values[picked[at]];
+    return picked;
   }
 }

@@ -18,8 +18,8 @@ import { readStreets } from "./streets";
 /** The median, which a few far-off nodes of a long way do not move. */
 function middleOf(values: Float64Array): number {
   const stride = Math.ceil(values.length / 1000);
-  const sample = values.filter((_, i) => i % stride === 0).sort();
-  return sample[sample.length >> 1];
+  const length = Math.ceil(values.length / stride);
+  return Float64Array.from({ length }, (_, i) => values[i * stride]).sort()[length >> 1];
 }
 
 export function buildGraph(map: IStreetMap): { graph: IGraph; closedWayCount: number } {

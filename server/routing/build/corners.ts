@@ -126,8 +126,7 @@ function untangle(streets: IStreets, segment: ISegment): void {
   for (const side of SIDES) {
     const [p, q] = sideEnds(segment, side);
     for (let pass = 0; pass < REPAIR_PASSES; pass++) {
-      if (streets.grid.cuts(p, q, (other) => isRoadOn(segment.way.level, other)).length === 0)
-        break;
+      if (!streets.grid.isCut(p, q, (other) => isRoadOn(segment.way.level, other))) break;
       moveTo(p, pointBetween(segment.a, p, 0.6));
       moveTo(q, pointBetween(segment.b, q, 0.6));
     }

@@ -30,8 +30,8 @@ function shareAnIsland(streets: IStreets, p: IKerb, q: IKerb): boolean {
     level === q.crossing.level &&
     Math.abs(turnBetween(p.onwardDeg, q.onwardDeg)) > 90 &&
     (gapM < SAME_REFUGE_M || (faces(p, q.footing) && faces(q, p.footing))) &&
-    streets.grid.cuts(p.footing, q.footing, ({ way }) => way.level === level && !way.path)
-      .length === 0
+    !streets.grid.isCut(p.footing, q.footing, ({ way }) => way.level === level && !way.path) &&
+    (level !== 0 || !streets.walls.isCut(p.footing, q.footing))
   );
 }
 

@@ -4,7 +4,12 @@ import { cutShare, distance, pointBetween } from "../plane";
 
 const CELL_M = 32;
 
-export interface ICut<T> {
+export interface ILine {
+  a: IPoint;
+  b: IPoint;
+}
+
+interface ICut<T> {
   line: T;
   /** How far along the cutting line, from 0 to 1. */
   share: number;
@@ -22,7 +27,7 @@ function isOutside(a: number, b: number, low: number, high: number): boolean {
  * Short straight lines by place. The import asks about a million times, so the grid is held in
  * typed arrays: a tree is slower, and so is looking at the lines themselves.
  */
-export class LineGrid<T extends { a: IPoint; b: IPoint }> {
+export class LineGrid<T extends ILine> {
   /** The x and y of `a`, then of `b`, for each line. */
   private readonly ends: Float64Array;
   /** The grid wraps around. Cells this many apart share a list, which does no harm. */
@@ -71,6 +76,10 @@ export class LineGrid<T extends { a: IPoint; b: IPoint }> {
       if (share !== Infinity && counts(this.lines[at])) cuts.push({ line: this.lines[at], share });
     }
     return cuts.length > 1 ? cuts.sort((a, b) => a.share - b.share) : cuts;
+  }
+
+  isCut(p: IPoint, q: IPoint, counts: (line: T) => boolean = () => true): boolean {
+    return this.cuts(p, q, counts).length > 0;
   }
 
   private endAt(at: number): IPoint {

@@ -1,3 +1,5 @@
+import { NO_TAGS } from "@server/region/osm/streetMap";
+
 import type { IWalkway } from "../walkway";
 import type { ILink } from "./links";
 import { barsWalkers, obstacleAt, spansPavements } from "./nodeTags";
@@ -21,6 +23,7 @@ function partFrom(links: ILink[], to: IFooting, walkway?: IWalkway): IFooting {
 /** Parts the ways at each barrier, and joins them again through it if it can be passed. */
 export function addObstacles(streets: IStreets, links: ILink[]): void {
   for (const node of streets.nodes) {
+    if (node.tags === NO_TAGS) continue;
     const isBarred = barsWalkers(node.tags);
     const wayThrough = isBarred ? undefined : obstacleAt(node.tags);
     if (!isBarred && !wayThrough) continue;

@@ -76,6 +76,7 @@ function addRoadEnd(streets: IStreets, links: ILink[], node: INode): void {
 
 export function addPavements(streets: IStreets, links: ILink[]): void {
   for (const road of streets.segments) {
+    if (!road.way.carriageway) continue;
     for (const side of SIDES) {
       const walkway = walkwayBeside(streets, road, side);
       if (!walkway) continue;

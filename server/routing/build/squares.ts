@@ -88,14 +88,16 @@ function shortened(from: IPoint, to: IPoint): [IPoint, IPoint] {
 
 function isClear(streets: IStreets, square: ISquare, from: IStation, to: IStation): boolean {
   const [p, q] = shortened(from.node, to.node);
+  const walked = shortened(from.footing, to.footing);
   return (
     isInside(square, pointBetween(p, q, 0.5)) &&
     square.outline.every(([a, b]) => cutShare(p, q, a, b) === Infinity) &&
-    streets.grid.cuts(...shortened(from.footing, to.footing), isInTheWay).length === 0
+    !streets.grid.isCut(...walked, isInTheWay) &&
+    !streets.walls.isCut(...walked)
   );
 }
 
-/** Roads, tracks, walls and stairs are; paths are not. */
+/** Roads, tracks and stairs are; paths are not. */
 function isInTheWay({ way }: ISegment): boolean {
   return way.level >= 0 && (!way.path || way.path.flight !== undefined);
 }

@@ -13,7 +13,7 @@ import {
 
 import { distance } from "../plane";
 import type { TSide } from "../walkway";
-import { LineGrid } from "./lineGrid";
+import { LineGrid, type ILine } from "./lineGrid";
 import { isSolidBarrier } from "./nodeTags";
 import { isClosedToWalkers, isRoad, readWay, type IWayFacts } from "./wayTags";
 
@@ -58,8 +58,9 @@ export interface IStreets {
   segments: ISegment[];
   squares: ISquare[];
   closedWayCount: number;
-  /** The segments, and walls and fences too. */
   grid: LineGrid<ISegment>;
+  /** Walls, fences and hedges. */
+  walls: LineGrid<ILine>;
 }
 
 /** About 300 m. */
@@ -129,17 +130,19 @@ function dividersOf({ arms }: INode): readonly IArm[] {
   return dividers[0].angle <= dividers[1].angle ? dividers : [dividers[1], dividers[0]];
 }
 
-function pairsOf(line: INode[]): [INode, INode][] {
-  return line.flatMap((b, i) => (i === 0 || line[i - 1] === b ? [] : [[line[i - 1], b]]));
+function pairsOf<T>(line: T[]): [T, T][] {
+  const pairs: [T, T][] = [];
+  for (let i = 1; i < line.length; i++) {
+    if (line[i - 1] !== line[i]) pairs.push([line[i - 1], line[i]]);
+  }
+  return pairs;
 }
 
 function joinWays(ways: { line: INode[]; facts: IWayFacts }[]): ISegment[] {
   const segments: ISegment[] = [];
   for (const { line, facts } of inKeyOrder(groupBy(ways, (way) => rankOf(way.facts)))) {
-    for (let i = 1; i < line.length; i++) {
-      const a = line[i - 1];
-      const b = line[i];
-      if (a === b || a.arms.some((arm) => arm.to === b)) continue;
+    for (const [a, b] of pairsOf(line)) {
+      if (a.arms.some((arm) => arm.to === b)) continue;
       const segment = segmentBetween(a, b, facts);
       a.arms = withArm(a.arms, segment.fromA);
       b.arms = withArm(b.arms, segment.fromB);
@@ -149,13 +152,23 @@ function joinWays(ways: { line: INode[]; facts: IWayFacts }[]): ISegment[] {
   return segments;
 }
 
+function wallsOf(map: IStreetMap, plane: IPlane): ILine[] {
+  const walls: ILine[] = [];
+  for (const { nodes, tags } of map.ways) {
+    if (!isSolidBarrier(tags)) continue;
+    const points = nodes.map((node) => plane.toPoint(positionOf(map, node)));
+    for (const [a, b] of pairsOf(points)) walls.push({ a, b });
+  }
+  return walls;
+}
+
 export function readStreets(map: IStreetMap, plane: IPlane): IStreets {
   const byIndex = new Array<INode | undefined>(map.lat.length);
   const nodes: INode[] = [];
   function nodeAt(index: number): INode {
     const known = byIndex[index];
     if (known) return known;
-    const { x, y } = plane.toPoint({ lat: map.lat[index], lon: map.lon[index] });
+    const { x, y } = plane.toPoint(positionOf(map, index));
     const tags = map.nodeTags.get(index) ?? NO_TAGS;
     const node = { x, y, tags, arms: NO_ARMS, dividers: NO_ARMS };
     byIndex[index] = node;
@@ -177,19 +190,14 @@ export function readStreets(map: IStreetMap, plane: IPlane): IStreets {
     if (facts) for (const line of outline) ways.push({ line, facts });
   }
   const segments = joinWays(ways);
-  const walls = map.ways
-    .filter(({ tags }) => isSolidBarrier(tags))
-    .flatMap((way) => {
-      const facts = { tags: way.tags, name: "", level: 0 };
-      return pairsOf(lineOf(way)).map(([a, b]) => segmentBetween(a, b, facts));
-    });
   for (const node of nodes) node.dividers = dividersOf(node);
   return {
     nodes: nodes.filter((node) => node.arms.length > 0),
     segments,
     squares,
     closedWayCount: map.ways.filter(({ tags }) => tags.highway && isClosedToWalkers(tags)).length,
-    grid: new LineGrid([...segments, ...walls]),
+    grid: new LineGrid(segments),
+    walls: new LineGrid(wallsOf(map, plane)),
   };
 }
 

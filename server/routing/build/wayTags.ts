@@ -2,6 +2,7 @@ import type { Crossing, HazardKind } from "@domain/route";
 import type { TTags } from "@server/region/osm/streetMap";
 
 import { oppositeSide, type IWalkway, type TSide, type TWalkwayKind } from "../walkway";
+import { pavementTag, tagsOfSide } from "./sideTags";
 
 /** A road or a track: it divides the ground, so that getting to its other side is a crossing. */
 export interface ICarriageway {
@@ -62,7 +63,6 @@ const HAZARD_OF_KIND: Partial<Record<TWalkwayKind, HazardKind>> = {
   lift: "lift",
   openSpace: "openSpace",
 };
-const PAVEMENT_KEYS = ["surface", "smoothness", "wheelchair", "bicycle"];
 const MAX_STEP_FREE_SLOPE_PERCENT = 8;
 const FAST_TRAFFIC_KMH = 60;
 export const WIDEST_HALF_ROAD_M = 10;
@@ -146,13 +146,6 @@ export function walkwayFrom(tags: TTags, kind: TWalkwayKind, roadSide: TSide | n
   };
 }
 
-function pavementTag(tags: TTags, side: TSide): string | undefined {
-  const own = tags[side === "left" ? "sidewalk:left" : "sidewalk:right"] ?? tags["sidewalk:both"];
-  if (own) return own;
-  if (tags.sidewalk === side || tags.sidewalk === "both") return "yes";
-  return tags.sidewalk === oppositeSide(side) ? "no" : tags.sidewalk;
-}
-
 function sideKind(tags: TTags, side: TSide, isMain: boolean): TWalkwayKind | undefined {
   const mapped = pavementTag(tags, side);
   if (mapped === "yes") return "pavement";
@@ -165,19 +158,6 @@ function sideKind(tags: TTags, side: TSide, isMain: boolean): TWalkwayKind | und
     return isMain ? "mainRoadEdge" : "streetEdge";
   }
   return "assumedPavement";
-}
-
-/** The road's tags as they hold for one side, where `sidewalk:left:surface` overrides `surface`. */
-function tagsOfSide(tags: TTags, side: TSide, hasOwnSurface: boolean): TTags {
-  const hasPavementTags = Object.keys(tags).some((key) => key.startsWith("sidewalk:"));
-  if (!hasPavementTags && !hasOwnSurface && !tags.bicycle) return tags;
-  const own: Record<string, string | undefined> = { ...tags, bicycle: undefined };
-  if (hasOwnSurface) own.surface = own.smoothness = undefined;
-  if (!hasPavementTags) return own;
-  for (const prefix of ["sidewalk:", "sidewalk:both:", `sidewalk:${side}:`]) {
-    for (const key of PAVEMENT_KEYS) own[key] = tags[prefix + key] ?? own[key];
-  }
-  return own;
 }
 
 function sideOfRoad(tags: TTags, side: TSide, isMain: boolean): IWalkway | undefined {
