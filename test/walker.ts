@@ -25,6 +25,8 @@ export interface ISky {
   bias?: IPoint;
   /** The phone's speed over the true one; null when it gives neither speed nor heading. */
   speedScale?: number | null;
+  /** The phone gives speed and heading only on the move. */
+  isBlankAtRest?: boolean;
 }
 
 export const CLEAR_SKY: ISky = { deviationM: 0, accuracyM: 5 };
@@ -167,9 +169,9 @@ export function fixesOf(truth: ITruth[], sky: ISky, seed = 1, startMs = 0): IFix
       stepFrom(seen, jump.bearing, second < jump.untilS ? jump.metres : 0),
     );
     const fix = { ...position, atMs: startMs + 1000 * second, accuracyM };
-    if (speedScale === null) return fix;
     const before = truth[second - 1] ?? place;
     const speedMps = Math.hypot(place.x - before.x, place.y - before.y);
+    if (speedScale === null || (sky.isBlankAtRest && speedMps === 0)) return fix;
     const headingDeg = Math.atan2(place.x - before.x, place.y - before.y) / RADIANS_PER_DEGREE;
     return {
       ...fix,

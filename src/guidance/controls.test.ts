@@ -32,6 +32,15 @@ describe("controls", () => {
     expect(walk.ask("resume")).toBe("You are off the route. Finding a new route.");
   });
 
+  test("a route that came during a pause begins with which way to face", () => {
+    const walk = stoppedAt(35);
+    walk.ask("pause");
+    walk.guide.followRoute(routeOf([{ metres: 90 }], { x: 0, y: 35 }, 180), walk.nowMs);
+    expect(walk.go(standing({ x: 0, y: 35, alongM: 0 }, 6)).ask("resume")).toMatch(
+      /^New route. Face south./,
+    );
+  });
+
   test("where am I gives the street and what comes next, also in haptic mode", () => {
     const walk = stoppedAt(35);
     walk.settings.interactionMode = "haptic";
@@ -165,6 +174,12 @@ describe("by hand", () => {
       "on your left, about 5 steps away. It is left of the bank's door.",
     );
     expect(walk.arrivals).toBe(1);
+  });
+
+  test("a turn has no pulses, which would be taken a whole leg early", () => {
+    const walk = new GuidedWalk(route, { isByHand: true }).start();
+    expect(walk.ask("nextLeg")).toContain("turn right");
+    expect(walk.heard().filter(({ pattern }) => pattern)).toEqual([]);
   });
 
   test("the leg survives a restart", () => {

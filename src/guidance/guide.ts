@@ -41,6 +41,8 @@ class Guide implements IGuide {
   /** The user has found the machine, so there is nothing left to guide. */
   private isAtMachine = false;
   private hasToldFailure = false;
+  /** It came during a pause, so the user has not been told which way it sets off. */
+  private isRouteUntold = false;
 
   constructor(private readonly setup: IGuideSetup) {
     const { route, progress } = setup;
@@ -103,7 +105,7 @@ class Guide implements IGuide {
         return this.notify("paused", () => this.say("guide.paused"));
       case "resume":
         this.isPaused = false;
-        return this.repeat();
+        return this.isRouteUntold ? this.beginNewRoute() : this.repeat();
       case "repeat":
         return this.repeat();
       case "whereAmI":
@@ -131,7 +133,7 @@ class Guide implements IGuide {
     this.hasToldFailure = false;
     this.context.speaker.retract();
     this.journey = new Journey(route, this.context, !!this.setup.isByHand, 0);
-    if (this.isGuiding()) this.journey.stage.begin(nowMs, () => this.say("guide.replan.found"));
+    this.beginNewRoute();
   }
 
   replanFailed(nowMs: number): void {
@@ -165,6 +167,12 @@ class Guide implements IGuide {
 
   private isGuiding(): boolean {
     return this.hasStarted && !this.isPaused && !this.isAtMachine;
+  }
+
+  private beginNewRoute(): void {
+    this.isRouteUntold = this.isPaused;
+    if (!this.isGuiding()) return;
+    this.journey.stage.begin(this.nowMs, () => this.say("guide.replan.found"));
   }
 
   private read(reading: IReading | null): void {

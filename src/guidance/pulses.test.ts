@@ -1,6 +1,6 @@
 import type { Leg, Route } from "@domain/route";
 import { GuidedWalk } from "@test/guidedWalk";
-import { rightTurn, routeOf, standing, straying, walking } from "@test/walker";
+import { OPEN_SKY, rightTurn, routeOf, standing, straying, walking } from "@test/walker";
 import { describe, expect, test } from "vitest";
 
 const byPulses = (route: Route) => new GuidedWalk(route, { interactionMode: "haptic" });
@@ -34,6 +34,34 @@ describe("pulses", () => {
         .map(({ pattern }) => pattern)
         .slice(-2),
     ).toEqual(["left", "kerb"]);
+  });
+
+  test("straight on does not follow a turn's pulses before the turn can have been made", () => {
+    const route = routeOf([{ metres: 60, instruction: "right", turnDeg: 45 }, { metres: 80 }]);
+    for (let seed = 1; seed <= 12; seed++) {
+      const felt = byPulses(route)
+        .start()
+        .go(walking(route, 0, 60), OPEN_SKY, seed)
+        .heard();
+      expect(felt.at(-1)?.pattern).toBe("right");
+    }
+  });
+
+  test("the way back from a set-back crossing is felt before a turn that follows soon", () => {
+    const { legs, ...route } = routeOf([
+      { metres: 68, instruction: "left" },
+      { metres: 6, instruction: "right" },
+      { metres: 7, instruction: "right" },
+      { metres: 60 },
+    ]);
+    const [cross] = routeOf([{ metres: 60, crossing: { asideM: 3 } }]).legs;
+    const path = [cross.path[1], ...legs.slice(0, 3).map((leg) => leg.path[1])];
+    const setBack = { ...route, legs: [cross, { ...legs[2], path }, legs[3]] };
+    const felt = byPulses(setBack)
+      .start()
+      .go(walking(setBack, 0, 81))
+      .heard("turn");
+    expect(felt.map(({ pattern }) => pattern)).toEqual(["left", "right", "right"]);
   });
 
   test("voice mode has no pulses", () => {

@@ -1,6 +1,7 @@
 import type { IFix } from "@guidance/guideTypes";
 import { GuidedWalk } from "@test/guidedWalk";
 import {
+  CLEAR_SKY,
   fixesOf,
   lineOf,
   OPEN_SKY,
@@ -10,6 +11,7 @@ import {
   seededRandom,
   standing,
   straying,
+  TALL_BUILDINGS,
   TOWN,
   walking,
 } from "@test/walker";
@@ -141,14 +143,29 @@ describe("waiting", () => {
     },
   );
 
-  test("somebody who rejoins and strays to the same spot again is told again", () => {
-    const onRoute = { x: 0, y: 40, alongM: 40 };
-    const out = straying(onRoute, 90, 33);
-    const walk = new GuidedWalk(route).start().go([...walking(route, 0, 40), ...out]);
-    walk.guide.replanFailed(walk.nowMs);
-    walk.go([...[...out].reverse(), onRoute, ...out]);
-    expect(walk.heard("offRoute")).toHaveLength(2);
+  test("between tall buildings, drift with no speed repeats neither alarm nor way back", () => {
+    const sky = { ...TALL_BUILDINGS, speedScale: null };
+    const away = [...walking(route, 0, 40), ...straying({ x: 0, y: 40, alongM: 40 }, 90, 38)];
+    for (const seed of SEEDS) {
+      const walk = new GuidedWalk(route).start().go(away, { ...sky, deviationM: 0 });
+      walk.guide.followRoute(routeOf([{ metres: 150 }], { x: 14, y: 40 }), walk.nowMs);
+      walk.go(standing(away[away.length - 1], 300), sky, seed);
+      expect(walk.heard("offRoute", "wayBack")).toHaveLength(1);
+    }
   });
+
+  test.each([1, null])(
+    "somebody who rejoins and strays again is told again (speed %s)",
+    (speedScale) => {
+      const sky = { ...CLEAR_SKY, speedScale };
+      const onRoute = { x: 0, y: 40, alongM: 40 };
+      const out = straying(onRoute, 90, 33);
+      const walk = new GuidedWalk(route).start().go([...walking(route, 0, 40), ...out], sky);
+      walk.guide.replanFailed(walk.nowMs);
+      walk.go([...[...out].reverse(), onRoute, ...out], sky);
+      expect(walk.heard("offRoute")).toHaveLength(2);
+    },
+  );
 });
 
 describe("walking so slowly that it looks like standing", () => {

@@ -3,7 +3,7 @@ import { capitalised, phrase, sentences, type IPhrase } from "@voice/phrase";
 
 import type { ICue, IGuideView } from "../guideTypes";
 import { announceArrival } from "../walking/approach";
-import type { IMoment } from "../walking/callPlanner";
+import { exactlyAt, type IMoment } from "../walking/moment";
 import { pointToMachine } from "../walking/pointing";
 import { Walk } from "../walking/walk";
 import { howToFace } from "../wording/bearings";
@@ -14,7 +14,6 @@ import {
   crossingFacts,
   crossingSide,
   kerbAction,
-  patternOf,
   setBack,
   sidestep,
   trafficSide,
@@ -95,8 +94,7 @@ export class HandStage implements IStage {
   private arrive(nowMs: number): void {
     const { context } = this;
     const { line, end } = this.walk;
-    const facingDeg = line.bearingOver(Math.max(0, line.lengthM - 5), line.lengthM);
-    const stance = { point: line.pointAt(line.lengthM), facingDeg };
+    const stance = { point: line.pointAt(line.lengthM), facingDeg: this.walk.arrivingDeg };
     const machine = context.plane.toPoint(end.leg);
     if (!context.hasArrived()) announceArrival(context, nowMs);
     context.speaker.say("machine", nowMs, () => pointToMachine(context, stance, machine, true));
@@ -108,7 +106,7 @@ export class HandStage implements IStage {
 
   private moment(): IMoment {
     const alongM = this.walk.waypoints[this.index - 1]?.atM ?? 0;
-    return { alongM, errorM: 0, speedMps: 0, isUnsure: false, isByPulses: false };
+    return exactlyAt(alongM);
   }
 
   /** What lies on the way comes first, then the instruction, then what is found at its end. */
@@ -139,16 +137,13 @@ export class HandStage implements IStage {
     );
   }
 
-  /** Pulses cannot give a count, so these are spoken in every mode. */
+  /** Spoken in every mode, with no pulses: they would be taken at once, a whole leg early. */
   private tell(nowMs: number, opening?: (atMs: number) => IPhrase): void {
     const compose = (atMs: number): ICue => {
-      const leg = this.leg();
       const { figure } = this.view();
-      const isTurn = leg.instruction === "left" || leg.instruction === "right";
       return {
         kind: "byHand",
         phrase: sentences(opening?.(atMs), this.words()),
-        pattern: isTurn ? patternOf(leg) : undefined,
         legs: [this.index],
         steps: figure?.unit === "steps" ? figure.count : undefined,
       };

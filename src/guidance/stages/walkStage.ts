@@ -3,16 +3,17 @@ import { phrase, sentences, type IPhrase, type TPhraseKey } from "@voice/phrase"
 
 import type { ICue, IGuideView } from "../guideTypes";
 import { deviationOf } from "../tracking/errorModel";
-import { isStanding, type IReading } from "../tracking/signal";
+import { driftM, isStanding, type IReading } from "../tracking/signal";
 import { Tracker } from "../tracking/tracker";
 import { Approach } from "../walking/approach";
-import type { IMoment, TCall } from "../walking/callPlanner";
+import type { TCall } from "../walking/callPlanner";
 import { Detour } from "../walking/detour";
 import { Deviation, type TCourse } from "../walking/deviation";
+import type { IMoment } from "../walking/moment";
+import { Outset } from "../walking/outset";
 import { SignalNews } from "../walking/signalNews";
 import { Walk } from "../walking/walk";
 import { currentIndex, isObstacle } from "../walking/waypoints";
-import { howToFace } from "../wording/bearings";
 import type { IFooting, ISection, IStage, IStageContext } from "./stage";
 
 /** With more error than this, no count is given. */
@@ -24,7 +25,6 @@ const FRESH_MS = 10_000;
 const OVERDUE_M = 4.5;
 /** At the start, and on rejoining, a manoeuvre this near is faced instead of approached. */
 const FACED_WITHIN_M = { start: 1, rejoining: 6 };
-const SET_OFF_M = 3;
 /** Jumping back by more than this undoes the calls made since. */
 const RETRACED_M = 15;
 
@@ -36,9 +36,8 @@ export class WalkStage implements IStage {
   private readonly detour: Detour;
   private readonly approach: Approach | null;
   private readonly signalNews: SignalNews;
+  private readonly outset: Outset;
   private isOrienting = false;
-  /** Where the user was last told which way to face, until they have set off from there. */
-  private outset: { alongM: number; withinM: number; unfacedDeg: number | null } | null = null;
   /** Pulses are relative to the way the user faces, so they wait for a turn that was ordered. */
   private isAwaitingTurn = false;
   private isAwaitingFix = false;
@@ -51,11 +50,12 @@ export class WalkStage implements IStage {
   ) {
     this.walk = new Walk(section, context);
     const { line, waypoints, end } = this.walk;
-    const kerbsM = waypoints.filter(({ leg }) => leg.crossing).map(({ atM }) => atM);
-    this.tracker = new Tracker(line, kerbsM, alongM);
+    const crossings = waypoints.filter(({ leg }) => leg.crossing);
+    this.tracker = new Tracker(line, crossings, alongM);
     this.deviation = new Deviation(line, waypoints, this.tracker, context.signal);
     this.detour = new Detour(line, this.tracker, this.deviation, context);
     this.signalNews = new SignalNews(context);
+    this.outset = new Outset(this.walk, context);
     const momentAt = (atMs: number): IMoment => this.moment(atMs);
     this.approach =
       end.leg.instruction === "board" ? null : new Approach(this.walk, context, momentAt);
@@ -77,8 +77,7 @@ export class WalkStage implements IStage {
     if (here) this.read(here);
     if (here && this.deviation.startsOff(here)) return this.detour.begin("nowhere", nowMs);
     const moment = this.moment(nowMs);
-    if (!this.walk.isAtEnd(moment.alongM, AT_END_M))
-      this.orient(FACED_WITHIN_M.start, nowMs, opening);
+    if (!this.walk.isAtEnd(moment, AT_END_M)) this.orient(FACED_WITHIN_M.start, nowMs, opening);
     else if (this.approach) this.approach.update(moment, nowMs);
     else this.context.moveOn(nowMs);
   }
@@ -94,7 +93,7 @@ export class WalkStage implements IStage {
     if (this.followCourse(nowMs)) return;
     const isBack = this.signalNews.update(signal.isWeak(nowMs) || this.deviation.isInDoubt, nowMs);
     // A turn that is said again, unasked, may be made twice.
-    const isCalled = this.walk.planner.hasCalled(this.tracker.alongAt(nowMs));
+    const isCalled = this.walk.planner.hasCalled(this.moment(nowMs));
     if (isBack && !isCalled && this.deviation.course === "onRoute") this.repeat(nowMs);
     if (this.deviation.course !== "onRoute") {
       if (!this.approach || !this.context.hasArrived()) return this.detour.update(nowMs);
@@ -103,30 +102,26 @@ export class WalkStage implements IStage {
     if (this.deviation.isInDoubt || this.isAwaitingFix) return;
 
     const moment = this.moment(nowMs);
-    const isRetraced = this.lastCall && moment.alongM < this.lastCall.alongM - RETRACED_M;
-    if (isRetraced && !(signal.believed && isStanding(signal.believed))) {
+    if (this.hasRetraced(moment)) {
       this.walk.planner.restart(moment.alongM);
       this.lastCall = null;
     }
-    if (this.outset && moment.alongM > this.outset.alongM + SET_OFF_M) this.outset = null;
-    this.turnByCompass(nowMs);
+    this.outset.update(moment, nowMs);
     this.offerCall(nowMs);
     if (this.approach) this.approach.update(moment, nowMs);
-    else if (this.walk.isAtEnd(moment.alongM, AT_END_M)) this.context.moveOn(nowMs);
+    else if (this.walk.isAtEnd(moment, AT_END_M)) this.context.moveOn(nowMs);
   }
 
   repeat(nowMs: number): void {
     if (this.followCourse(nowMs)) return;
     if (this.isPointing(nowMs)) return this.approach?.point(true, nowMs);
     if (this.deviation.course !== "onRoute") return this.detour.repeat(nowMs);
-    const { outset } = this;
-    const { alongM, isUnsure } = this.moment(nowMs);
-    if (outset && !isUnsure && alongM <= outset.alongM + SET_OFF_M) {
-      return this.orient(outset.withinM, nowMs, undefined, true);
-    }
+    const now = this.moment(nowMs);
+    const withinM = now.isUnsure ? null : this.outset.facedWithinM(now);
+    if (withinM !== null) return this.orient(withinM, nowMs, undefined, true);
     const compose = (atMs: number): ICue => {
       const moment = this.moment(atMs);
-      const cue = this.walk.tellCurrent(moment, true);
+      const cue = this.walk.tellCurrent(moment);
       if (!moment.isUnsure) return cue;
       return {
         ...cue,
@@ -165,9 +160,12 @@ export class WalkStage implements IStage {
 
   private moment(nowMs: number): IMoment {
     const { tracker, context } = this;
-    const { errorM, speedMps } = tracker;
+    const { errorM, speedMps, kerbs } = tracker;
+    const alongM = tracker.alongAt(nowMs);
     return {
-      alongM: tracker.alongAt(nowMs),
+      alongM,
+      doubtedKerbM: kerbs.doubtedKerbM(alongM),
+      isDrifting: kerbs.isDrifting,
       errorM,
       speedMps,
       isUnsure:
@@ -177,6 +175,13 @@ export class WalkStage implements IStage {
         context.signal.isWeak(nowMs),
       isByPulses: context.settings().interactionMode === "haptic",
     };
+  }
+
+  private hasRetraced({ alongM, isDrifting }: IMoment): boolean {
+    const { believed } = this.context.signal;
+    if (!this.lastCall || !believed || isStanding(believed)) return false;
+    const swingM = isDrifting ? 2 * driftM(believed) : 0;
+    return alongM < this.lastCall.alongM - Math.max(RETRACED_M, swingM);
   }
 
   private isPointing(nowMs: number): boolean {
@@ -216,28 +221,11 @@ export class WalkStage implements IStage {
       if (mustTurn) signal.expectTurn(atMs);
       this.isOrienting = false;
       this.lastCall = { type: "last", alongM: moment.alongM };
-      this.outset = {
-        alongM: moment.alongM,
-        withinM,
-        unfacedDeg: facingDeg === null ? routeDeg : null,
-      };
+      this.outset.mark(moment.alongM, withinM, facingDeg === null ? routeDeg : null);
       return { ...cue, phrase: sentences(opening?.(), cue.phrase) };
     };
     this.isOrienting = true;
     speaker.say("start", nowMs, compose);
-  }
-
-  /** A compass point means little to somebody who cannot see, so a late compass is still used. */
-  private turnByCompass(nowMs: number): void {
-    const { outset, context } = this;
-    const routeDeg = outset?.unfacedDeg ?? null;
-    if (!outset || routeDeg === null || !context.signal.hasCompass(nowMs)) return;
-    outset.unfacedDeg = null;
-    context.speaker.say("facing", nowMs, (atMs) => {
-      const facingDeg = context.signal.facingDeg(atMs);
-      if (facingDeg === null || this.outset !== outset) return null;
-      return { kind: "start", ...howToFace(context.settings().language, facingDeg, routeDeg) };
-    });
   }
 
   /** The call is chosen again when its turn comes, so nothing stale is ever said. */

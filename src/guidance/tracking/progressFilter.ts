@@ -14,8 +14,8 @@ const GAIT_CHANGES = [
   [0.07, 0.005, 0.92, 0.005],
   [0.06, 0.01, 0.03, 0.7],
 ];
-/** People stop at kerbs far more often than anywhere else. */
-const KERB_STOP_ODDS = 10;
+/** People stop at kerbs most. Any higher, and a pause a few steps short is taken for the kerb. */
+const KERB_STOP_ODDS = 5;
 const CELL_M = 0.5;
 const MAX_CELLS = 200;
 const NEGLIGIBLE = 1e-7;

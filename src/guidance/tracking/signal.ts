@@ -42,9 +42,16 @@ const MEAN_SPEED_S = 20;
 /** Fixes further apart than this come from a phone at rest. */
 const SPARSE_S = 3;
 
+/** The fix of somebody who stands still all but never gets this far from them. */
+export function driftM({ accuracyM }: IReading): number {
+  return 2.2 * accuracyM;
+}
+
 /** Standing still with a wandering fix is not moving. */
 export function hasMoved(from: IReading, to: IReading, metres: number): boolean {
-  const neededM = Math.max(metres, 2.5 * Math.max(from.accuracyM, to.accuracyM));
+  // With no speed to back it, the distance alone must outdo the drift of both fixes.
+  const accuracies = to.speedMps === null ? 3.5 : 2.5;
+  const neededM = Math.max(metres, accuracies * Math.max(from.accuracyM, to.accuracyM));
   const apartM = metresApart(from.point, to.point);
   const hasWalked = to.walkedM - from.walkedM >= metres / 2;
   return apartM >= neededM && (hasWalked || (to.isSettled && apartM >= BEYOND_DRIFT_M));
@@ -156,6 +163,9 @@ export class Signal {
     const seconds = (reading.atMs - previous.atMs) / 1000;
     const speedMps = reading.speedMps ?? 0;
     const seenMps = seconds > SPARSE_S ? 0 : speedMps;
+    // Left to fade, the mean of somebody who has stopped would pass for a slow walk.
+    const hasHalted = isStanding(reading) && isStanding(previous);
+    if (hasHalted && this.meanSpeedMps >= SLOW_WALK_MPS.max) this.meanSpeedMps = 0;
     this.meanSpeedMps += (seenMps - this.meanSpeedMps) * Math.min(1, seconds / MEAN_SPEED_S);
     const isSlow = this.meanSpeedMps > SLOW_WALK_MPS.min && this.meanSpeedMps < SLOW_WALK_MPS.max;
     if (isSlow) reading.briskness = SLOW_WALK_MPS.max / this.meanSpeedMps;

@@ -1,4 +1,5 @@
 import { deviationOf, ErrorModel } from "./errorModel";
+import { KerbWatch, type IRoadway } from "./kerbWatch";
 import { ProgressFilter, type IEstimate, type IStride, type TGait } from "./progressFilter";
 import { clamp, metresApart, type INearest, type RouteLine } from "./routeLine";
 import { ACCURATE_M, STANDING_MPS, type IReading } from "./signal";
@@ -24,6 +25,7 @@ export class Tracker {
   unbiasedOffsetM = 0;
   /** Goes up when progress was set afresh instead of followed. */
   relocations = 0;
+  readonly kerbs: KerbWatch;
   private estimate: IEstimate;
   private readonly filter: ProgressFilter;
   private readonly errors = new ErrorModel();
@@ -37,9 +39,11 @@ export class Tracker {
 
   constructor(
     private readonly line: RouteLine,
-    kerbsM: readonly number[],
+    roadways: readonly IRoadway[],
     alongM: number,
   ) {
+    const kerbsM = roadways.map(({ atM }) => atM);
+    this.kerbs = new KerbWatch(line, roadways, alongM);
     this.filter = new ProgressFilter(line, kerbsM);
     this.filter.seed(alongM, START_DEVIATION_M);
     this.estimate = { alongM, deviationM: START_DEVIATION_M, gait: "still" };
@@ -71,10 +75,22 @@ export class Tracker {
     const { previous } = this;
     const seconds = previous ? (reading.atMs - previous.atMs) / 1000 : Infinity;
     if (!previous || seconds >= MIN_INTERVAL_S) {
+      this.kerbs.noteSpeed(reading, this.trustedSpeedOf(reading) !== null, this.estimate);
       if (previous) this.follow(previous, reading, seconds);
       this.previous = reading;
     }
-    if (!reading.isBelieved) return;
+    if (reading.isBelieved) this.measureAgainstRoute(reading, previous);
+    this.kerbs.noteProgress(reading, this.estimate);
+  }
+
+  relocate(alongM: number, deviationM: number): void {
+    this.filter.seed(alongM, deviationM);
+    this.estimate = { ...this.estimate, alongM, deviationM };
+    this.misfitSinceMs = null;
+    this.relocations++;
+  }
+
+  private measureAgainstRoute(reading: IReading, previous: IReading | null): void {
     this.nearest = this.locate(reading);
     const { alongM } = this.nearest;
     const unbiased = this.errors.unbiased(reading);
@@ -83,14 +99,11 @@ export class Tracker {
       alongM - NEARBY_M,
       alongM + NEARBY_M,
     ).offsetM;
-    this.checkFit(reading, previous);
+    if (!this.kerbs.isWaiting) this.checkFit(reading, previous);
   }
 
-  relocate(alongM: number, deviationM: number): void {
-    this.filter.seed(alongM, deviationM);
-    this.estimate = { ...this.estimate, alongM, deviationM };
-    this.misfitSinceMs = null;
-    this.relocations++;
+  private trustedSpeedOf({ atMs, speedMps }: IReading): number | null {
+    return atMs < this.distrustsSpeedUntilMs ? null : speedMps;
   }
 
   private follow(previous: IReading, reading: IReading, seconds: number): void {
@@ -120,8 +133,7 @@ export class Tracker {
   private strideBetween(previous: IReading, reading: IReading, seconds: number): IStride {
     const hasPositions = previous.isBelieved && reading.isBelieved;
     const isFrozen = hasPositions && metresApart(previous.point, reading.point) < 0.01;
-    const reportedMps = reading.atMs < this.distrustsSpeedUntilMs ? null : reading.speedMps;
-    const speedMps = reportedMps ?? (isFrozen ? 0 : null);
+    const speedMps = this.trustedSpeedOf(reading) ?? (isFrozen || this.kerbs.isWaiting ? 0 : null);
     const distanceM = (speedMps === null ? this.paceMps : speedMps * this.speedScale) * seconds;
     return {
       distanceM,
@@ -149,7 +161,7 @@ export class Tracker {
     const driftM = metresApart(reading.point, this.line.pointAt(this.estimate.alongM));
     const meanMps = ((previous.speedMps ?? Infinity) + (reading.speedMps ?? Infinity)) / 2;
     const isNear = !reading.isBelieved || driftM <= misfitLimitM(reading);
-    return meanMps < RESTING_MPS && isNear;
+    return this.kerbs.isWaiting || (meanMps < RESTING_MPS && isNear);
   }
 
   private rest(reading: IReading): void {

@@ -4,7 +4,8 @@ import { phrase, sentences, type IPhrase } from "@voice/phrase";
 import type { ICue } from "../guideTypes";
 import type { IStageContext } from "../stages/stage";
 import { metresApart } from "../tracking/routeLine";
-import type { IMoment } from "./callPlanner";
+import { fitForEitherSide } from "./farSide";
+import { isEitherSide, type IMoment } from "./moment";
 import { pointToMachine, type IStance } from "./pointing";
 import type { Walk } from "./walk";
 import { crossingAt } from "./waypoints";
@@ -31,8 +32,8 @@ export class Approach {
     this.machine = context.plane.toPoint(walk.end.leg);
   }
 
-  isAtEnd({ alongM, speedMps }: IMoment): boolean {
-    return this.walk.isAtEnd(alongM, speedMps > 0 ? POINTING_M : STOPPED_NEAR_M);
+  isAtEnd(moment: IMoment): boolean {
+    return this.walk.isAtEnd(moment, moment.speedMps > 0 ? POINTING_M : STOPPED_NEAR_M);
   }
 
   update(moment: IMoment, nowMs: number): void {
@@ -61,7 +62,12 @@ export class Approach {
 
   cue(moment: IMoment, isDescribed: boolean, nowMs: number): ICue {
     const stance = moment.isUnsure ? null : this.stance(moment, nowMs);
-    return pointToMachine(this.context, stance, this.machine, isDescribed);
+    const cue = pointToMachine(this.context, stance, this.machine, isDescribed);
+    if (!isEitherSide(moment)) return cue;
+    const { language } = this.context.settings();
+    const action = phrase(language, "guide.move.arrive");
+    const across = phrase(language, "guide.call.afterCrossing", { action });
+    return fitForEitherSide({ ...cue, phrase: sentences(across, cue.phrase) }, moment);
   }
 
   /** "Keep walking" would be taken literally at a kerb, so it needs a clear way. */
@@ -81,10 +87,9 @@ export class Approach {
       return { point: believed.point, facingDeg: this.context.signal.facingDeg(nowMs) };
     }
     const isJustArrived = !this.pointed || nowMs - this.pointed.atMs < REMIND_MS;
-    const arrivingDeg = line.lengthM > 1 ? line.bearingOver(line.lengthM - 5, line.lengthM) : null;
     return {
       point: onRoute,
-      facingDeg: isJustArrived ? arrivingDeg : this.context.signal.facingDeg(nowMs),
+      facingDeg: isJustArrived ? this.walk.arrivingDeg : this.context.signal.facingDeg(nowMs),
     };
   }
 

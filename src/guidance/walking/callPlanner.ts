@@ -1,23 +1,13 @@
-import type { Hazard } from "@domain/route";
+import type { Hazard, Leg } from "@domain/route";
 
 import type { ICue } from "../guideTypes";
 import { clamp } from "../tracking/routeLine";
 import { crossingSide } from "../wording/manoeuvres";
 import { jogBefore, jogsAfter, legAsTold, type IJog } from "./jogs";
+import { isEitherSide, isHeldAtKerb, surelyReachedM, type IMoment } from "./moment";
 import { crossingAt, currentIndex, isEndOfWalk, isObstacle, type IWaypoint } from "./waypoints";
 
-/** Where the user is on the walk at one instant. */
-export interface IMoment {
-  alongM: number;
-  errorM: number;
-  speedMps: number;
-  /** Counts cannot be trusted. */
-  isUnsure: boolean;
-  /** Directions are felt and not spoken. */
-  isByPulses: boolean;
-}
-
-export type TRest = Pick<ICue, "phrase" | "legs">;
+export type TRest = Pick<ICue, "phrase" | "legs" | "isAlwaysSaid">;
 
 export type TCall =
   | { type: "begin" | "reassure" | "ahead" | "last"; index: number }
@@ -26,7 +16,7 @@ export type TCall =
   | { type: "hazard"; index: number; hazard: Hazard }
   | { type: "jog"; index: number; jog: IJog };
 
-const [UNTOLD, BEGUN, WARNED, CALLED] = [0, 1, 2, 3];
+const [UNTOLD, BEGUN, WARNED, FORETOLD, CALLED] = [0, 1, 2, 3, 4];
 
 /** About 20 s ahead: the 40 steps of a usual stride. */
 const AHEAD_M = 28.5;
@@ -41,7 +31,8 @@ const CHAIN_M = 14;
  * the user has made it would be made twice.
  */
 const LATEST_M = 3;
-const MOST_DOUBT_M = 15;
+/** While a kerb is in doubt, only a turn this near is spoken. */
+const LANE_CALL_M = 2.5;
 
 /** Decides which call is due along a walk, and remembers what has been told. */
 export class CallPlanner {
@@ -57,18 +48,24 @@ export class CallPlanner {
 
   due(moment: IMoment): TCall | null {
     if (this.owedStop) return this.owedStop;
-    const index = this.nextIndex(moment.alongM);
+    const index = this.nextIndex(moment);
+    const here = currentIndex(this.waypoints, moment.alongM);
+    if (here < index && this.isKerbUncalled(here, moment)) return { type: "stop", index: here };
     const obstacle = this.dueHazard(index, moment, true);
     if (obstacle) return obstacle;
+    const isBeyondKerb = this.waypoints[index].atM !== moment.doubtedKerbM;
+    if (isBeyondKerb && isHeldAtKerb(moment)) return this.dueAcrossLane(index, moment);
     const jog = moment.isByPulses ? this.dueJog(index, moment) : null;
     if (jog) return { type: "jog", index, jog };
     const untilLastM = this.lastCallAtM(index, moment) - moment.alongM;
     if (untilLastM <= 0) return { type: "last", index };
     const before = this.waypoints[index - 1];
-    const mayBeAtKerb = before?.leg.crossing && moment.alongM < before.atM + doubtM(moment);
-    const sidestepM = before && moment.isByPulses ? Math.abs(before.sidestepM) : 0;
-    const isBusy = before && moment.alongM < before.clearM + sidestepM + 1;
-    if (isBusy || mayBeAtKerb || crossingAt(this.waypoints, moment.alongM)) return null;
+    // "Straight on" would undo a stop at a kerb, or the pulses of a turn that is yet to be made.
+    const mayUndo = before && (before.leg.crossing || moment.isByPulses);
+    const mayBeShort = mayUndo && surelyReachedM(moment) < before.atM;
+    const isBusy = before && moment.alongM < overAtM(before, moment) + 1;
+    const mayBeInRoad = isEitherSide(moment) || crossingAt(this.waypoints, moment.alongM);
+    if (isBusy || mayBeShort || mayBeInRoad) return null;
     return this.dueOnStretch(index, untilLastM, moment);
   }
 
@@ -78,16 +75,18 @@ export class CallPlanner {
     return { type: isClose ? "last" : "ahead", index };
   }
 
-  markTold(call: TCall, { alongM }: IMoment): void {
+  markTold(call: TCall, moment: IMoment): void {
     const { index } = call;
+    const { alongM } = moment;
     if (call.type === "stop") {
       this.owedStop = null;
+      if (this.isKerbUncalled(index, moment)) this.markCalled(index);
       return;
     }
     this.lastCallM = alongM;
     if (call.type === "hazard") this.toldHazards.add(call.hazard);
     else if (call.type === "jog") this.lastJogM = call.jog.atM;
-    else if (call.type === "last") this.raise(index, CALLED);
+    else if (call.type === "last") this.raise(index, isEitherSide(moment) ? FORETOLD : CALLED);
     else {
       const isNear = this.waypoints[index].atM - alongM <= AHEAD_M + BREATH_M;
       this.raise(index, call.type === "ahead" && isNear ? WARNED : BEGUN);
@@ -99,8 +98,8 @@ export class CallPlanner {
     this.raise(index, CALLED);
   }
 
-  hasCalled(alongM: number): boolean {
-    return this.told[currentIndex(this.waypoints, alongM)] === CALLED;
+  hasCalled({ alongM, doubtedKerbM }: IMoment): boolean {
+    return this.told[currentIndex(this.waypoints, doubtedKerbM ?? alongM)] >= FORETOLD;
   }
 
   oweStop(index: number, rest?: TRest): void {
@@ -126,42 +125,68 @@ export class CallPlanner {
     this.told[index] = Math.max(this.told[index], stage);
   }
 
-  private nextIndex(alongM: number): number {
-    let index = currentIndex(this.waypoints, alongM);
-    while (this.told[index] === CALLED && index < this.waypoints.length - 1) index++;
+  /** A kerb may have been foretold a long wait ago, and "stop" is safe to give again. */
+  private isKerbUncalled(index: number, { doubtedKerbM }: IMoment): boolean {
+    const isForetold = this.told[index] === FORETOLD && !!this.waypoints[index].leg.crossing;
+    return isForetold && doubtedKerbM === null;
+  }
+
+  private nextIndex(moment: IMoment): number {
+    const { waypoints, told } = this;
+    const isDone = (index: number): boolean =>
+      told[index] === FORETOLD
+        ? !isWorthRecalling(waypoints[index], moment)
+        : told[index] === CALLED;
+    let index = currentIndex(waypoints, moment.alongM);
+    while (isDone(index) && index < waypoints.length - 1) index++;
     return index;
   }
 
   private lastCallAtM(index: number, moment: IMoment): number {
     const { atM } = this.waypoints[index];
+    if (isEndOfWalk(this.waypoints[index].leg)) return Infinity;
+    if (isEitherSide(moment)) return this.foretoldAtM(index, moment);
     const leg = legAsTold(this.waypoints[index].leg, moment);
-    if (isEndOfWalk(leg)) return Infinity;
     // Pulses carry no count, and nothing underfoot marks a crossing at the side.
     const isUnmarked = moment.isByPulses && leg.crossing && crossingSide(leg);
-    // Going straight on, the road comes before a crossing that is set back.
-    const setBackM = Math.abs(leg.crossing?.asideM ?? 0);
-    return this.afterPrevious(index, atM, setBackM + (isUnmarked ? 0.7 : 1) * leadM(moment));
+    const aheadM = setBackM(leg) + (isUnmarked ? 0.7 : 1) * leadM(moment);
+    return this.afterPrevious(index, atM, aheadM, moment);
+  }
+
+  /** Words that are placed by the manoeuvre before need not wait for it to be over. */
+  private foretoldAtM(index: number, moment: IMoment): number {
+    const { atM, leg } = this.waypoints[index];
+    return Math.max(atM - setBackM(leg) - leadM(moment), this.waypoints[index - 1]?.atM ?? 0);
   }
 
   /** A call is held back until the manoeuvre before it is over, if there is room. */
-  private afterPrevious(index: number, atM: number, aheadM: number): number {
+  private afterPrevious(index: number, atM: number, aheadM: number, moment: IMoment): number {
     const before = this.waypoints[index - 1];
     if (!before) return atM - aheadM;
-    // Across a narrow lane, the usual place for the call is where the user waits.
-    const offKerbM = before.leg.crossing ? (before.atM + before.clearM) / 2 : -Infinity;
-    return Math.max(atM - aheadM, offKerbM, Math.min(before.clearM - 0.5, atM - LATEST_M));
+    const offKerbM = before.leg.crossing ? before.atM : -Infinity;
+    const overM = overAtM(before, moment) - 0.5;
+    return Math.max(atM - aheadM, offKerbM, Math.min(overM, atM - LATEST_M));
+  }
+
+  /** A lane is crossed before that is certain. Its turn is said in time, without the pulses. */
+  private dueAcrossLane(index: number, { alongM, speedMps, isByPulses }: IMoment): TCall | null {
+    const { atM, leg } = this.waypoints[index];
+    const isDue = speedMps > 0 && !isEndOfWalk(leg) && atM - alongM <= LANE_CALL_M;
+    return isDue && !isByPulses ? { type: "last", index } : null;
   }
 
   private dueJog(index: number, moment: IMoment): IJog | null {
     const { alongM } = moment;
     const isDue = ({ atM }: IJog, fromM: number): boolean =>
       atM > this.lastJogM && alongM >= fromM && alongM < atM + LATEST_M;
-    const isFree = index > 0 && !this.chainedTo(index - 1);
-    const after = isFree ? jogsAfter(this.waypoints[index - 1]) : [];
+    const jogs = index > 0 ? jogsAfter(this.waypoints[index - 1]) : [];
+    // One sentence foretells both turns.
+    const after = isEitherSide(moment) ? jogs.slice(0, 1) : jogs;
     const back = after.find((jog) => isDue(jog, jog.atM - LATEST_M));
     const corner = jogBefore(this.waypoints[index]);
-    if (back || !corner) return back ?? null;
-    return isDue(corner, this.afterPrevious(index, corner.atM, leadM(moment))) ? corner : null;
+    if (back || !corner || isEitherSide(moment)) return back ?? null;
+    const fromM = this.afterPrevious(index, corner.atM, leadM(moment), moment);
+    return isDue(corner, fromM) ? corner : null;
   }
 
   private dueOnStretch(index: number, untilLastM: number, moment: IMoment): TCall | null {
@@ -192,9 +217,19 @@ export class CallPlanner {
   }
 }
 
-/** Somebody who seems to be this far past a kerb may still be waiting at it. */
-export function doubtM({ errorM }: IMoment): number {
-  return Math.min(1.5 * errorM, MOST_DOUBT_M);
+/** What was foretold is called once the kerb is left, unless the user may have done it by then. */
+function isWorthRecalling({ atM, leg }: IWaypoint, moment: IMoment): boolean {
+  return moment.doubtedKerbM === null && moment.alongM + moment.errorM < atM - setBackM(leg);
+}
+
+/** By pulses, a crossing is not over until the turns that lead back from it are. */
+function overAtM({ clearM, sidestepM }: IWaypoint, { isByPulses }: IMoment): number {
+  return clearM + (isByPulses ? Math.abs(sidestepM) : 0);
+}
+
+/** Going straight on, the road comes this much before a crossing that is set back. */
+function setBackM({ crossing }: Leg): number {
+  return Math.abs(crossing?.asideM ?? 0);
 }
 
 /** The last call comes 6 to 12 m ahead: further when the position is vague or the pace is fast. */

@@ -19,16 +19,18 @@ import {
   stretchTo,
   trafficSide,
   wayToKerb,
+  type TPlace,
+  type TSide,
 } from "../wording/manoeuvres";
-import type { CallPlanner, IMoment, TCall, TRest } from "./callPlanner";
+import type { CallPlanner, TCall, TRest } from "./callPlanner";
+import { placeAfter } from "./farSide";
 import { sideFelt } from "./jogs";
-import { isEndOfWalk, isObstacle, type IWaypoint } from "./waypoints";
+import { isEitherSide, type IMoment } from "./moment";
+import { isAtFarKerb, isEndOfWalk, isObstacle, type IWaypoint } from "./waypoints";
 
 /** Any nearer, and a count would be smaller than its own error. */
 const MIN_COUNTED_M = 2.5;
 const NEAR_M = 15;
-/** A manoeuvre within this of the far kerb happens on reaching the pavement. */
-const AT_FAR_KERB_M = 4;
 const TRAFFIC_WORTH_SAYING_M = 25;
 
 interface ILastCall {
@@ -61,7 +63,7 @@ export class CallWriter {
       case "stop":
         return { kind: "kerb", pattern: "kerb", ...call.rest };
       case "jog":
-        return { kind: "turn", pattern: call.jog.side };
+        return this.jog(call.index, call.jog.side, moment);
       case "hazard":
         return this.hazard(call.hazard, moment);
       case "last":
@@ -105,13 +107,15 @@ export class CallWriter {
   last(index: number, moment: IMoment, isInFull: boolean): ILastCall {
     const waypoint = this.waypoints[index];
     const { leg } = waypoint;
-    const chained = moment.isByPulses ? null : this.planner.chainedTo(index);
+    const isForetold = waypoint.atM > (moment.doubtedKerbM ?? Infinity);
+    const chained = moment.isByPulses || isForetold ? null : this.planner.chainedTo(index);
+    const { leadIn, place } = this.placeOf(index, moment);
     const { words, count } = leg.crossing
-      ? this.atKerb(index, moment)
-      : { words: this.atTurn(index, moment), count: null };
+      ? this.atKerb(index, place, moment)
+      : { words: this.atTurn(index, place ?? "atCorner"), count: null };
     const order: ICue = {
       kind: leg.instruction === "cross" ? "crossing" : "turn",
-      phrase: words,
+      phrase: sentences(leadIn, words),
       pattern: sideFelt(leg, moment) ?? patternOf(leg),
       legs: [waypoint.legIndex],
       steps: stepsIn(count),
@@ -162,33 +166,49 @@ export class CallWriter {
     };
   }
 
-  private atTurn(index: number, moment: IMoment): IPhrase {
+  private jog(index: number, side: TSide, moment: IMoment): ICue {
+    if (!isEitherSide(moment)) return { kind: "turn", pattern: side };
+    const words = sidestep(this.settings(), this.waypoints[index - 1].sidestepM);
+    return { kind: "turn", phrase: sentences(words) };
+  }
+
+  private placeOf(index: number, moment: IMoment): { leadIn?: IPhrase | null; place?: TPlace } {
+    const { waypoints } = this;
+    const { atM, leg } = waypoints[index];
+    const kerbM = moment.doubtedKerbM ?? Infinity;
+    if (atM > kerbM) return placeAfter(this.settings(), waypoints, index, kerbM);
+    if (moment.isUnsure) return { place: "nearHere" };
+    if (!isAtFarKerb(waypoints, index)) return {};
+    if (!leg.crossing) return { place: "onPavement" };
+    return moment.alongM < waypoints[index - 1].clearM ? { place: "afterCrossing" } : {};
+  }
+
+  private atTurn(index: number, place: TPlace): IPhrase {
     const { language } = this.settings();
     const { leg } = this.waypoints[index];
-    const action = actionOf(language, leg);
-    const place = this.followsCrossing(index) ? "onPavement" : "atCorner";
     return sentences(
-      phrase(language, `guide.call.${moment.isUnsure ? "nearHere" : place}`, { action }),
+      phrase(language, `guide.call.${place}`, { action: actionOf(language, leg) }),
       clockPosition(language, leg),
-      !this.followsCrossing(index) && this.name(leg),
+      !isAtFarKerb(this.waypoints, index) && this.name(leg),
     );
   }
 
-  private atKerb(index: number, moment: IMoment): { words: IPhrase; count: ICount | null } {
+  private atKerb(
+    index: number,
+    place: TPlace | undefined,
+    moment: IMoment,
+  ): { words: IPhrase; count: ICount | null } {
     const settings = this.settings();
     const { language } = settings;
     const waypoint = this.waypoints[index];
     const { leg } = waypoint;
-    const isAtFarKerb = this.followsCrossing(index);
-    const isInRoad = isAtFarKerb && moment.alongM < this.waypoints[index - 1].clearM;
-    const roadPlace = isInRoad ? "afterCrossing" : null;
-    const place = moment.isUnsure ? "nearHere" : roadPlace;
     const way = wayToKerb(settings, leg, place ?? "atCorner");
     if (way) return { words: way, count: null };
     const side = crossingSide(leg);
     const action = kerbAction(language, side);
     // A kerb ahead is found by the cane. One at the side needs a count.
-    const count = side && !isAtFarKerb ? this.countTo(waypoint, moment) : null;
+    const isCounted = side && !place && !isAtFarKerb(this.waypoints, index);
+    const count = isCounted ? this.countTo(waypoint, moment) : null;
     let order = capitalised(action);
     if (count) order = inDistance(language, count.phrase, action);
     else if (place) order = phrase(language, `guide.call.${place}`, { action });
@@ -213,15 +233,17 @@ export class CallWriter {
   }
 
   private followedBy(index: number, next: IWaypoint): IPhrase {
-    const { leg } = this.waypoints[index];
-    const { language } = this.settings();
+    const { leg, atM } = this.waypoints[index];
+    const settings = this.settings();
+    const { language } = settings;
     if (leg.crossing && next.leg.crossing) {
       const action = phrase(language, "guide.crossing.another");
       return phrase(language, "guide.call.then", { action });
     }
-    const after = this.followsCrossing(index) ? "afterSecondCrossing" : "afterCrossing";
-    const key = `guide.call.${leg.crossing ? after : "then"}` as const;
-    return phrase(language, key, { action: actionOf(language, next.leg) });
+    const action = actionOf(language, next.leg);
+    if (!leg.crossing) return phrase(language, "guide.call.then", { action });
+    const { leadIn, place } = placeAfter(settings, this.waypoints, index + 1, atM);
+    return sentences(leadIn, phrase(language, `guide.call.${place}`, { action }));
   }
 
   private hazard(hazard: Hazard, moment: IMoment): ICue {
@@ -229,11 +251,6 @@ export class CallWriter {
     const aheadM = isCounted ? hazard.atM - moment.alongM : null;
     const words = describeHazard(this.settings(), hazard, aheadM);
     return { kind: "hazard", phrase: words, pattern: isObstacle(hazard.kind) ? "kerb" : undefined };
-  }
-
-  private followsCrossing(index: number): boolean {
-    const before = this.waypoints[index - 1];
-    return !!before?.leg.crossing && this.waypoints[index].atM - before.clearM <= AT_FAR_KERB_M;
   }
 
   private name(leg: Leg): IPhrase | null {

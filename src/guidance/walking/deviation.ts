@@ -70,7 +70,9 @@ export class Deviation {
     const { offsetM } = this.tracker.nearest;
     if (offsetM <= ALONGSIDE_M) this.walkedWhenNearM = reading.walkedM;
     const walkedM = reading.walkedM - (this.walkedWhenNearM ?? -Infinity);
-    const canTell = (accuracyM <= ACCURATE_M || walkedM >= MIN_WALKED_M) && this.isNews(reading);
+    const isNews = this.isNews(reading);
+    if (isNews && this.course === "onRoute" && offsetM <= REJOINED_M) this.signal.strayedAt = null;
+    const canTell = (accuracyM <= ACCURATE_M || walkedM >= MIN_WALKED_M) && isNews;
     this.far.note(offsetM > OFF_ROUTE_M, atMs);
     this.off.note(canTell && offsetM > offRouteLimitM(accuracyM), atMs);
     this.overshooting.note(this.isOvershooting(reading), atMs);
@@ -104,10 +106,9 @@ export class Deviation {
   private isNews(reading: IReading): boolean {
     const { strayedAt } = this.signal;
     if (!strayedAt || this.course === "offRoute") return true;
-    return (
-      reading.walkedM - strayedAt.walkedM >= OFF_ROUTE_M ||
-      hasMoved(strayedAt, reading, STRAYED_AGAIN_M)
-    );
+    const hasWalked =
+      reading.speedMps !== null && reading.walkedM - strayedAt.walkedM >= OFF_ROUTE_M;
+    return hasWalked || hasMoved(strayedAt, reading, STRAYED_AGAIN_M);
   }
 
   private courseBy(reading: IReading, untilMs: number): TCourse {

@@ -1,15 +1,17 @@
 import type { Hazard } from "@domain/route";
-import { phrase, sentences, type IPhrase } from "@voice/phrase";
+import { capitalised, phrase, sentences, type IPhrase } from "@voice/phrase";
 
 import type { ICue, IGuideView } from "../guideTypes";
 import type { IFooting, ISection, IStageContext } from "../stages/stage";
 import { clamp, firstIndexWhere, RouteLine } from "../tracking/routeLine";
 import { howToFace } from "../wording/bearings";
 import { placeName } from "../wording/counts";
-import { landmarkName, symbolOf } from "../wording/manoeuvres";
-import { CallPlanner, doubtM, type IMoment, type TCall } from "./callPlanner";
+import { kerbAction, landmarkName, symbolOf } from "../wording/manoeuvres";
+import { CallPlanner, type TCall } from "./callPlanner";
 import { CallWriter } from "./callWriter";
+import { fitForEitherSide } from "./farSide";
 import { sideFelt } from "./jogs";
+import { exactlyAt, isEitherSide, isHeldAtKerb, surelyReachedM, type IMoment } from "./moment";
 import {
   crossingAt,
   currentIndex,
@@ -44,40 +46,53 @@ export class Walk {
     return this.waypoints[this.waypoints.length - 1];
   }
 
+  /** The way the user faces on reaching the end. */
+  get arrivingDeg(): number | null {
+    const { line } = this;
+    return line.lengthM > 1 ? line.bearingOver(Math.max(0, line.lengthM - 5), line.lengthM) : null;
+  }
+
   /** This near the end, with no manoeuvre left before it. */
-  isAtEnd(alongM: number, withinM: number): boolean {
-    const lastManoeuvreM = this.waypoints[this.waypoints.length - 2]?.clearM ?? -Infinity;
-    return alongM >= Math.max(this.line.lengthM - withinM, lastManoeuvreM - 1.5);
+  isAtEnd(moment: IMoment, withinM: number): boolean {
+    const isNear = moment.alongM >= this.line.lengthM - withinM;
+    return isNear && this.isPastManoeuvres(moment.alongM) && !isHeldAtKerb(moment);
   }
 
   /** No turn, kerb or obstacle can be left between the user and the end. */
   isClearToEnd(moment: IMoment): boolean {
-    const behindM = moment.alongM - doubtM(moment);
+    const behindM = surelyReachedM(moment);
     const isInTheWay = ({ kind, atM, lengthM }: Hazard): boolean =>
       isObstacle(kind) && atM + lengthM > behindM;
-    return this.isAtEnd(behindM, Infinity) && !this.end.hazards.some(isInTheWay);
+    return this.isPastManoeuvres(behindM) && !this.end.hazards.some(isInTheWay);
   }
 
   /** Words a call, and notes that it has been made. */
   tell(call: TCall, moment: IMoment, isInFull = false): ICue {
     this.planner.markTold(call, moment);
     if (this.needsStop(call, moment)) this.planner.oweStop(call.index);
-    return this.writer.write(call, moment, isInFull);
+    return fitForEitherSide(this.writer.write(call, moment, isInFull), moment);
   }
 
   /** On the move, the kerb pattern cannot wait for a long description, so it comes with it. */
   tellDue(call: TCall, moment: IMoment): ICue {
-    if (moment.isByPulses || !this.needsStop(call, moment)) return this.tell(call, moment);
+    if (moment.isByPulses && !isEitherSide(moment)) return this.tellByPulses(call, moment);
+    if (!this.needsStop(call, moment)) return this.tell(call, moment);
     const { order, rest } = this.writer.last(call.index, moment, false);
     this.planner.markTold(call, moment);
     this.planner.oweStop(call.index, rest);
-    return order;
+    return fitForEitherSide(order, moment);
   }
 
-  /** The call for wherever the user is. */
-  tellCurrent(moment: IMoment, isInFull: boolean): ICue {
-    const index = currentIndex(this.waypoints, moment.alongM);
-    return this.tell(this.planner.current(moment, index), moment, isInFull);
+  /** The call for wherever the user is, or for the kerb where they may still be. */
+  tellCurrent(moment: IMoment): ICue {
+    const { doubtedKerbM } = moment;
+    if (doubtedKerbM === null) {
+      const index = currentIndex(this.waypoints, moment.alongM);
+      return this.tell(this.planner.current(moment, index), moment, true);
+    }
+    const index = firstIndexWhere(this.waypoints, ({ atM }) => atM >= doubtedKerbM);
+    const atKerb = isEitherSide(moment) ? { ...moment, isUnsure: true, isByPulses: false } : moment;
+    return this.tell({ type: "last", index }, atKerb, true);
   }
 
   /** Which way to face, then the first call. */
@@ -91,21 +106,37 @@ export class Walk {
     const facing = howToFace(this.context.settings().language, facingDeg, routeDeg);
     const mustTurn = facing.pattern !== undefined && facing.pattern !== "straight";
     const { leg, atM } = this.waypoints[call.index];
+    const isApproached = atM > moment.alongM + withinM;
     // The side of the traffic tells the way along a pavement to somebody who cannot find north.
-    const isByTraffic = facingDeg === null && atM > moment.alongM + withinM;
+    const isByTraffic = facingDeg === null && isApproached;
     // One cue has one pattern, so by pulses the call waits its own turn.
     const isAlone = moment.isByPulses && facing.pattern !== "straight";
     const told = isAlone ? null : this.tell(call, moment, isInFull);
     const traffic = isByTraffic && this.writer.newTrafficSide(leg);
     if (mustTurn && told?.kind === "crossing") this.planner.oweStop(call.index);
+    // At a kerb, "go straight ahead" would be done before "stop" was heard.
+    const isFacingRoad = !!leg.crossing && facing.pattern === "straight" && !isApproached;
     const cue: ICue = {
       ...told,
       kind: "start",
-      phrase: sentences(facing.phrase, traffic, told?.phrase),
+      phrase: sentences(!isFacingRoad && facing.phrase, traffic, told?.phrase),
       pattern: mustTurn ? facing.pattern : (told?.pattern ?? facing.pattern),
       isAlwaysSaid: facingDeg === null,
     };
     return { cue, routeDeg, mustTurn };
+  }
+
+  /** Which way to face, on its own. Before a road, the last word is still "stop". */
+  face(alongM: number, facingDeg: number, routeDeg: number): ICue {
+    const { language } = this.context.settings();
+    const facing: ICue = { kind: "start", ...howToFace(language, facingDeg, routeDeg) };
+    const index = currentIndex(this.waypoints, alongM);
+    const isCalled = this.planner.hasCalled(exactlyAt(alongM));
+    if (!this.waypoints[index].leg.crossing || !isCalled) return facing;
+    const stop = { phrase: sentences(capitalised(kerbAction(language, null))) };
+    if (facing.pattern === "straight") return { kind: "kerb", pattern: "kerb", ...stop };
+    this.planner.oweStop(index, stop);
+    return facing;
   }
 
   view(moment: IMoment, index = currentIndex(this.waypoints, moment.alongM)): IGuideView {
@@ -126,7 +157,9 @@ export class Walk {
   /** The street, then what comes next on it. */
   whereabouts(moment: IMoment, index = currentIndex(this.waypoints, moment.alongM)): IPhrase {
     const settings = this.context.settings();
-    const crossing = crossingAt(this.waypoints, moment.alongM);
+    const crossing =
+      this.waypoints.find(({ atM, leg }) => leg.crossing && atM === moment.doubtedKerbM) ??
+      crossingAt(this.waypoints, moment.alongM);
     const { instruction, detail } = this.view(moment, index);
     if (!crossing || moment.isUnsure) {
       return sentences(this.street(index, moment.isUnsure), instruction, detail);
@@ -159,6 +192,23 @@ export class Walk {
       ahead: plane.toPosition(line.pointAt(Math.min(line.lengthM, hereM + BLOCKAGE_AHEAD_M))),
       isBesideRoad: this.waypoints[currentIndex(this.waypoints, hereM)].leg.roadSide !== null,
     };
+  }
+
+  /** Without a speed, pulses for a crossing's far side may never be safe, so that is said. */
+  private tellByPulses(call: TCall, moment: IMoment): ICue {
+    const { type, index } = call;
+    const isCrossing = type === "last" && this.waypoints[index].leg.crossing;
+    const isSaid = moment.isDrifting && isCrossing && this.planner.chainedTo(index);
+    if (!isSaid) return this.tell(call, moment);
+    const { rest } = this.writer.last(index, { ...moment, isByPulses: false }, false);
+    const cue = this.tell(call, moment);
+    if (!this.needsStop(call, moment)) return { ...cue, ...rest, isAlwaysSaid: true };
+    this.planner.oweStop(index, { ...rest, isAlwaysSaid: true });
+    return cue;
+  }
+
+  private isPastManoeuvres(alongM: number): boolean {
+    return alongM >= (this.waypoints[this.waypoints.length - 2]?.clearM ?? -Infinity) - 1.5;
   }
 
   /** The last thing felt before a road is always "stop". */

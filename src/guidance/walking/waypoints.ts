@@ -25,6 +25,8 @@ type TObstacle = (typeof OBSTACLES)[number];
 const SAME_STRETCH_M = 25;
 /** A waypoint stays the current one until the user is this far past it. */
 const PASSED_M = 1.5;
+/** A manoeuvre within this of the far kerb happens on reaching the pavement. */
+const AT_FAR_KERB_M = 4;
 const SIDESTEP_M = { min: 3, max: 20 };
 
 export function isObstacle(kind: HazardKind): kind is TObstacle {
@@ -80,6 +82,11 @@ function sidestepAfter(line: RouteLine, index: number, crossingM: number): numbe
   const asideM =
     (settled.x - farKerb.x) * Math.cos(angle) - (settled.y - farKerb.y) * Math.sin(angle);
   return Math.abs(asideM) >= SIDESTEP_M.min ? asideM : 0;
+}
+
+export function isAtFarKerb(waypoints: readonly IWaypoint[], index: number): boolean {
+  const before = waypoints[index - 1];
+  return !!before?.leg.crossing && waypoints[index].atM - before.clearM <= AT_FAR_KERB_M;
 }
 
 export function currentIndex(waypoints: readonly IWaypoint[], alongM: number): number {

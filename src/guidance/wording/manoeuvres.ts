@@ -8,6 +8,9 @@ import { countOf } from "./counts";
 
 type TSymbol = Exclude<IGuideView["symbol"], "turnBack">;
 export type TSide = "left" | "right";
+/** Where or when an action is to be done. */
+export type TPlace =
+  "atCorner" | "onPavement" | "afterCrossing" | "afterSecondCrossing" | "furtherOn" | "nearHere";
 
 const SLIGHT_DEG = 55;
 const SHARP_DEG = 135;
@@ -103,11 +106,7 @@ export function asideM(leg: Leg): number {
 }
 
 /** The way to a set-back crossing that carries straight on, and the way to face at its kerb. */
-export function wayToKerb(
-  settings: TGuideSettings,
-  leg: Leg,
-  place: "atCorner" | "afterCrossing" | "nearHere",
-): IPhrase | null {
+export function wayToKerb(settings: TGuideSettings, leg: Leg, place: TPlace): IPhrase | null {
   const rightM = asideM(leg);
   if (rightM === 0 || crossingSide(leg)) return null;
   const { language } = settings;
