@@ -22,6 +22,7 @@ export function toFix({ coords, timestamp }: LocationObject): IFix {
     atMs: timestamp,
     accuracyM: known(coords.accuracy) ?? UNSTATED_ACCURACY_M,
     speedMps: coords.speed === 0 ? 0 : known(coords.speed),
-    headingDeg: known(coords.heading),
+    // The guide tells Android's "not known" from rest by both being zero.
+    headingDeg: coords.speed === 0 && coords.heading === 0 ? 0 : known(coords.heading),
   };
 }
