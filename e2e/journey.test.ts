@@ -161,6 +161,7 @@ describe("the demo town", () => {
     await say(spoken(language, "reserve.yes"), spoken(language, "route.walk"));
     await phone.interrupt(spoken(language, "route.walk"));
     await phone.walk();
+    await phone.hears(spoken(language, "sandboxBank.onFacade"));
     await withdraw(phone, language);
     expect(await phone.reservation()).toMatchObject({ state: "completed", amountCents: 5000 });
   });

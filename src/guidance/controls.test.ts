@@ -8,7 +8,10 @@ const route = routeOf([
   { metres: 70, instruction: "right", streetName: "Calle Mayor", alongName: "Calle Real" },
   { metres: 60, alongName: "Calle Mayor", ...TOWN.toPosition({ x: 60, y: 143.5 }) },
 ]);
-const atm = { description: "It is left of the bank's door." };
+const atm = {
+  description: "It is left of the bank's door.",
+  translations: { ca: { description: "És a l'esquerra de la porta." } },
+};
 const stoppedAt = (alongM: number) => {
   const way = walking(route, 0, alongM);
   return new GuidedWalk(route, { atm }).start().go([...way, ...standing(way.at(-1)!, 5)]);
@@ -97,6 +100,12 @@ describe("the last 15 m", () => {
       /^The cash machine is on your left, about 5 steps away. It is left of the bank's door. When you find it, insert your card.$/,
     );
     expect([walk.arrivals, walk.view().status]).toEqual([1, "arrived"]);
+  });
+
+  test("the machine's description follows a change of language", () => {
+    const walk = stoppedAt(200);
+    walk.settings.language = "ca";
+    expect(walk.ask("repeat")).toContain("És a l'esquerra de la porta.");
   });
 
   test("jitter around 15 m arrives once, and help continues", () => {

@@ -1,3 +1,4 @@
+import { bankText } from "@domain/atm";
 import { planeAround } from "@domain/geometry";
 import type { Route } from "@domain/route";
 import { phrase, sentences, verbatim, type IPhrase, type TPhraseKey } from "@voice/phrase";
@@ -59,7 +60,8 @@ class Guide implements IGuide {
       signal: new Signal(plane),
       speaker: new Speaker(setup),
       settings: () => setup.settings(),
-      description: setup.atm?.description,
+      describeMachine: () =>
+        verbatim(bankText(setup.atm ?? {}, "description", setup.settings().language) ?? ""),
       hasArrived: () => this.hasArrived,
       arrive: () => this.arrive(),
       replanFromHere: (headingDeg) => this.replanFromHere(headingDeg),
@@ -199,11 +201,10 @@ class Guide implements IGuide {
   }
 
   private reachMachine(): void {
-    const { description } = this.context;
     this.isAtMachine = true;
     this.context.speaker.retract();
     this.notify("atMachine", () =>
-      sentences(!!description && verbatim(description), this.say("guide.machine.insertCard")),
+      sentences(this.context.describeMachine(), this.say("guide.machine.insertCard")),
     );
     this.arrive();
   }

@@ -1,4 +1,4 @@
-import type { Atm } from "@domain/atm";
+import type { AtmTexts } from "@domain/atm";
 import type { Position } from "@domain/geometry";
 import type { ReplanHints, Route } from "@domain/route";
 import type { Preferences } from "@domain/user";
@@ -79,7 +79,7 @@ export interface IGuideProgress {
 
 export interface IGuideSetup {
   route: Route;
-  atm?: Pick<Atm, "description">;
+  atm?: AtmTexts;
   /** No fixes will come: location is denied or only approximate. */
   isByHand?: boolean;
   progress?: IGuideProgress;

@@ -19,8 +19,8 @@ export interface IStageContext {
   signal: Signal;
   speaker: Speaker;
   settings(): TGuideSettings;
-  /** The bank's words on where the machine is. */
-  description: string | undefined;
+  /** The bank's words on where the machine is, which may be none. */
+  describeMachine(): IPhrase;
   hasArrived(): boolean;
   /** Tells the app, once, that the machine is within 15 m. */
   arrive(): void;

@@ -1,5 +1,5 @@
 import { bearingDeg, type IPoint } from "@domain/geometry";
-import { phrase, sentences, verbatim } from "@voice/phrase";
+import { phrase, sentences } from "@voice/phrase";
 
 import type { ICue, TGuideSettings } from "../guideTypes";
 import type { IStageContext } from "../stages/stage";
@@ -38,7 +38,7 @@ export function pointBackToRoute(settings: TGuideSettings, stance: IStance, rout
 }
 
 export function pointToMachine(
-  { settings, description }: Pick<IStageContext, "settings" | "description">,
+  { settings, describeMachine }: Pick<IStageContext, "settings" | "describeMachine">,
   stance: IStance | null,
   machine: IPoint,
   isDescribed: boolean,
@@ -49,7 +49,7 @@ export function pointToMachine(
       : { phrase: phrase(settings().language, "guide.machine.close") };
   const words = sentences(
     pointing.phrase,
-    isDescribed && !!description && verbatim(description),
+    isDescribed && describeMachine(),
     isDescribed && phrase(settings().language, "guide.machine.card"),
   );
   return { kind: "machine", ...pointing, phrase: words };
