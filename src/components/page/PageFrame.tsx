@@ -48,8 +48,9 @@ export default function PageFrame({
   });
   useNarration(latest, script.stage, isActive);
   useCommands(latest, script, isActive);
-  // Drawing is the slow part of opening a screen, so the body waits until speech has begun.
+  // Drawing is the slow part of opening a screen, so all but the title waits until speech has begun.
   const hasSpoken = useDeferredValue(isActive, false);
+  const isHeld = !isActive || !hasSpoken;
 
   useEffect(() => {
     if (refusal) scroller.current?.scrollTo({ y: 0, animated: false });
@@ -66,7 +67,7 @@ export default function PageFrame({
         back={script.onBack ? standing.back : undefined}
         isActive={isActive}
       />
-      <Held isHeld={!isActive || !hasSpoken}>
+      <Held isHeld={isHeld}>
         {refusal && <Banner message={refusal} tone="danger" />}
         {children}
         {others.length > 0 && <ActionList actions={others} />}
@@ -92,7 +93,7 @@ export default function PageFrame({
           >
             {body}
           </ScrollView>
-          <Held isHeld={!isActive}>
+          <Held isHeld={isHeld}>
             <Dock script={script} standing={standing} />
           </Held>
         </View>
