@@ -25,6 +25,8 @@ export const title = (): string => screen.getByRole("heading").props["aria-label
 export const heard = () => voiceDevice.spoken.splice(0).join(" | ");
 
 export async function pass(ms: number): Promise<void> {
+  // A deferred drawing waits for `act` to end, and its timers would start a slice late.
+  await act(() => jest.advanceTimersByTimeAsync(0));
   for (let passed = 0; passed < ms; passed += SLICE_MS)
     await act(() => jest.advanceTimersByTimeAsync(SLICE_MS));
 }
@@ -49,7 +51,7 @@ export async function say(utterance: string): Promise<void> {
 /** Shows Sign-in, in English and already set up unless `settings` says otherwise. */
 export async function openApp(settings?: Partial<TSettings>): Promise<void> {
   render(<App />);
-  await pass(SLICE_MS);
+  await pass(0);
   act(() => changeSettings({ ...DEFAULT_SETTINGS, language: "en", isSetUp: true, ...settings }));
   await pass(SLICE_MS);
 }
