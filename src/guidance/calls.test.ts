@@ -184,7 +184,7 @@ describe("crossings and hazards", () => {
   test.each([
     ["sound", "Traffic light with sound."],
     ["signals", "Traffic light."],
-    ["marked", "Zebra crossing."],
+    ["marked", "Pedestrian crossing."],
     ["unmarked", "Unmarked crossing."],
     ["unknown", "Crossing of unknown type."],
   ])("a %s crossing is named as mapped, and never ordered or called safe", (control, name) => {
@@ -232,7 +232,7 @@ describe("crossings and hazards", () => {
           "At the corner, turn left and walk 10 steps. Then, turn right and stop at the kerb.",
         pattern: "left",
       },
-      { speech: "Zebra crossing.", pattern: "kerb" },
+      { speech: "Pedestrian crossing.", pattern: "kerb" },
     ]);
     expect(calls[0].alongM).toBeLessThan(70 - 7 - 4);
   });
@@ -244,7 +244,7 @@ describe("crossings and hazards", () => {
       { metres: 100 },
     ]);
     const [stop] = new GuidedWalk(route).start().go(walking(route)).heard("kerb");
-    expect(stop.speech).toBe("Zebra crossing. Paseo de Lugo. Main road. 11 steps across.");
+    expect(stop.speech).toBe("Pedestrian crossing. Paseo de Lugo. Main road. 11 steps across.");
     expect(stop.alongM).toBeLessThan(73);
   });
 

@@ -48,7 +48,7 @@ describe("controls", () => {
     const walk = stoppedAt(35);
     walk.settings.interactionMode = "haptic";
     expect(walk.ask("whereAmI")).toBe(
-      "You are on Calle Real. In 50 steps, zebra crossing. Gran Vía.",
+      "You are on Calle Real. In 50 steps, pedestrian crossing. Gran Vía.",
     );
     expect(stoppedAt(74).guide.whereabouts().text).toBe("You are at a crossing. Gran Vía.");
     expect(stoppedAt(74).view().isInCrossing).toBe(true);
@@ -170,7 +170,7 @@ describe("by hand", () => {
   test("each leg is told in full, forwards and back, up to the machine", () => {
     const walk = new GuidedWalk(route, { isByHand: true, atm }).start().wait(60);
     expect(walk.said()).toContain(
-      "Instruction 1 of 3. Calle Real. Traffic on your left. In 100 steps, zebra crossing.",
+      "Instruction 1 of 3. Calle Real. Traffic on your left. In 100 steps, pedestrian crossing.",
     );
     expect(walk.heard()).toHaveLength(1);
     expect(walk.ask("nextLeg")).toBe(

@@ -89,7 +89,9 @@ describe("during a long wait at a kerb", () => {
     const drifted = { ...lineOf(route).pointAt(KERB_M + 7), alongM: KERB_M };
     const truth = [...walking(route, 0, KERB_M + 7), ...standing(drifted, 10)];
     walk.go(truth, { ...CLEAR_SKY, speedScale: null });
-    expect(walk.ask("repeat")).toMatch(/stop at the kerb\. Zebra .* After crossing, turn left\.$/);
+    expect(walk.ask("repeat")).toMatch(
+      /stop at the kerb\. Pedestrian .* After crossing, turn left\.$/,
+    );
     expect(lastFelt(walk)).toBe("kerb");
     expect(walk.ask("whereAmI")).toBe("You are at a crossing.");
   });
@@ -120,7 +122,7 @@ describe("on crossing after the wait", () => {
   test("with no speed at all, the turn was said with the kerb pattern, in haptic mode too", () => {
     for (const seed of SEEDS) {
       expect(waitAtKerb(turnBeyond(3), NO_SPEED, seed).heard("crossing")).toMatchObject([
-        { pattern: "kerb", speech: "Zebra crossing. After crossing, turn left." },
+        { pattern: "kerb", speech: "Pedestrian crossing. After crossing, turn left." },
       ]);
     }
   });

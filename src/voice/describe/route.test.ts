@@ -18,7 +18,7 @@ describe("a route's description", () => {
     expect(crossingsIn("en", "sound")).toContain("One crossing, with audible traffic lights.");
     expect(crossingsIn("es", "signals", "signals")).toContain("dos cruces, todos con semáforo.");
     expect(crossingsIn("en", "marked", "unknown", "marked")).toContain(
-      "3 crossings: 2 with zebra markings and one of unknown type.",
+      "3 crossings: 2 designated for pedestrians and one of unknown type.",
     );
   });
 
