@@ -10,6 +10,8 @@ export const crossingSchema = z.object({
   kerb: z.enum(["flush", "lowered", "raised", "unknown"]),
   tactile: z.enum(["yes", "no", "unknown"]),
   over: z.enum(["street", "mainRoad", "tram", "railway"]),
+  /** Tram tracks run along inside the road that is crossed. */
+  hasTram: z.boolean().optional(),
   /** Kerb to kerb: the next leg's path starts with this much of crossing. */
   lengthM: z.number(),
   /** The crossing lies this far to one side of the line walked so far; positive is to the right. */

@@ -188,6 +188,28 @@ describe("crossing legs", () => {
     expect(crossingsOf(route)).toMatchObject([{ crossing: { over, lengthM: 8 } }]);
   });
 
+  describe("tram tracks that run inside a street", () => {
+    const network = new Sketch()
+      .street("Calle Real", ...eastwards(0, -100, 0, 50, 100))
+      .street("Calle Sol", ...northwards(0, 0, 1.5, 100))
+      .way({ railway: "tram" }, ...eastwards(1.5, -100, 0, 50, 100))
+      .way({ railway: "tram" }, ...eastwards(-1.5, -100, 50, 100))
+      .way({ highway: "footway", footway: "crossing" }, ...northwards(50, -6, -1.5, 0, 1.5, 6))
+      .node([50, 0], ZEBRA)
+      .open();
+
+    it("are not crossed by somebody who goes round the corner", () => {
+      const route = network.route(at(4, 80), at(30, 4), {});
+      expect(instructionsOf(route)).toEqual(["left", "arrive"]);
+    });
+
+    it("are crossed with the street, from kerb to kerb", () => {
+      expect(crossingsOf(network.route(at(70, 4), at(70, -4), {}))).toMatchObject([
+        { streetName: "Calle Real", crossing: { over: "street", hasTram: true, lengthM: 8 } },
+      ]);
+    });
+  });
+
   it("announces a road that a footway is drawn over without joining it", () => {
     const route = new Sketch()
       .footway([0, -100], [0, 100])

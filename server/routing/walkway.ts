@@ -29,7 +29,10 @@ export type TWalkwayKind =
 
 export type TCrossingPlace = "mapped" | "nearSignals" | "corner" | "midBlock";
 
-export interface ICrossingFacts extends Pick<Crossing, "control" | "kerb" | "tactile" | "over"> {
+export interface ICrossingFacts extends Pick<
+  Crossing,
+  "control" | "kerb" | "tactile" | "over" | "hasTram"
+> {
   place: TCrossingPlace;
   traffic: "deadEnd" | "oneWay" | "twoWay";
 }
@@ -60,6 +63,7 @@ function isSameCrossing(a?: ICrossingFacts, b?: ICrossingFacts): boolean {
     a.place === b.place &&
     a.control === b.control &&
     a.over === b.over &&
+    a.hasTram === b.hasTram &&
     a.traffic === b.traffic &&
     a.kerb === b.kerb &&
     a.tactile === b.tactile

@@ -109,7 +109,8 @@ function crossingCost(crossing: ICrossingFacts, stepFree: boolean): number {
     ? 1
     : UNPROTECTED_PLACE_FACTOR[place] * UNPROTECTED_TRAFFIC_FACTOR[traffic];
   const kerbCost = stepFree && kerb === "unknown" ? STEP_FREE_UNKNOWN_KERB_COST : 0;
-  return COST_TO_CROSS[over][control] * factor + kerbCost;
+  const tramCost = crossing.hasTram ? COST_TO_CROSS.tram[control] : 0;
+  return (COST_TO_CROSS[over][control] + tramCost) * factor + kerbCost;
 }
 
 export function costOf(walkway: IWalkwayFacts, lengthM: number, stepFree: boolean): number {

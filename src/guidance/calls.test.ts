@@ -193,6 +193,12 @@ describe("crossings and hazards", () => {
     expect(walk.said()).not.toMatch(/safe|\bcross\b/i);
   });
 
+  test("tram tracks in a road are told with its crossing", () => {
+    expect(heardFor({ over: "mainRoad", hasTram: true }).said()).toContain(
+      "Main road. Tram tracks.",
+    );
+  });
+
   test("an unknown kerb is disclosed to a step-free user, and to anybody who asks", () => {
     expect(heardFor({}, true).said()).toContain("Kerb height not known.");
     expect(heardFor({}).said()).not.toContain("Kerb height");

@@ -4,7 +4,7 @@ import type { IStreetMap } from "@server/region/osm/streetMap";
 
 import type { IGraph } from "../graph";
 import { placeCorners } from "./corners";
-import { addCrossings } from "./crossings";
+import { addCrossings, markStreetTrams } from "./crossings";
 import { addIslands } from "./islands";
 import { joinLinks } from "./joinLinks";
 import type { ILink } from "./links";
@@ -36,6 +36,7 @@ export function buildGraph(map: IStreetMap): { graph: IGraph; closedWayCount: nu
   addCrossings(streets, links);
   addIslands(streets, links);
   addSquares(streets, links);
+  markStreetTrams(streets, links);
   const graph = joinLinks(links, origin);
   if (graph.edgeLengthM.length === 0) {
     throw new InputError("The map has no streets or paths that can be walked.");

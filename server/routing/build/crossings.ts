@@ -173,3 +173,11 @@ function busynessOf({ segment: { way } }: IArm): number {
 function busierOf(dividers: readonly IArm[]): IArm {
   return dividers[busynessOf(dividers[1]) > busynessOf(dividers[0]) ? 1 : 0];
 }
+
+/** Notes which crossings of a road also pass over tram tracks in it. */
+export function markStreetTrams({ streetTrams }: IStreets, links: ILink[]): void {
+  for (const { from, to, walkway } of links) {
+    if (walkway.crossing && streetTrams.isCut(from, to, ({ way }) => way.level === walkway.level))
+      walkway.crossing.hasTram = true;
+  }
+}

@@ -15,6 +15,14 @@ interface ICut<T> {
   share: number;
 }
 
+export function pairsOf<T>(line: T[]): [T, T][] {
+  const pairs: [T, T][] = [];
+  for (let i = 1; i < line.length; i++) {
+    if (line[i - 1] !== line[i]) pairs.push([line[i - 1], line[i]]);
+  }
+  return pairs;
+}
+
 function cellOf(metres: number): number {
   return Math.floor(metres / CELL_M);
 }

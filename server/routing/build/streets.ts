@@ -13,8 +13,9 @@ import {
 
 import { distance } from "../plane";
 import type { TSide } from "../walkway";
-import { LineGrid, type ILine } from "./lineGrid";
+import { LineGrid, pairsOf, type ILine } from "./lineGrid";
 import { isSolidBarrier } from "./nodeTags";
+import { partStreetTrams, type IDrawnWay, type IWayPiece } from "./streetTrams";
 import { isClosedToWalkers, isRoad, readWay, type IWayFacts } from "./wayTags";
 
 export interface INode extends IPoint {
@@ -61,6 +62,8 @@ export interface IStreets {
   grid: LineGrid<ISegment>;
   /** Walls, fences and hedges. */
   walls: LineGrid<ILine>;
+  /** Tracks inside a road, which are not among the segments. */
+  streetTrams: LineGrid<IWayPiece>;
 }
 
 /** About 300 m. */
@@ -130,15 +133,7 @@ function dividersOf({ arms }: INode): readonly IArm[] {
   return dividers[0].angle <= dividers[1].angle ? dividers : [dividers[1], dividers[0]];
 }
 
-function pairsOf<T>(line: T[]): [T, T][] {
-  const pairs: [T, T][] = [];
-  for (let i = 1; i < line.length; i++) {
-    if (line[i - 1] !== line[i]) pairs.push([line[i - 1], line[i]]);
-  }
-  return pairs;
-}
-
-function joinWays(ways: { line: INode[]; facts: IWayFacts }[]): ISegment[] {
+function joinWays(ways: IDrawnWay<INode>[]): ISegment[] {
   const segments: ISegment[] = [];
   for (const { line, facts } of inKeyOrder(groupBy(ways, (way) => rankOf(way.facts)))) {
     for (const [a, b] of pairsOf(line)) {
@@ -181,14 +176,15 @@ export function readStreets(map: IStreetMap, plane: IPlane): IStreets {
     tags,
     outline: [...outerWays, ...innerWays].map(lineOf).flatMap(pairsOf),
   }));
-  const ways = highwaysByPlace(map).flatMap((way, id) => {
+  const drawn = highwaysByPlace(map).flatMap((way, id) => {
     const facts = readWay(way.tags, id);
     return facts ? [{ line: lineOf(way), facts }] : [];
   });
   for (const { tags, outline } of squares) {
     const facts = readWay({ ...tags, area: "yes" }, -1);
-    if (facts) for (const line of outline) ways.push({ line, facts });
+    if (facts) for (const line of outline) drawn.push({ line, facts });
   }
+  const { ways, streetTrams } = partStreetTrams(drawn);
   const segments = joinWays(ways);
   for (const node of nodes) node.dividers = dividersOf(node);
   return {
@@ -198,6 +194,7 @@ export function readStreets(map: IStreetMap, plane: IPlane): IStreets {
     closedWayCount: map.ways.filter(({ tags }) => tags.highway && isClosedToWalkers(tags)).length,
     grid: new LineGrid(segments),
     walls: new LineGrid(wallsOf(map, plane)),
+    streetTrams: new LineGrid(streetTrams),
   };
 }
 

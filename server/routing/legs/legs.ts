@@ -65,9 +65,10 @@ function describeCrossing(
   next?: ICall,
 ): Crossing | undefined {
   if (!stretch?.walkway.crossing) return undefined;
-  const { control, kerb, tactile, over } = stretch.walkway.crossing;
+  const { control, kerb, tactile, over, hasTram } = stretch.walkway.crossing;
   const lengthM = Math.round(10 * (stretch.toM - stretch.fromM)) / 10;
   const crossing: Crossing = { control, kerb, tactile, over, lengthM };
+  if (hasTram) crossing.hasTram = true;
   if (leadsToIsland(stretch, next)) crossing.toIsland = true;
   if (asideM) crossing.asideM = Math.round(asideM);
   return crossing;

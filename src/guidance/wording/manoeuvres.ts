@@ -77,7 +77,7 @@ export function clockPosition(language: Language, leg: Leg): IPhrase | null {
 /** What the map says of a crossing. Unasked, what it does not know is said only where it matters. */
 export function crossingFacts(
   settings: TGuideSettings,
-  { over, kerb, tactile, toIsland, control, lengthM }: Crossing,
+  { over, hasTram, kerb, tactile, toIsland, control, lengthM }: Crossing,
   isInFull: boolean,
 ): IPhrase {
   const { language, stepFree } = settings;
@@ -85,6 +85,7 @@ export function crossingFacts(
   const distance = countOf(settings, lengthM).phrase;
   return sentences(
     over !== "street" && phrase(language, `guide.crossing.${over}`),
+    hasTram && over !== "tram" && phrase(language, "guide.crossing.tram"),
     isInFull && control === "signals" && phrase(language, "guide.crossing.noSoundMapped"),
     tellsKerb && phrase(language, `guide.crossing.${kerb === "unknown" ? "kerbUnknown" : kerb}`),
     tactile === "yes" && phrase(language, "guide.crossing.tactile"),
